@@ -1,0 +1,151 @@
+import type { Region } from '@milestones/atlas/atlas';
+import type { Measurement } from '@milestones/protocol/fix';
+import type { MarkValue } from '@milestones/protocol/marks';
+import type { Reading, Refusal } from '../fixes/reading';
+import type { Undo, Write, WriteOptions } from '../ledger/ledger';
+import type { Kind } from '../records/kinds';
+import type { LocalTime } from '../time/local-time';
+
+/** Why something that was read sets no record, visit or day. */
+export type SetAsideReason = Refusal | 'unreadable' | 'spike' | 'airborne';
+
+export interface Progress {
+  /** What is going on, for the user: "Scanning photos". Time left is estimated anew for each step. */
+  step: string;
+  done: number;
+  total: number;
+  /** With a unit the screen says "120 of 4,000 photos", and without one a percentage. */
+  unit?: string;
+}
+
+export interface DraftOptions {
+  onProgress?: (progress: Progress) => void;
+  /** Aborting rejects the call. Nothing has changed by then. */
+  signal?: AbortSignal;
+}
+
+/** Where a source puts what it reads, in any order. */
+export interface Stage {
+  /**
+   * Of two readings of one fix the better is kept, with its tag.
+   * @param track Tells apart the devices within the import, since speeds are measured within each.
+   * @param tag Comes back on candidates and in `commit`: an asset id, say.
+   */
+  add(reading: Reading, track?: string, tag?: string): void;
+  /** Counts what never became a reading. */
+  setAside(reason: SetAsideReason, count?: number): void;
+  /** Marks the track's readings strictly between two times as a flight, whenever they are added. */
+  flight(from: number, to: number, track?: string): void;
+  /** Cheap: the screen hears of it at the next `pace`. */
+  progress(progress: Progress): void;
+  /** Await it every few milliseconds of work. It lets the screen draw when that is due, and rejects after Cancel. */
+  pace(): Promise<void>;
+}
+
+export interface TaggedFix extends Measurement {
+  id: string;
+  tag: string;
+}
+
+export interface ImportSource {
+  source: 'photo' | 'file';
+  /** Names the import among past ones. */
+  label: string;
+  /** May resolve to remarks for the user, which the review and the result show. */
+  read(stage: Stage): Promise<string[] | void>;
+  /**
+   * Runs inside the import's transaction, after its fixes are added.
+   * @param fixes The tagged fixes that thinning kept, whether new or already in the history.
+   */
+  commit?(write: Write, fixes: readonly TaggedFix[], importId: string): Promise<void>;
+}
+
+export interface Report {
+  source: ImportSource['source'];
+  /** Read with a position and a time, before any other rule. */
+  points: number;
+  setAside: Partial<Record<SetAsideReason, number>>;
+  /** The fixes that Import adds: what is left after thinning, less those already in the history. */
+  newFixes: number;
+  /** The first and last fix read. Null with none. */
+  span: { from: LocalTime; to: LocalTime } | null;
+  remarks: string[];
+}
+
+export interface CandidateFix extends LocalTime {
+  fixId: string;
+  lat: number;
+  lon: number;
+  /** Null for a reading without one, and for a fix that was in the history before. */
+  tag: string | null;
+}
+
+export interface RecordCandidate extends CandidateFix {
+  /** The id of the event. */
+  id: string;
+  kind: Kind;
+  value: number;
+  ticked: boolean;
+}
+
+export interface RegionCandidate extends CandidateFix {
+  /** The id of the visit. */
+  id: string;
+  region: Region;
+  ticked: boolean;
+}
+
+export type Candidate = RecordCandidate | RegionCandidate;
+
+export interface KindPreview {
+  kind: Kind;
+  /** The events that the import adds, and those unticked, best first. Never empty. */
+  candidates: RecordCandidate[];
+  /** What holds the record after Import: a candidate, an event from before, or nothing. */
+  record: (CandidateFix & { id: string; value: number }) | null;
+}
+
+/** Exactly what Import would give. */
+export interface Preview {
+  records: KindPreview[];
+  /** Regions with no visit so far: countries, US states, then continents, each oldest first. */
+  regions: RegionCandidate[];
+}
+
+export interface ImportResult {
+  /** Null where no fix was new, so that there is nothing to undo. */
+  importId: string | null;
+  report: Report;
+  /** The kinds whose record the import now holds. */
+  records: RecordCandidate[];
+  regions: RegionCandidate[];
+}
+
+/** An import that has been read and waits, in memory, for the user's word. Dropping it is all that Cancel takes. */
+export interface Draft {
+  readonly report: Report;
+  preview(): Preview;
+  setTicked(candidate: Candidate, ticked: boolean): Preview;
+  setAllTicked(ticked: boolean): Preview;
+  /** All or nothing, with no notification. After a failure it can be tried again. */
+  commit(options?: WriteOptions): Promise<ImportResult>;
+}
+
+export type PastImport = MarkValue<'imports', 'summary'> & { id: string };
+
+/** A candidate that was left unticked, and so stays out of later imports. */
+export type SkippedItem =
+  | ({ id: string; kind: Kind; value: number; lat: number; lon: number } & LocalTime)
+  | { id: string; region: Region };
+
+export interface Imports {
+  /** Reads a source, and changes nothing. Input that the user can put right rejects with an `InputError`. */
+  draft(source: ImportSource, options?: DraftOptions): Promise<Draft>;
+  /** Newest first. */
+  past(): Promise<PastImport[]>;
+  /** Removes the fixes that the import added. Those with a note or an attached photo are `kept`. */
+  undo(importId: string, options?: WriteOptions): Promise<{ removed: number; kept: number }>;
+  skipped(): Promise<SkippedItem[]>;
+  /** Lets skipped items count after all. */
+  include(items: readonly SkippedItem[]): Promise<Undo>;
+}
