@@ -1,0 +1,104 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { RADIUS, SPACE } from '../theme/metrics';
+import { createStyles, useColors } from '../theme/theme';
+import { TYPE } from '../theme/type';
+import { Text } from './text';
+
+interface Props extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Shown underneath while there is no error. */
+  hint?: string;
+  error?: string | null;
+  unit?: string;
+  icon?: LucideIcon;
+  /** An icon button at the end of the box. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function Field(props: Props): ReactElement {
+  const { label, hint, error, unit, icon: Icon, trailing, onFocus, onBlur, ...input } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="control">
+        {label}
+      </Text>
+      <View style={[styles.box, focused && styles.focused, !!error && styles.refused]}>
+        {Icon && <Icon size={18} color={colors.muted} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.accent}
+          style={[styles.input, input.multiline && styles.multiline]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {unit ? (
+          <Text tone="muted" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
+        {trailing}
+      </View>
+      {error || hint ? (
+        <Text
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+          variant="caption"
+          tone={error ? 'danger' : 'muted'}
+        >
+          {error || hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+  },
+  refused: { borderColor: colors.danger, outlineColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingVertical: SPACE.sm,
+    paddingRight: SPACE.md,
+    fontSize: TYPE.body.fontSize,
+    color: colors.ink,
+    // The box around it shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 120, maxHeight: 220, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  unit: { paddingRight: SPACE.md },
+}));

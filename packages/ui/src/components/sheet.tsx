@@ -1,0 +1,132 @@
+import { NavigationContext } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import {
+  use,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  Animated,
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../state/layout';
+import { setSheet, useOverlays } from '../state/overlays';
+import { VisibleContext } from '../state/read';
+import { SPACE } from '../theme/metrics';
+import { createStyles } from '../theme/theme';
+import { IconButton } from './icon-button';
+import { onKey } from './keys';
+import { Neatline } from './neatline';
+import { Text } from './text';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** The children are rows that run to the edges. */
+  flush?: boolean;
+  /** Buttons that stay in view while the children scroll. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/**
+ * Open for as long as it is rendered. It is drawn in the app's own top layer rather than a native modal, so that
+ * toasts, dialogs and the system's pickers can all show above it.
+ */
+export function Sheet(props: Props): null {
+  const overlays = useOverlays();
+  const id = useId();
+  const navigation = use(NavigationContext);
+  const visible = use(VisibleContext);
+  useLayoutEffect(() => {
+    const panel = (
+      <NavigationContext value={navigation}>
+        <Panel {...props} />
+      </NavigationContext>
+    );
+    setSheet(overlays, id, visible && panel);
+  });
+  useLayoutEffect(() => () => setSheet(overlays, id, null), [overlays, id]);
+  return null;
+}
+
+function Panel({ title, onClose, flush, footer, children }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { wide } = useLayout();
+  const panel = useRef<View>(null);
+  const focused = useRef(false);
+  const [opacity] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    if (!focused.current) panel.current?.focus();
+    Animated.timing(opacity, { toValue: 1, duration: 120, useNativeDriver: Platform.OS !== 'web' }).start();
+  }, [opacity]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+
+  return (
+    <Animated.View style={[styles.scrim, { opacity }]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + SPACE.xl }]}
+      >
+        <View
+          ref={panel}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          tabIndex={-1}
+          onFocus={() => (focused.current = true)}
+          onAccessibilityEscape={onClose}
+          {...onKey('Escape', onClose)}
+          style={[styles.panel, wide ? styles.dialog : { paddingBottom: Math.max(insets.bottom, SPACE.lg) }]}
+        >
+          <Neatline />
+          <View style={styles.header}>
+            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  wideStage: { justifyContent: 'center', alignItems: 'center' },
+  panel: { flexShrink: 1, backgroundColor: colors.surface, outlineWidth: 0, outlineStyle: 'solid' },
+  dialog: { width: 460, marginBottom: SPACE.xl, paddingBottom: SPACE.lg },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm, paddingLeft: SPACE.lg },
+  title: { flex: 1 },
+  content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs, gap: SPACE.lg },
+  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg, gap: SPACE.sm },
+}));

@@ -1,0 +1,90 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSnapshot } from 'valtio';
+import { useAction } from '../state/action';
+import { setToast, useOverlays } from '../state/overlays';
+import { RADIUS, SPACE } from '../theme/metrics';
+import { createStyles, useColors } from '../theme/theme';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const BRIEF_MS = 4000;
+const LONG_MS = 12_000;
+/** Clears the tab bar, or a footer's button. */
+const LIFT = 84;
+
+/** Shows the toast that `useToast` sets. */
+export function ToastBar(): ReactElement | null {
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const overlays = useOverlays();
+  const { toast } = useSnapshot(overlays);
+  const undo = useAction(async () => {
+    setToast(overlays, null);
+    await toast?.undo?.();
+  });
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(overlays, null), toast.undo || toast.failed ? LONG_MS : BRIEF_MS);
+    return () => clearTimeout(timer);
+  }, [overlays, toast]);
+
+  if (!toast) return null;
+  // A save often fails with the keyboard up, which would hide the bottom of the screen.
+  const edge = toast.failed ? { top: insets.top + SPACE.sm } : { bottom: insets.bottom + LIFT };
+  return (
+    <View style={[styles.stage, edge]}>
+      <View
+        testID="toast"
+        role={toast.failed ? 'alert' : 'status'}
+        style={[styles.toast, toast.failed && styles.failed]}
+      >
+        <Text tone="inverse" style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.undo && (
+          <Touchable onPress={undo.run} style={styles.undo}>
+            <Text variant="strong" tone="inverse" style={styles.undoLabel}>
+              Undo
+            </Text>
+          </Touchable>
+        )}
+        <IconButton
+          icon={X}
+          label="Dismiss message"
+          color={colors.inverse}
+          onPress={() => setToast(overlays, null)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  stage: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 460,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.lg,
+    borderRadius: RADIUS,
+    backgroundColor: colors.ink,
+  },
+  failed: { backgroundColor: colors.danger },
+  message: { flex: 1, paddingVertical: SPACE.md },
+  undo: { justifyContent: 'center', paddingHorizontal: SPACE.sm },
+  undoLabel: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,50 @@
+import type { RegionLevel } from '@milestones/atlas/atlas';
+import type { Kind } from '@milestones/core/records/kinds';
+import type { Period } from '@milestones/core/time/period';
+import { useNavigation, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Records: { period?: Period } | undefined;
+  History: { period?: Period; view?: 'milestones' | 'trips' } | undefined;
+  Regions: { level?: RegionLevel; code?: string } | undefined;
+  Stats: undefined;
+};
+
+export type StackRoutes = {
+  Onboarding: undefined;
+  SetHome: undefined;
+  OfferImport: undefined;
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Record: { eventId: string };
+  Best: { kind: Kind; period: Period };
+  /** Any fix on its map, under a title that says why it matters. */
+  Spot: { fixId: string; title: string };
+  AddPlace: undefined;
+  Settings: undefined;
+  Thresholds: undefined;
+  PastHomes: undefined;
+  PastHome: { id?: string } | undefined;
+  SetAside: undefined;
+  About: undefined;
+  ImportPhotos: { catchUp?: boolean } | undefined;
+  PhotoViewer: { fixId: string; eventId?: string; photoId?: string };
+  ImportFiles: undefined;
+  PastImports: undefined;
+  Export: undefined;
+  Trip: { tripId: string };
+  Year: { year: number };
+  Share: { card: 'record'; eventId: string } | { card: 'regions' } | { card: 'year'; year: number };
+};
+
+type Routes = StackRoutes & TabRoutes;
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: RouteProp<Routes, Name>;
+}
+
+export type Navigation = NativeStackNavigationProp<StackRoutes>;
+
+/** To reach a tab from anywhere: `popTo('Tabs', { screen: 'Records' })`. */
+export const useNav = (): Navigation => useNavigation<Navigation>();

@@ -1,0 +1,52 @@
+import { InputError } from '@milestones/core/input-error';
+import { useRef, useState } from 'react';
+import { useApp } from './app';
+import { explainFailure } from './failure';
+import { useToast } from './overlays';
+
+export interface Action<Args extends unknown[]> {
+  /** Never rejects, and does nothing while the last run is still under way. */
+  run(...args: Args): void;
+  busy: boolean;
+  /** The last run's message for one of `fields`. */
+  errorOf(field: string): string | undefined;
+}
+
+/**
+ * Something that the user sets off. An `InputError` about one of `fields` is kept for the form to show beside
+ * that field. Any other failure shows as a toast, and is reported unless it was the user's to put right.
+ */
+export function useAction<Args extends unknown[]>(
+  work: (...args: Args) => Promise<unknown>,
+  fields: readonly string[] = [],
+): Action<Args> {
+  const { errors } = useApp().ports;
+  const toast = useToast();
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [refusal, setRefusal] = useState<InputError | null>(null);
+
+  async function attempt(args: Args): Promise<void> {
+    running.current = true;
+    setBusy(true);
+    setRefusal(null);
+    try {
+      await work(...args);
+    } catch (error) {
+      if (!(error instanceof InputError)) errors.report(error);
+      if (error instanceof InputError && fields.includes(error.field ?? '')) setRefusal(error);
+      else toast.fail(explainFailure(error, 'That didn’t work. Please try again.'));
+    } finally {
+      running.current = false;
+      setBusy(false);
+    }
+  }
+
+  return {
+    run(...args) {
+      if (!running.current) void attempt(args);
+    },
+    busy,
+    errorOf: (field) => (refusal?.field === field ? refusal.message : undefined),
+  };
+}

@@ -1,0 +1,12 @@
+import { createProvided } from './provided';
+
+export interface Layout {
+  /** Of the app's container, which in a split view or the preview is not the window. */
+  width: number;
+  height: number;
+  /** There is room for two columns. */
+  wide: boolean;
+  fontScale: number;
+}
+
+export const [LayoutContext, useLayout] = createProvided<Layout>('The layout');

@@ -1,0 +1,37 @@
+import type { App } from '@milestones/core/app';
+import { keepPreviousData, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { useApp } from './app';
+import type { Follows } from './read-cache';
+
+/** False inside a screen that another covers, or in a tab that is not the open one. */
+export const VisibleContext = createContext(true);
+
+interface ReadOptions {
+  follows?: Follows;
+  enabled?: boolean;
+  /** While a new key loads, keep showing the last key's data. */
+  keepPrevious?: boolean;
+}
+
+export type Read<T> = UseQueryResult<T>;
+
+/**
+ * Reads from the app, and again after each change. A hidden screen waits until it is shown.
+ * The key must hold every value that `read` depends on, and `read` must not resolve to undefined.
+ */
+export function useRead<T>(
+  key: QueryKey,
+  read: (app: App) => Promise<T> | T,
+  { follows = 'anything', enabled = true, keepPrevious = false }: ReadOptions = {},
+): Read<T> {
+  const app = useApp();
+  return useQuery({
+    queryKey: key,
+    queryFn: async () => read(app),
+    meta: { follows },
+    enabled,
+    subscribed: use(VisibleContext),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}

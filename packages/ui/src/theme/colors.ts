@@ -1,0 +1,126 @@
+// Widgets draw with these too, so this file imports no React.
+import type { Kind } from '@milestones/core/records/kinds';
+
+export type Scheme = 'light' | 'dark';
+
+export interface Colors {
+  ground: string;
+  surface: string;
+  /** Quiet fills and pressed rows. */
+  shoal: string;
+  ink: string;
+  muted: string;
+  /** Text and icons on a fill of `ink`, `accent`, `danger` or a kind's colour. */
+  inverse: string;
+  rule: string;
+  /** The outline of a control, which unlike a rule has to be seen. */
+  outline: string;
+  accent: string;
+  accentWash: string;
+  danger: string;
+  dangerWash: string;
+  caution: string;
+  cautionWash: string;
+  good: string;
+  scrim: string;
+  /** Behind a full-screen photo, and on top of it, in either scheme. */
+  darkroom: string;
+  onDarkroom: string;
+  kind: Record<Kind, string>;
+  map: {
+    sea: string;
+    /** A wide stroke under the land: the shallows along a coast. */
+    shallows: string;
+    land: string;
+    coast: string;
+    border: string;
+    graticule: string;
+    visited: string;
+    selected: string;
+    route: string;
+    label: string;
+  };
+}
+
+export const COLORS: Readonly<Record<Scheme, Colors>> = {
+  light: {
+    ground: '#F7FAFB',
+    surface: '#FFFFFF',
+    shoal: '#E4F0F5',
+    ink: '#10232F',
+    muted: '#4C616E',
+    inverse: '#FFFFFF',
+    rule: '#CFDBE1',
+    outline: '#788C98',
+    accent: '#A3166A',
+    accentWash: '#FBEAF3',
+    danger: '#B42318',
+    dangerWash: '#FDECEA',
+    caution: '#755300',
+    cautionWash: '#FAF0D2',
+    good: '#1C6E42',
+    scrim: '#07131C80',
+    darkroom: '#000000',
+    onDarkroom: '#FFFFFF',
+    kind: {
+      north: '#1A5DA6',
+      south: '#B2401B',
+      east: '#855F00',
+      west: '#06706C',
+      highest: '#426E1B',
+      farthest: '#6A41B0',
+    },
+    map: {
+      sea: '#E6F3F8',
+      shallows: '#C5E3F0',
+      land: '#F6EAC4',
+      coast: '#5C6F75',
+      border: '#B3A57C',
+      graticule: '#B9D3DF',
+      visited: '#CB5C9B',
+      selected: '#10232F',
+      route: '#A3166A',
+      label: '#33464F',
+    },
+  },
+  dark: {
+    ground: '#07131C',
+    surface: '#0F202C',
+    shoal: '#17303F',
+    ink: '#E9F0F2',
+    muted: '#9DB1BC',
+    inverse: '#07131C',
+    rule: '#263E4D',
+    outline: '#62798A',
+    accent: '#F58AC6',
+    accentWash: '#351A30',
+    danger: '#FF9C8F',
+    dangerWash: '#3A1D1D',
+    caution: '#EBCB7A',
+    cautionWash: '#2F2A17',
+    good: '#79D3A0',
+    scrim: '#000000A6',
+    darkroom: '#000000',
+    onDarkroom: '#FFFFFF',
+    kind: {
+      north: '#86BDF7',
+      south: '#FF9F7A',
+      east: '#E8C160',
+      west: '#5FD1C6',
+      highest: '#A5D376',
+      farthest: '#BFA5F7',
+    },
+    map: {
+      sea: '#0A1B28',
+      shallows: '#12324A',
+      land: '#3A3B31',
+      coast: '#87918B',
+      border: '#6A6A55',
+      graticule: '#1B3546',
+      visited: '#C4609A',
+      selected: '#E9F0F2',
+      route: '#F58AC6',
+      label: '#D3DCDC',
+    },
+  },
+};
