@@ -1,0 +1,51 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import { PROBLEM_STATUS } from '@milestones/protocol/api/problem';
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import manifest from '../../package.json';
+import type { Context } from '../context';
+import type { Log } from '../log';
+import type { Settings } from '../settings';
+import { openApiDocument } from './openapi';
+import { problemOf, sendProblem } from './problems';
+import { addRoutes } from './routes';
+
+export async function createApp(settings: Settings, context: Context, log: Log): Promise<FastifyInstance> {
+  const app = Fastify({ trustProxy: settings.TRUSTED_PROXIES, requestTimeout: 60_000 });
+  app.removeContentTypeParser('text/plain');
+  app.addContentTypeParser('image/jpeg', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
+
+  await app.register(cors, {
+    origin: settings.ALLOWED_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    maxAge: 3600,
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip'],
+    zlibOptions: { level: 3 },
+  });
+
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    const problem = problemOf(error, request);
+    if (PROBLEM_STATUS[problem.code] >= 500) log.fault(error);
+    return sendProblem(reply, problem);
+  });
+  app.setNotFoundHandler((_, reply) =>
+    sendProblem(reply, { code: 'not_found', message: 'There is no such endpoint. See /openapi.json.' }),
+  );
+  app.addHook('onResponse', (request, reply, done) => {
+    log.request({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+
+  addRoutes(app, context);
+  let document: object | undefined;
+  app.get('/openapi.json', () => (document ??= openApiDocument(manifest.version)));
+  return app;
+}

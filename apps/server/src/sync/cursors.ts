@@ -1,0 +1,101 @@
+/**
+ * A cursor names a point in an account's history: the last wipe, the counter, and the random token of the push
+ * that brought the counter there. The token tells a server that was restored from a backup from one that was not,
+ * even after other devices have moved the counter past the same value.
+ */
+import { ProblemError } from '@milestones/protocol/api/problem';
+import type { Position } from '@milestones/protocol/api/sync';
+import { unauthorized } from '../auth/sessions';
+import type { Database } from '../database/tables';
+
+interface Point {
+  /** Milliseconds since 1970, or 0 if the account was never wiped. */
+  wipedAt: number;
+  version: number;
+  token: number;
+}
+
+/** An account at its latest change. */
+export interface Head extends Point {
+  userId: number;
+  createdAt: number;
+  wipeRepeated: boolean;
+}
+
+export const formatCursor = ({ wipedAt, version, token }: Point): string =>
+  [wipedAt, version, token].map((part) => part.toString(36)).join('.');
+
+export const startCursor = (wipedAt: number): string => formatCursor({ wipedAt, version: 0, token: 0 });
+
+export function parseCursor(cursor: string): Point {
+  if (!/^[0-9a-z]{1,9}(\.[0-9a-z]{1,10}){2}$/.test(cursor)) {
+    throw new ProblemError({
+      code: 'invalid_request',
+      message: 'That is not a cursor from this server. Leave it out to start from nothing.',
+    });
+  }
+  const [wipedAt, version, token] = cursor.split('.').map((part) => parseInt(part, 36));
+  return { wipedAt, version, token };
+}
+
+/** With `lock`, other writers to the account wait until the transaction ends, so versions commit in order. */
+export async function readHead(db: Database, userId: number, { lock }: { lock: boolean }): Promise<Head> {
+  const query = db.selectFrom('users').selectAll().where('id', '=', userId);
+  const user = await (lock ? query.forNoKeyUpdate() : query).executeTakeFirst();
+  if (!user) throw unauthorized();
+  return {
+    userId,
+    createdAt: user.created_at.getTime(),
+    wipedAt: user.wiped_at?.getTime() ?? 0,
+    wipeRepeated: user.wipe_repeated,
+    version: user.version,
+    token: user.token,
+  };
+}
+
+/** A wipe older than the account belongs to an earlier account of that address, and has nothing here to delete. */
+export const knowsLostWipe = (point: Point, head: Head): boolean =>
+  point.wipedAt > head.wipedAt && point.wipedAt >= head.createdAt;
+
+async function isInHistory(db: Database, point: Point, head: Head): Promise<boolean> {
+  if (point.wipedAt !== head.wipedAt) return false;
+  if (point.version === 0) return true;
+  if (point.version === head.version) return point.token === head.token;
+  const push = await db
+    .selectFrom('pushes')
+    .select('token')
+    .where('user_id', '=', head.userId)
+    .where('version', '=', point.version)
+    .executeTakeFirst();
+  return push?.token === point.token;
+}
+
+/** Gives the version that the device has pulled up to, or throws where its past is not the server's. */
+export async function checkPosition(
+  db: Database,
+  head: Head,
+  { since, seen }: Position,
+  now: number,
+): Promise<number> {
+  const cursor = startCursor(head.wipedAt);
+  for (const given of new Set([seen, since])) {
+    if (!given) continue;
+    const point = parseCursor(given);
+    if (point.wipedAt < head.wipedAt) {
+      throw new ProblemError({
+        code: 'wiped',
+        message: 'All data was deleted from this account.',
+        cursor,
+        agoMs: Math.max(0, now - head.wipedAt),
+        repeated: head.wipeRepeated,
+      });
+    }
+    if (knowsLostWipe(point, head)) {
+      throw new ProblemError({ code: 'wipe_lost', message: 'A server backup brought deleted data back.' });
+    }
+    if (!(await isInHistory(db, point, head))) {
+      throw new ProblemError({ code: 'restored', message: 'The server was restored from a backup.', cursor });
+    }
+  }
+  return since ? parseCursor(since).version : 0;
+}

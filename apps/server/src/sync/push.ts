@@ -1,0 +1,70 @@
+import { randomInt } from 'node:crypto';
+import { API_LIMITS } from '@milestones/protocol/api/limits';
+import { ProblemError } from '@milestones/protocol/api/problem';
+import { pushSchema, type Facts, type Receipt } from '@milestones/protocol/api/sync';
+import { fixSchema } from '@milestones/protocol/fix';
+import { markSchema } from '@milestones/protocol/marks';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { explain } from '../explain';
+import { dropRemovedThumbnails } from '../thumbnails';
+import { checkPosition, formatCursor, readHead, startCursor } from './cursors';
+import { mergeFixes } from './fix-table';
+import { mergeMarks } from './mark-tables';
+
+const rows = z.custom<unknown[]>(Array.isArray, 'must be a list').default([]);
+
+/** A push whose rows are yet to be checked, so that a bad one can be refused alone. */
+export const uncheckedPushSchema = pushSchema.extend({ fixes: rows, marks: rows });
+export type UncheckedPush = z.infer<typeof uncheckedPushSchema>;
+
+const ROW_LENGTH = 500;
+
+/** Pages are cut by the counter, so a long note raises it by as many rows as it would fill. */
+const weigh = ({ fixes, marks }: Facts): number =>
+  marks.reduce((sum, mark) => sum + Math.ceil(JSON.stringify(mark.value).length / ROW_LENGTH), fixes.length);
+
+function checkRows(body: UncheckedPush): Facts & Pick<Receipt, 'refused'> {
+  if (body.fixes.length + body.marks.length > API_LIMITS.pushRows) {
+    throw new ProblemError({
+      code: 'too_large',
+      message: `A push holds at most ${API_LIMITS.pushRows} rows.`,
+    });
+  }
+  const refused: Receipt['refused'] = [];
+  const accepted = <Row>(list: keyof Facts, schema: z.ZodType<Row>): Row[] =>
+    body[list].flatMap((row, index) => {
+      const parsed = schema.safeParse(row);
+      if (parsed.success) return [parsed.data];
+      refused.push({ list, index, reason: explain(parsed.error, 'row') });
+      return [];
+    });
+  return { fixes: accepted('fixes', fixSchema), marks: accepted('marks', markSchema), refused };
+}
+
+export function push(context: Context, userId: number, body: UncheckedPush): Promise<Receipt> {
+  const { refused, ...facts } = checkRows(body);
+  return context.db.transaction().execute(async (db) => {
+    const before = await readHead(db, userId, { lock: true });
+    const pulled = await checkPosition(db, before, body, context.now());
+
+    const commit = { userId, version: before.version + weigh(facts), token: randomInt(2 ** 47) };
+    const changes = [await mergeFixes(db, commit, facts.fixes), await mergeMarks(db, commit, facts.marks)];
+    const changed = changes.includes(true);
+    if (changed) {
+      await dropRemovedThumbnails(db, userId, facts.marks);
+      const { version, token } = commit;
+      await db
+        .with('logged', (query) => query.insertInto('pushes').values({ user_id: userId, version, token }))
+        .updateTable('users')
+        .set({ version, token })
+        .where('id', '=', userId)
+        .execute();
+    }
+
+    const head = formatCursor(changed ? { ...before, ...commit } : before);
+    // A device that held everything before its push holds everything after it, and is spared its own echo.
+    const cursor = pulled === before.version ? head : body.since || startCursor(before.wipedAt);
+    return { cursor, head, refused };
+  });
+}

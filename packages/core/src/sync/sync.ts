@@ -1,0 +1,69 @@
+export interface Account {
+  email: string;
+  serverUrl: string;
+}
+
+export interface SyncState {
+  /** `off` is signed out. `offline` is signed in, with the server out of reach. */
+  status: 'off' | 'idle' | 'syncing' | 'offline' | 'error';
+  account: Account | null;
+  /** The session ended. Changes stay queued until the user signs in again. */
+  signInNeeded: boolean;
+  /** Rows and thumbnails that wait to go up. */
+  pendingCount: number;
+  refusedCount: number;
+  lastSyncedAt: number | null;
+  /** Why the last attempt failed, written for the user. */
+  error: string | null;
+  /** Set while the whole history is coming down, in rows. The total is an estimate, and 0 before the first page. */
+  restoring: { done: number; total: number } | null;
+  /** This device joined an account that had a history, and the user has yet to say whether it should track. */
+  askTracking: boolean;
+}
+
+/** A row that the server would not take. It stays on this device. */
+export interface RefusedRow {
+  key: string;
+  /** What it is, such as "A note". */
+  subject: string;
+  reason: string;
+}
+
+/** As the user typed them. Without an address, `Sync.serverUrl()` is used. */
+export interface AccountInput {
+  email: string;
+  serverUrl?: string;
+}
+
+/** What becomes of this device's history when it moves to another account. */
+export type HistoryChoice = 'merge' | 'replace';
+
+/** Whatever the user can put right, an unreachable server included, rejects with an `InputError`. */
+export interface Sync {
+  /** The same object until something changes. */
+  state(): SyncState;
+  /** Returns a function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
+  /** The server last used, or else the one that the app was built with. */
+  serverUrl(): string | null;
+  /** Has a code mailed. `leaving` is the other account that this device's history has synced with, if any. */
+  requestCode(input: AccountInput): Promise<{ account: Account; leaving: Account | null }>;
+  /** Resolves once signed in, and the first sync follows. Leaving another account takes a choice. */
+  signIn(account: Account, code: string, history?: HistoryChoice): Promise<void>;
+  /** Works offline. The history and the queue stay on the device. */
+  signOut(): Promise<void>;
+  answerTracking(track: boolean): Promise<void>;
+  /** One attempt, whose outcome shows in the state: it never rejects. A background wake awaits this. */
+  syncNow(): Promise<void>;
+  /** Like `syncNow`, but pulls everything again and joins it with what is here. */
+  restore(): Promise<void>;
+  /** The first few. */
+  refusedRows(): Promise<RefusedRow[]>;
+  retryRefused(): Promise<void>;
+  /** Signed in, the cloud copy goes first, and the device keeps everything unless the server confirms. */
+  deleteAllData(): Promise<{ cloud: boolean }>;
+  /** Deletes the account and its cloud copy, and signs out. The history stays on the device. */
+  deleteAccount(): Promise<void>;
+  /** Stops timers and requests, and waits for work in hand. */
+  close(): Promise<void>;
+}
