@@ -1,8 +1,7 @@
 import type { Region } from '@milestones/atlas/atlas';
-import type { Measurement } from '@milestones/protocol/fix';
 import type { MarkValue } from '@milestones/protocol/marks';
 import type { Reading, Refusal } from '../fixes/reading';
-import type { Undo, Write, WriteOptions } from '../ledger/ledger';
+import type { Undo, WriteOptions } from '../ledger/ledger';
 import type { Kind } from '../records/kinds';
 import type { LocalTime } from '../time/local-time';
 
@@ -27,37 +26,29 @@ export interface DraftOptions {
 /** Where a source puts what it reads, in any order. */
 export interface Stage {
   /**
-   * Of two readings of one fix the better is kept, with its tag.
+   * Gives the reason where the reading is no fix. Of two readings of one fix the better is kept.
    * @param track Tells apart the devices within the import, since speeds are measured within each.
-   * @param tag Comes back on candidates and in `commit`: an asset id, say.
    */
-  add(reading: Reading, track?: string, tag?: string): void;
+  add(reading: Reading, track?: string): Refusal | null;
   /** Counts what never became a reading. */
   setAside(reason: SetAsideReason, count?: number): void;
   /** Marks the track's readings strictly between two times as a flight, whenever they are added. */
   flight(from: number, to: number, track?: string): void;
+  /** If `work` rejects, the tracks that it began and all that it counted are taken back. */
+  attempt<T>(work: () => Promise<T>): Promise<T>;
   /** Cheap: the screen hears of it at the next `pace`. */
   progress(progress: Progress): void;
   /** Await it every few milliseconds of work. It lets the screen draw when that is due, and rejects after Cancel. */
-  pace(): Promise<void>;
-}
-
-export interface TaggedFix extends Measurement {
-  id: string;
-  tag: string;
+  pace: () => Promise<void>;
 }
 
 export interface ImportSource {
+  /** Only files are thinned, and answer to the speed rules. */
   source: 'photo' | 'file';
   /** Names the import among past ones. */
   label: string;
   /** May resolve to remarks for the user, which the review and the result show. */
   read(stage: Stage): Promise<string[] | void>;
-  /**
-   * Runs inside the import's transaction, after its fixes are added.
-   * @param fixes The tagged fixes that thinning kept, whether new or already in the history.
-   */
-  commit?(write: Write, fixes: readonly TaggedFix[], importId: string): Promise<void>;
 }
 
 export interface Report {
@@ -76,8 +67,6 @@ export interface CandidateFix extends LocalTime {
   fixId: string;
   lat: number;
   lon: number;
-  /** Null for a reading without one, and for a fix that was in the history before. */
-  tag: string | null;
 }
 
 export interface RecordCandidate extends CandidateFix {

@@ -9,7 +9,9 @@ export const IMPORT_LIMITS = {
   tracks: 100_000,
   /** Levels of JSON or XML. */
   nesting: 64,
-  /** One text, number or row. A KML line keeps all its coordinates in one text. */
+  /** One line of a CSV or OwnTracks file. */
+  lineBytes: MB,
+  /** One text or number. A KML line keeps all its coordinates in one text. */
   valueBytes: 32 * MB,
   /** The values within one entry of a JSON list, such as the coordinates of a GeoJSON line. */
   entryValues: 8_000_000,

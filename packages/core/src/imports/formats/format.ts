@@ -4,8 +4,10 @@ import type { Reading } from '../../fixes/reading';
 export interface Sink {
   /** @param track Tells apart the devices or recordings within the file. */
   add(reading: Reading, track?: string): void;
+  /** For a long line, whose readings are made later and a few at a time. */
+  addEach(count: number, make: (index: number) => Reading, track?: string): void;
   /** Marks the readings of the file's unnamed track that lie strictly between two times as a flight. */
-  flight(from: number, to: number): void;
+  flight(from: number | null, to: number | null): void;
 }
 
 /** Takes one file's bytes, piece by piece. Both calls throw an `InputError` that names what is wrong with it. */
@@ -14,6 +16,9 @@ export interface Parser {
   /** Gives the name of the format that was found. */
   end(): string;
 }
+
+/** Gives a parser if the file's first few thousand characters are of this format. */
+export type TextFormat = (head: string, sink: Sink) => Parser | null;
 
 /** Names come in lower case and without their namespace prefix. */
 export interface XmlReader {
@@ -35,5 +40,10 @@ export interface JsonFormat {
   name: string;
   /** @param list The key of the list that holds the entry, where it has one. */
   recognises(entry: Json, list: string | undefined): boolean;
-  read(entry: Json, sink: Sink): void;
+  /** @param index Counts the entries of the file. */
+  read(entry: Json, sink: Sink, index: number): void;
 }
+
+/** The items of what should be a list. */
+export const listOf = (value: Json | undefined): readonly (Json | undefined)[] =>
+  Array.isArray(value) ? value : [];

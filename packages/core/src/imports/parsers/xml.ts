@@ -3,6 +3,10 @@ import type { Parser, Sink, XmlFormat, XmlReader } from '../formats/format';
 import { IMPORT_LIMITS } from '../limits';
 import { faults } from './faults';
 
+/** Slips that other apps make, and that cannot change a position or a time. */
+const HARMLESS =
+  /XML declaration|disallowed character\.|outside of root|only one root|undefined entity|malformed comment/;
+
 /** Streams XML to whichever format its root element names. */
 export function openXml(formats: readonly XmlFormat[], sink: Sink): Parser {
   const decoder = new TextDecoder();
@@ -11,6 +15,7 @@ export function openXml(formats: readonly XmlFormat[], sink: Sink): Parser {
   let format: XmlFormat | undefined;
   let reader: XmlReader | undefined;
   let text = '';
+  let sinceTag = 0;
 
   parser.on('opentag', (tag) => {
     const name = tag.name.slice(tag.name.indexOf(':') + 1).toLowerCase();
@@ -20,18 +25,27 @@ export function openXml(formats: readonly XmlFormat[], sink: Sink): Parser {
     reader ??= format.reader(sink);
     reader.open(name, tag.attributes);
     text = '';
+    sinceTag = 0;
   });
   parser.on('text', (more) => (text += more));
+  parser.on('cdata', (more) => (text += more));
   parser.on('closetag', () => {
     reader?.close(path.pop() ?? '', text, path[path.length - 1]);
     text = '';
   });
+  parser.on('error', ({ message }) => {
+    if (HARMLESS.test(message)) return;
+    throw format ? faults.damaged(`it stops being valid XML in line ${parser.line}`) : faults.unknown();
+  });
 
   return {
-    write: (bytes): void => void parser.write(decoder.decode(bytes, { stream: true })),
+    write(bytes): void {
+      // Names often hold a bare "&", and no named entity is part of a number or a time.
+      parser.write(decoder.decode(bytes, { stream: true }).replace(/&(?!#)/g, ' '));
+      if ((sinceTag += bytes.length) > IMPORT_LIMITS.valueBytes) throw faults.valueTooLong();
+    },
     end(): string {
-      if (!format) throw faults.unknown();
-      if (path.length > 0) throw faults.cutOff();
+      if (!format || path.length > 0) throw faults.cutOff();
       return format.name;
     },
   };

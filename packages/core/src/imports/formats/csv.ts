@@ -1,0 +1,75 @@
+import { InputError } from '../../input-error';
+import { findHeader, openTable } from '../parsers/table';
+import { deviceIn, findColumns, readingIn, timeIn, type Columns } from '../values/columns';
+import { metresIn } from '../values/numbers';
+import { dateOrderOf, type DateOrder } from '../values/times';
+import type { Parser, Sink, TextFormat } from './format';
+
+/** Twelve days of a fix every second: after that a date has to show its order. */
+const MOST_WAITING = 1_100_000;
+
+function isHeader(cells: string[]): boolean {
+  const { lat, lon, time, date } = findColumns(cells);
+  // X and Y are a position in a GIS export, but an acceleration in a table with a Z.
+  const named =
+    lat >= 0 && (cells[lat].trim().length > 1 || (Math.max(time, date) >= 0 && !cells.includes('z')));
+  return named && lon >= 0;
+}
+
+const isSummary = (cells: string[]): boolean => cells.some((cell) => /^\s*(total|sum|average)/i.test(cell));
+
+/** Rows wait until some date in the table shows whether the day or the month comes first. */
+function rowReader(columns: Columns, sink: Sink): { read(cells: string[], row: number): void; end(): void } {
+  let order: DateOrder | undefined;
+  let waiting: string[][] = [];
+  let doubt = '';
+
+  function add(cells: string[]): void {
+    const reading = readingIn(cells, columns, order);
+    const isData = reading.time !== null || !(Number.isNaN(reading.lat) || isSummary(cells));
+    if (isData) sink.add(reading, deviceIn(cells, columns));
+    // A row of units may follow the header.
+    else if (!/\d/.test(cells.join()))
+      columns.unitsM = columns.unitsM.map((unit, at) => metresIn(cells[at] ?? '') ?? unit);
+  }
+
+  function end(): void {
+    if (waiting.length > 0)
+      throw new InputError(`${doubt} could be day first or month first. Write dates as 2024-12-31.`);
+  }
+
+  function read(cells: string[], row: number): void {
+    const time = String(timeIn(cells, columns));
+    const shown = dateOrderOf(time);
+    if (shown && waiting.length === 0)
+      doubt = `has a date in row ${row}, “${time.trim().slice(0, 40)}”, that`;
+    if (shown === 'day' || shown === 'month') {
+      if (order && order !== shown)
+        throw new InputError(`${doubt} has its day and month the other way round.`);
+      order = shown;
+      const rows = waiting;
+      waiting = [];
+      rows.forEach(add);
+    }
+    if (order || (shown === null && waiting.length === 0)) add(cells);
+    else if (waiting.push(cells) > MOST_WAITING) end();
+  }
+
+  return { read, end };
+}
+
+/** Any table with a latitude, a longitude and a time, under whichever of their usual names. */
+export const csv: TextFormat = (head, sink): Parser | null => {
+  const header = findHeader(head, isHeader);
+  if (!header) return null;
+  const rows = rowReader(findColumns(header.cells), sink);
+  const table = openTable(header, rows.read);
+  return {
+    write: table.write,
+    end(): string {
+      table.end();
+      rows.end();
+      return 'CSV';
+    },
+  };
+};
