@@ -34,8 +34,11 @@ export interface Colors {
     land: string;
     coast: string;
     border: string;
+    river: string;
     graticule: string;
     visited: string;
+    /** Visited, but not in the period that the map is about. */
+    earlier: string;
     selected: string;
     route: string;
     label: string;
@@ -76,8 +79,10 @@ export const COLORS: Readonly<Record<Scheme, Colors>> = {
       land: '#F6EAC4',
       coast: '#5C6F75',
       border: '#B3A57C',
+      river: '#8FC1DA',
       graticule: '#B9D3DF',
       visited: '#CB5C9B',
+      earlier: '#EBBDBF',
       selected: '#10232F',
       route: '#A3166A',
       label: '#33464F',
@@ -116,8 +121,10 @@ export const COLORS: Readonly<Record<Scheme, Colors>> = {
       land: '#3A3B31',
       coast: '#87918B',
       border: '#6A6A55',
+      river: '#35617D',
       graticule: '#1B3546',
       visited: '#C4609A',
+      earlier: '#6B4857',
       selected: '#E9F0F2',
       route: '#F58AC6',
       label: '#D3DCDC',

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { G, Path, Rect } from 'react-native-svg';
+import { useColors } from '../../theme/theme';
+import type { MapScene } from '../scene';
+import { clamp } from './camera';
+import type { Ground } from './ground';
+import type { Viewport } from './viewport';
+
+interface Props extends Pick<MapScene, 'fills' | 'selected'> {
+  ground: Ground;
+  viewport: Viewport;
+}
+
+export function GroundLayer({ ground, viewport, fills, selected }: Props): ReactElement {
+  const { map } = useColors();
+  // Lines that suit a close view would clog a small map of the world.
+  const weight = clamp(1.4 + 0.38 * Math.log10(viewport.camera.scale), 0.6, 1.3);
+  const outlined = ground.regions.find(({ code }) => code === selected);
+  return (
+    <G fill="none" fillRule="evenodd" strokeLinejoin="round">
+      {ground.horizon ? (
+        <Path d={ground.horizon} fill={map.sea} />
+      ) : (
+        <Rect {...viewport.size} fill={map.sea} />
+      )}
+      <Path d={ground.shallows} stroke={map.shallows} strokeWidth={7 * weight} />
+      {/* The land covers this stroke everywhere but on the seaward side of a coast. */}
+      <Path d={ground.land} stroke={map.coast} strokeWidth={1.5 * weight} strokeLinejoin="bevel" />
+      <G strokeWidth={0.7 * weight} strokeLinejoin="bevel">
+        <Path testID="land" d={ground.land} fill={map.land} stroke={map.border} />
+        {ground.regions.map(
+          ({ code, path }) =>
+            fills?.has(code) && (
+              <Path key={code} testID={`filled-${code}`} d={path} fill={fills.get(code)} stroke={map.land} />
+            ),
+        )}
+        <Path d={ground.rivers} stroke={map.river} strokeWidth={0.8 * weight} />
+        <Path d={ground.stateLines} stroke={map.border} strokeWidth={0.5 * weight} />
+        <Path d={ground.lakes} fill={map.shallows} stroke={map.river} strokeWidth={0.4 * weight} />
+      </G>
+      <Path d={ground.graticule} stroke={map.coast} strokeOpacity={0.22} strokeWidth={0.5} />
+      <Path d={ground.horizon} stroke={map.graticule} />
+      {outlined && (
+        <Path testID={`selected-${selected}`} d={outlined.path} stroke={map.selected} strokeWidth={1.5} />
+      )}
+    </G>
+  );
+}
