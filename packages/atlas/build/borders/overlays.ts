@@ -1,0 +1,30 @@
+import { CONTINENT_CUTS, mainContinentOf } from '../continents';
+import type { Outline } from '../sources/outlines';
+import { readCountryPatches } from './country-patches';
+import { toGrid, type Layer } from './layer';
+
+/** What is painted over the time zones, in order: corrected countries, US states, second continents. */
+export function overlays(states: Outline[]): Layer[] {
+  const patches = readCountryPatches().map(({ replaces, country, timeZone, polygons }): Layer => ({
+    rings: toGrid(polygons),
+    paint: (area) =>
+      replaces.includes(area.country)
+        ? {
+            ...area,
+            country,
+            continent: mainContinentOf(country),
+            timeZone: area.timeZone ?? timeZone ?? null,
+          }
+        : area,
+  }));
+  const usStates = states.map(({ code, polygons }): Layer => ({
+    mosaic: 'states',
+    rings: toGrid(polygons),
+    paint: (area) => (area.country === 'US' && !area.usState ? { ...area, usState: code } : area),
+  }));
+  const continents = CONTINENT_CUTS.map(({ countries, continent, ring }): Layer => ({
+    rings: toGrid([[ring]]),
+    paint: (area) => (area.country && countries.includes(area.country) ? { ...area, continent } : area),
+  }));
+  return [...patches, ...usStates, ...continents];
+}
