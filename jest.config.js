@@ -1,0 +1,43 @@
+// Packages that ship as ES modules only, which jest has to compile like our own source.
+const esModules = ['kysely', '@noble', 'd3-[a-z-]+', 'internmap', 'p-[a-z]+', 'yocto-queue'];
+const nativeModules = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@shopify',
+  'lucide',
+  'standard-navigation',
+];
+
+const compiling = (packages) => [`/node_modules/(?!(${packages.join('|')}))`];
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/packages/ui/**/*.test.tsx', '<rootDir>/apps/phone/**/*.test.{ts,tsx}'],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  transformIgnorePatterns: compiling([...esModules, ...nativeModules]),
+});
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{apps,packages,test,tools}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/apps/phone/'],
+      transform: {
+        '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' }, module: { type: 'commonjs' } }],
+      },
+      transformIgnorePatterns: compiling(esModules),
+    },
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};
