@@ -1,0 +1,96 @@
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Thresholds } from '../records/kinds';
+import { ROWS_AT_ONCE, readColumns } from '../storage/bulk';
+import { E7, thresholdsOfText } from '../storage/fix-rows';
+import type { Database, Tables } from '../storage/schema';
+import type { LocalTime } from '../time/local-time';
+import { AIRBORNE, GROUNDED } from './track';
+
+/** What the record rule needs of a fix. */
+export interface JudgedFix {
+  id: string;
+  takenAt: number;
+  lat: number;
+  lon: number;
+  /** NaN where there is none. */
+  altitudeM: number;
+  track: string;
+  thresholds: Thresholds;
+}
+
+export interface CountedFix extends JudgedFix, LocalTime {
+  area: string;
+}
+
+/** A database, with the one setting that decides which of its fixes count. */
+export interface Counting {
+  db: Database;
+  countFlights: boolean;
+}
+
+/** Later than any fix. Its negative is earlier than any. */
+export const FOREVER = 1e14;
+
+// Spelled out, since SQLite uses a partial index only where it can see the index's own condition.
+export const isPresent = sql<SqlBool>`deleted = 0`;
+
+export function isCounted(countFlights: boolean): RawBuilder<SqlBool> {
+  const passing = sql.raw(countFlights ? `in (${GROUNDED}, ${AIRBORNE})` : `= ${GROUNDED}`);
+  return sql<SqlBool>`${isPresent} and coalesce(verdict = 'count', vetted ${passing})`;
+}
+
+export const countedFixes = ({ db, countFlights }: Counting): SelectQueryBuilder<Tables, 'fixes', object> =>
+  db.selectFrom('fixes').where(isCounted(countFlights));
+
+/**
+ * Counted fixes from one time to another, both included, in (time, id) order: backwards if `to` is the earlier.
+ * Pages start small, because most callers find what they want in the first few fixes.
+ */
+export async function* scanCounted(
+  counting: Counting,
+  from: number,
+  to: number,
+): AsyncGenerator<CountedFix[]> {
+  const [direction, beyond, within] =
+    to >= from ? (['asc', '>', '<='] as const) : (['desc', '<', '>='] as const);
+  let after = { takenAt: from, id: to >= from ? '' : '~' };
+  for (let size = 16; ; size = Math.min(size * 8, ROWS_AT_ONCE)) {
+    const query = countedFixes(counting)
+      .where(sql<SqlBool>`(taken_at, id) ${sql.raw(beyond)} (${after.takenAt}, ${after.id})`)
+      .where('taken_at', within, to)
+      .orderBy('taken_at', direction)
+      .orderBy('id', direction)
+      .limit(size);
+    const names = [
+      'id',
+      'taken_at',
+      'utc_offset_min',
+      'lat_e7',
+      'lon_e7',
+      'altitude_cm',
+      'track',
+      'area',
+      'thresholds',
+    ] as const;
+    const columns = await readColumns(counting.db, query, names);
+    const page = columns.id.map((id, at): CountedFix => ({
+      id,
+      takenAt: columns.taken_at[at],
+      utcOffsetMin: columns.utc_offset_min[at],
+      lat: columns.lat_e7[at] / E7,
+      lon: columns.lon_e7[at] / E7,
+      altitudeM: (columns.altitude_cm[at] ?? NaN) / 100,
+      track: columns.track[at],
+      area: columns.area[at],
+      thresholds: thresholdsOfText(columns.thresholds[at]),
+    }));
+    if (page.length > 0) yield page;
+    if (page.length < size) return;
+    after = page[size - 1];
+  }
+}
+
+export async function firstCounted(counting: Counting): Promise<CountedFix | null> {
+  for await (const [first] of scanCounted(counting, -FOREVER, FOREVER)) return first;
+  return null;
+}

@@ -1,0 +1,123 @@
+/** Finds flights by speed. Positions here are places in `order`, which lists a track's fixes without its spikes. */
+import type { Borders } from '@milestones/atlas/atlas';
+import { AIRBORNE, hoursBetween, kmAtMost, kmBetween, kmhBetween, reportedKmh, type Track } from './track';
+
+export type Airports = Pick<Borders, 'airportAt'>;
+
+export const FLIGHT_KMH = 400;
+/** Nothing on a climb or an approach is slower. */
+export const TAKEOFF_KMH = 150;
+const FLIGHT_HOURS = 10 / 60;
+const FLIGHT_KM = 100;
+const CLIMB_HOURS = 0.5;
+// Over less time, the scatter of two positions can pass for speed.
+const STEADY_HOURS = 1 / 60;
+const LINGERING_KM = 5;
+const ELSEWHERE_KM = 50;
+const TURNAROUND_HOURS = 1 / 3;
+const CRUISE_KMH = 800;
+const FAST_CRUISE_KMH = 1000;
+const ABOVE_ANY_AIRPORT_M = 5000;
+const ABOVE_THE_RUNWAY_M = 250;
+
+interface Run {
+  first: number;
+  last: number;
+}
+
+type Step = 1 | -1;
+
+/** The nearest place in one direction that is far enough in time to measure a speed against, or −1. */
+export function steadyNeighbour(track: Track, order: Int32Array, at: number, step: Step): number {
+  for (let other = at + step; other >= 0 && other < order.length; other += step) {
+    if (hoursBetween(track, order[at], order[other]) >= STEADY_HOURS) return other;
+  }
+  return -1;
+}
+
+export function isAtAirport(track: Track, fix: number, airports: Airports): boolean {
+  const airport = airports.airportAt(track.lat[fix], track.lon[fix]);
+  return airport !== null && !(track.altitudeM[fix] > (airport.elevationM ?? Infinity) + ABOVE_THE_RUNWAY_M);
+}
+
+/** Hours between two fixes that flying from one to the other does not account for. */
+const spareHours = (track: Track, a: number, b: number, cruiseKmh: number): number =>
+  hoursBetween(track, a, b) - kmBetween(track, a, b) / cruiseKmh;
+
+export const hadTimeToLand = (track: Track, from: number, to: number): boolean =>
+  spareHours(track, from, to, FAST_CRUISE_KMH) >= TURNAROUND_HOURS;
+
+/** Speed is taken across ten minutes at a time, so that neither scatter nor rounded times make a train fly. */
+function fastRuns(track: Track, order: Int32Array): Run[] {
+  const runs: (Run & { km: number })[] = [];
+  for (let first = 0, last = 0; first < order.length; first++) {
+    while (last < order.length && hoursBetween(track, order[first], order[last]) < FLIGHT_HOURS) last++;
+    if (last === order.length) break;
+    const needed = FLIGHT_KMH * hoursBetween(track, order[first], order[last]);
+    if (kmAtMost(track, order[first], order[last]) <= needed) continue;
+    if (kmBetween(track, order[first], order[last]) <= needed) continue;
+    let run = runs[runs.length - 1];
+    if (!run || first > run.last) runs.push((run = { first, last, km: 0 }));
+    run.last = last;
+    run.km = Math.max(run.km, kmBetween(track, order[run.first], order[last]));
+  }
+  return runs.filter(({ km }) => km >= FLIGHT_KM);
+}
+
+/** Follows the climb back, or the approach on, from one end of a fast run. */
+function groundward(track: Track, order: Int32Array, end: number, step: Step): number {
+  let at = end;
+  while (hoursBetween(track, order[end], order[at]) < CLIMB_HOURS) {
+    const steady = steadyNeighbour(track, order, at, step);
+    const other = steady < 0 ? at + step : steady;
+    if (other < 0 || other >= order.length || !(kmhBetween(track, order[at], order[other]) > TAKEOFF_KMH))
+      break;
+    at += step;
+  }
+  return at;
+}
+
+function isLingering(track: Track, order: Int32Array, at: number, step: Step): boolean {
+  const other = steadyNeighbour(track, order, at, step);
+  if (other < 0) return false;
+  const [a, b] = [order[at], order[other]];
+  return kmBetween(track, a, b) < LINGERING_KM && kmhBetween(track, a, b) < TAKEOFF_KMH;
+}
+
+/** Whether a fix within a flight is its departure, its arrival or a layover. */
+function isOnTheGround(track: Track, order: Int32Array, run: Run, at: number, airports: Airports): boolean {
+  const fix = order[at];
+  if (track.altitudeM[fix] > ABOVE_ANY_AIRPORT_M || reportedKmh(track, fix) > FLIGHT_KMH) return false;
+
+  if (
+    isLingering(track, order, at, -1) ||
+    isLingering(track, order, at, 1) ||
+    isAtAirport(track, fix, airports)
+  ) {
+    let [before, after] = [at, at];
+    while (before >= run.first && kmBetween(track, fix, order[before]) < ELSEWHERE_KM) before--;
+    while (after <= run.last && kmBetween(track, fix, order[after]) < ELSEWHERE_KM) after++;
+    if (before < run.first || after > run.last) return true;
+    // In mid-flight this could be an airport flown over, or a frozen position: a stop must have taken time.
+    const spare =
+      spareHours(track, order[before], fix, FAST_CRUISE_KMH) +
+      spareHours(track, fix, order[after], FAST_CRUISE_KMH);
+    return spare >= TURNAROUND_HOURS;
+  }
+
+  // In a sparse track, the fix next to a flight may be at a home or a hotel.
+  if ((at !== run.first && at !== run.last) || reportedKmh(track, fix) > TAKEOFF_KMH) return false;
+  return spareHours(track, fix, order[at === run.first ? at + 1 : at - 1], CRUISE_KMH) >= TURNAROUND_HOURS;
+}
+
+export function markFlights(track: Track, order: Int32Array, airports: Airports, verdicts: Uint8Array): void {
+  for (const fast of fastRuns(track, order)) {
+    const run = {
+      first: groundward(track, order, fast.first, -1),
+      last: groundward(track, order, fast.last, 1),
+    };
+    for (let at = run.first; at <= run.last; at++) {
+      if (!isOnTheGround(track, order, run, at, airports)) verdicts[order[at]] = AIRBORNE;
+    }
+  }
+}

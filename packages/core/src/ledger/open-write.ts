@@ -1,0 +1,117 @@
+import type { Fix } from '@milestones/protocol/fix';
+import { markSchema } from '@milestones/protocol/marks';
+import { isPresent } from '../fixes/counted';
+import { fixId, parseEventId } from '../ids';
+import { InputError } from '../input-error';
+import { readAnnotated } from '../records/annotated';
+import { startOver } from '../replay/start-over';
+import { readScope } from '../settings/account-settings';
+import { ROWS_AT_ONCE, anyOf, inChunks } from '../storage/bulk';
+import type { Write } from './ledger';
+import type { Stamps } from './stamps';
+import { storeFixes, type Writing } from './store-fixes';
+import { storeMarks } from './store-marks';
+
+export function openWrite(writing: Writing, stamps: Stamps, onErase: () => void): Write {
+  const { db, stale, changed } = writing;
+  return {
+    db,
+    stamp: () => stamps.next(),
+
+    async addFixes(measurements, { source, track, importId }) {
+      const { thresholdLatDeg, thresholdLonDeg, thresholdAltM } = await readScope(db);
+      const stamp = stamps.next();
+      // Under the held stamp, only the measurement can win.
+      const offer = (fix: Fix, held: Fix): Fix =>
+        held.deleted || source === 'manual' ? fix : { ...fix, stamp: held.stamp };
+      let added = 0;
+      for (const chunk of inChunks(measurements)) {
+        // Field by field, since spreading a million objects takes seconds.
+        const fixes = chunk.map((measured): Fix => ({
+          id: fixId(measured.takenAt, measured.lat, measured.lon),
+          lat: measured.lat,
+          lon: measured.lon,
+          takenAt: measured.takenAt,
+          utcOffsetMin: measured.utcOffsetMin,
+          sequence: measured.sequence,
+          altitudeM: measured.altitudeM,
+          accuracyM: measured.accuracyM,
+          verticalAccuracyM: measured.verticalAccuracyM,
+          speedMps: measured.speedMps,
+          flight: measured.flight,
+          source,
+          track,
+          importId,
+          thresholdLatDeg,
+          thresholdLonDeg,
+          thresholdAltM,
+          deleted: false,
+          stamp,
+        }));
+        added += await storeFixes(writing, fixes, { queue: true, offer });
+      }
+      return added;
+    },
+
+    async removeImport(importId) {
+      const annotated = anyOf((await readAnnotated(db)).flatMap((id) => parseEventId(id)?.fixId ?? []));
+      const imported = db
+        .selectFrom('fixes')
+        .select('row')
+        .where(isPresent)
+        .where('import_id', '=', importId);
+      const tombstone = { deleted: 1, stamp: stamps.next(), queued_at: writing.now } as const;
+      let removed = 0;
+      for (let after = 0, more = true; more;) {
+        const page = imported
+          .where('row', '>', after)
+          .where('id', 'not in', annotated)
+          .orderBy('row')
+          .limit(ROWS_AT_ONCE);
+        const rows = await db
+          .updateTable('fixes')
+          .set(tombstone)
+          .where('row', 'in', page)
+          .returning(['row', 'taken_at', 'source', 'track'])
+          .execute();
+        for (const row of rows) {
+          stale.touchFix(row);
+          after = Math.max(after, row.row);
+        }
+        removed += rows.length;
+        more = rows.length === ROWS_AT_ONCE;
+      }
+      if (removed > 0) changed.facts = changed.queued = true;
+      return { removed, kept: (await imported.where('id', 'in', annotated).execute()).length };
+    },
+
+    async setMark(entity, id, field, value) {
+      const mark = markSchema.safeParse({ entity, id, field, value, stamp: stamps.next() });
+      if (!mark.success)
+        throw new InputError(`That cannot be saved. ${mark.error.issues[0].message}.`, field);
+      await storeMarks(writing, [mark.data], true);
+    },
+
+    async merge({ fixes = [], marks = [] }, { queue }) {
+      for (const fix of fixes) stamps.observe(fix.stamp);
+      for (const mark of marks) stamps.observe(mark.stamp);
+      await storeMarks(writing, marks, queue);
+      await storeFixes(writing, fixes, { queue });
+    },
+
+    async erase(options) {
+      for (const table of ['fixes', 'marks'] as const) {
+        const all = db.deleteFrom(table);
+        const older =
+          options &&
+          all.where(({ or, eb }) =>
+            or([eb('queued_at', 'is', null), eb('queued_at', '<=', options.keepWrittenAfter)]),
+          );
+        await (older ?? all).execute();
+      }
+      await startOver(db, stale, writing.borders);
+      changed.facts = true;
+      onErase();
+    },
+  };
+}

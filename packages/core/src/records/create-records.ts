@@ -1,0 +1,105 @@
+import type { PlaceLookup } from '@milestones/atlas/atlas';
+import { LIMITS } from '@milestones/protocol/limits';
+import { eventId } from '../ids';
+import { InputError } from '../input-error';
+import type { Ledger, Write } from '../ledger/ledger';
+import { setUndoably } from '../ledger/undoable';
+import { readScope, reading, type Scope } from '../settings/account-settings';
+import { fixOfRow, fromHundredths } from '../storage/fix-rows';
+import { typedText } from '../text/typed-text';
+import { ALL_KINDS, TOLERANCE, byKind, type Kind } from './kinds';
+import { nextGoal } from './next-goal';
+import { readPeriodBests } from './period-bests';
+import { eventsOfRows, findEventRow } from './read-events';
+import type { RecordEvent, Records } from './records';
+import { dismissalOf, findStayEdge, stayOf, type Dismissal } from './stay';
+import { standingEvents } from './stored-events';
+import { sql } from 'kysely';
+
+/** The mark holds the stay as it is now, so that no fix arriving in the middle of it can bring part of it back. */
+async function dismiss(write: Write, id: string): Promise<Dismissal> {
+  const scope = await readScope(write.db);
+  const event = await findEventRow(scope, id);
+  if (!event) throw new InputError('This record is no longer in your history.');
+  const row = await write.db
+    .selectFrom('fixes')
+    .selectAll()
+    .where('id', '=', event.fix_id)
+    .executeTakeFirstOrThrow();
+  const fix = fixOfRow(row);
+  const judged = {
+    ...fix,
+    takenAt: row.taken_at,
+    altitudeM: fromHundredths(row.altitude_cm) ?? NaN,
+    thresholds: fix,
+  };
+  const dismissal = dismissalOf(judged, event.kind, write.stamp(), false);
+  // An outdone event has no place for a twin to take, and its stay may hold the record that outdid it.
+  if (event.outdone) return { ...dismissal, threshold: TOLERANCE };
+  const stay = stayOf(fix.id, event.kind, dismissal, scope.home);
+  const [start, end] = [await findStayEdge(scope, stay, 'from'), await findStayEdge(scope, stay, 'to')];
+  return { ...dismissal, from: start.at, to: end.at };
+}
+
+export function createRecords(ledger: Ledger, places: PlaceLookup): Records {
+  const { db } = ledger;
+
+  async function current(scope: Scope): Promise<Record<Kind, RecordEvent | null>> {
+    const standing = await standingEvents(scope.db);
+    const events = await eventsOfRows(
+      scope,
+      places,
+      ALL_KINDS.flatMap((kind) => standing[kind] ?? []),
+    );
+    return byKind((kind) => events.find((event) => event.kind === kind) ?? null);
+  }
+
+  return {
+    current: () => reading(db, current),
+
+    get: (id) =>
+      reading(db, async (scope) => {
+        const row = await findEventRow(scope, id);
+        return row ? (await eventsOfRows(scope, places, [row]))[0] : null;
+      }),
+
+    async steps(kind) {
+      const rows = await db
+        .selectFrom('record_events')
+        .select(['fix_id', 'taken_at', 'utc_offset_min', 'value'])
+        .where('kind', '=', kind)
+        .orderBy('taken_at')
+        .orderBy('fix_id')
+        .execute();
+      return rows.map((row) => ({
+        eventId: eventId(row.fix_id, kind),
+        takenAt: row.taken_at,
+        utcOffsetMin: row.utc_offset_min,
+        value: row.value,
+      }));
+    },
+
+    async setNote(id, note) {
+      const text = typedText(note, LIMITS.noteLength, 'note');
+      await ledger.write((write) => write.setMark('record_events', id, 'note', text));
+    },
+
+    remove: (id) =>
+      setUndoably(ledger, { entity: 'record_events', id, field: 'dismissal' }, (write) => dismiss(write, id)),
+
+    bests: (range) => reading(db, (scope) => readPeriodBests(scope, places, range)),
+
+    async months() {
+      const { rows } = await sql<{ month: string }>`
+        select distinct strftime('%Y-%m', local_day * 86400, 'unixepoch') as month
+        from spans where left_behind = 0 order by month desc`.execute(db);
+      return rows.map(({ month }) => month);
+    },
+
+    next: (kind) =>
+      reading(db, async (scope) => {
+        const record = (await current(scope))[kind];
+        return record && nextGoal(record, scope, await places.wellKnown());
+      }),
+  };
+}

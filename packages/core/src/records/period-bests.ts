@@ -1,0 +1,59 @@
+import type { PlaceLookup } from '@milestones/atlas/atlas';
+import { scanCounted, type CountedFix } from '../fixes/counted';
+import { readSpots } from '../fixes/spots';
+import { eventId } from '../ids';
+import { bestOf, daysOf, readTravelledSpans, type Span } from '../replay/spans';
+import type { Scope } from '../settings/account-settings';
+import type { DateRange } from '../time/period';
+import { readStays } from './dismissed-stays';
+import { isDismissed, type Valued } from './judge';
+import { ALL_KINDS, KINDS, TOLERANCE, byKind, type Kind } from './kinds';
+import { findEventRow } from './read-events';
+import type { PeriodBest } from './records';
+import type { Stay } from './stay';
+import { standingEvents } from './stored-events';
+
+/** Reads the most promising span first, and another only where a dismissal took that one's best away. */
+async function bestIn(
+  scope: Scope,
+  kind: Kind,
+  spans: Span[],
+  stays: Stay[],
+): Promise<Valued<CountedFix> | null> {
+  let best = null as Valued<CountedFix> | null;
+  const valued = spans.filter((span) => bestOf(span, kind) > -Infinity);
+  for (const span of valued.sort((a, b) => bestOf(b, kind) - bestOf(a, kind))) {
+    if (best && bestOf(span, kind) <= best.value) break;
+    for await (const page of scanCounted(scope, span.firstAt, span.lastAt)) {
+      for (const fix of page) {
+        const value = KINDS[kind].value(fix.lat, fix.lon, fix.altitudeM, scope.home);
+        const better = fix.track === span.track && value > (best?.value ?? -Infinity);
+        if (better && !isDismissed(stays, kind, fix, value)) best = { fix, value };
+      }
+    }
+  }
+  return best;
+}
+
+export async function readPeriodBests(
+  scope: Scope,
+  places: PlaceLookup,
+  range: DateRange,
+): Promise<Record<Kind, PeriodBest | null>> {
+  const spans = await readTravelledSpans(scope.db, daysOf(range));
+  const [stays, standing] = [await readStays(scope), await standingEvents(scope.db)];
+  const bests = byKind((): PeriodBest | null => null);
+  for (const kind of ALL_KINDS) {
+    const best = await bestIn(scope, kind, spans, stays);
+    if (!best) continue;
+    const id = eventId(best.fix.id, kind);
+    bests[kind] = {
+      kind,
+      value: best.value,
+      spot: (await readSpots(scope.db, places, [best.fix.id]))(best.fix.id),
+      eventId: (await findEventRow(scope, id)) ? id : null,
+      beyondRecord: best.value > (standing[kind]?.value ?? Infinity) + TOLERANCE,
+    };
+  }
+  return bests;
+}

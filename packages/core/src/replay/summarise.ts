@@ -1,0 +1,112 @@
+import { distanceKm, type Position } from '@milestones/atlas/distance';
+import { countedFixes, isPresent } from '../fixes/counted';
+import { ALL_KINDS, KINDS } from '../records/kinds';
+import type { Scope } from '../settings/account-settings';
+import { insertRows, readColumns, type Columns } from '../storage/bulk';
+import { E7, thresholdsOfText, type FixRow } from '../storage/fix-rows';
+import { localDay, utcDay } from '../time/local-time';
+import { AWAY_KM } from '../trips/find-trips';
+import { pagesOfDays } from './pages';
+import { rowOfSpan, type Span } from './spans';
+import type { Stretch } from './stale';
+
+const NAMES = [
+  'taken_at',
+  'utc_offset_min',
+  'lat_e7',
+  'lon_e7',
+  'altitude_cm',
+  'track',
+  'area',
+  'thresholds',
+] as const;
+const RULES = ALL_KINDS.map((kind) => KINDS[kind]);
+
+interface OpenSpan extends Span {
+  bests: number[];
+  reaches: number[];
+  farthestKm: number;
+}
+
+/** `fixes` are whole UTC days of counted fixes, in order. */
+function spansOf(fixes: Columns<Pick<FixRow, (typeof NAMES)[number]>>, scope: Scope): Span[] {
+  const spans: Span[] = [];
+  const open = new Map<string, OpenSpan>();
+  let today = { day: NaN, home: null as Position | null };
+  let thresholds = { text: '', byKind: [0] };
+
+  for (let at = 0; at < fixes.taken_at.length; at++) {
+    const time = fixes.taken_at[at];
+    const lat = fixes.lat_e7[at] / E7;
+    const lon = fixes.lon_e7[at] / E7;
+    const track = fixes.track[at];
+    const area = fixes.area[at];
+    const day = localDay(time, fixes.utc_offset_min[at]);
+    if (day !== today.day) today = { day, home: scope.homeOn(day) };
+    const km = today.home ? distanceKm(today.home.lat, today.home.lon, lat, lon) : 0;
+    const away = km > AWAY_KM;
+
+    let span = open.get(track);
+    if (span?.utcDay !== utcDay(time) || span.localDay !== day || span.area !== area || span.away !== away) {
+      const previous = spans[spans.length - 1];
+      span = {
+        utcDay: utcDay(time),
+        position: previous?.utcDay === utcDay(time) ? previous.position + 1 : 0,
+        localDay: day,
+        track,
+        area,
+        firstAt: time,
+        lastAt: time,
+        lat,
+        lon,
+        farthestKm: km,
+        away,
+        leftBehind: false,
+        bests: RULES.map(() => -Infinity),
+        reaches: RULES.map(() => -Infinity),
+      };
+      open.set(track, span);
+      spans.push(span);
+    }
+
+    span.lastAt = time;
+    if (km > span.farthestKm) {
+      span.farthestKm = km;
+      span.lat = lat;
+      span.lon = lon;
+    }
+    const text = fixes.thresholds[at];
+    if (text !== thresholds.text) {
+      thresholds = { text, byKind: RULES.map((rules) => rules.threshold(thresholdsOfText(text))) };
+    }
+    const altitudeM = (fixes.altitude_cm[at] ?? NaN) / 100;
+    for (let kind = 0; kind < RULES.length; kind++) {
+      const value = RULES[kind].value(lat, lon, altitudeM, scope.home);
+      const reach = value - thresholds.byKind[kind];
+      if (value > span.bests[kind]) span.bests[kind] = value;
+      if (reach > span.reaches[kind]) span.reaches[kind] = reach;
+    }
+  }
+  return spans;
+}
+
+/** Makes the spans of the days in a stretch again, telling `onPage` the time that it has come to. */
+export async function summarise(
+  scope: Scope,
+  stretch: Stretch,
+  onPage: (time: number) => void,
+): Promise<void> {
+  const { db } = scope;
+  await db
+    .deleteFrom('spans')
+    .where('utc_day', '>=', utcDay(stretch.from))
+    .where('utc_day', '<=', utcDay(stretch.to))
+    .execute();
+  // Cutting pages by all present fixes reads only the index, where the counted ones would take the rows too.
+  for await (const { from, to } of pagesOfDays(db.selectFrom('fixes').where(isPresent), stretch)) {
+    const query = countedFixes(scope).where('taken_at', '>=', from).where('taken_at', '<=', to);
+    const fixes = await readColumns(db, query.orderBy('taken_at').orderBy('id'), NAMES);
+    await insertRows(db, 'spans', spansOf(fixes, scope).map(rowOfSpan));
+    onPage(to);
+  }
+}

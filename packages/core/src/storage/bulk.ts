@@ -1,0 +1,56 @@
+/**
+ * Many rows in one statement. They cross to SQLite and back as one JSON text, which on a phone and in a browser
+ * costs far less than a value at a time. SQLite may round a fraction in JSON, so only text and integers go this way.
+ */
+import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from './schema';
+
+/** Few enough that making one statement's text never holds up a frame. */
+export const ROWS_AT_ONCE = 2000;
+
+export function* inChunks<T>(items: readonly T[], size = ROWS_AT_ONCE): Generator<T[]> {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
+
+/** The right-hand side of `in`, for any number of values. */
+export const anyOf = <T extends string | number>(values: readonly T[]): RawBuilder<T> =>
+  sql<T>`(select value from json_each(${JSON.stringify(values)}))`;
+
+/** Rows must all have the same keys. With `upsertBy`, a row that is there already is overwritten. */
+export async function insertRows<Table extends keyof Tables>(
+  db: Database,
+  table: Table,
+  rows: readonly Insertable<Tables[Table]>[],
+  upsertBy?: keyof Tables[Table] & string,
+): Promise<void> {
+  for (const chunk of inChunks(rows as readonly Record<string, unknown>[])) {
+    const [first] = chunk;
+    const names = Object.keys(first);
+    // Most columns of an import hold one value throughout, and binding it once halves the work.
+    const varying = names.filter((name) => chunk.some((row) => row[name] !== first[name]));
+    const values = names.map((name) =>
+      varying.includes(name) ? sql.raw(`value ->> ${varying.indexOf(name)}`) : first[name],
+    );
+    const tuples = JSON.stringify(chunk.map((row) => varying.map((name) => row[name])));
+    const overwrite = upsertBy
+      ? `where true on conflict (${upsertBy}) do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`
+      : '';
+    await sql`insert into ${sql.table(table)} (${sql.raw(names.join())})
+      select ${sql.join(values)} from json_each(${tuples}) ${sql.raw(overwrite)}`.execute(db);
+  }
+}
+
+export type Columns<Row> = { [Name in keyof Row]: Row[Name][] };
+
+/** The named columns of a query's rows, in its order, each as an array. */
+export async function readColumns<Table extends keyof Tables, Name extends keyof Tables[Table] & string>(
+  db: Database,
+  query: SelectQueryBuilder<Tables, Table, unknown>,
+  names: readonly Name[],
+): Promise<Columns<Pick<Tables[Table], Name>>> {
+  const arrays = sql.raw(names.map((name) => `json_group_array(${name}) as ${name}`).join());
+  const rows = query.select(names.map((name) => sql.raw(name).as(name)));
+  const result = await sql<Record<Name, string>>`select ${arrays} from ${rows}`.execute(db);
+  const columns = names.map((name): [Name, unknown] => [name, JSON.parse(result.rows[0][name])]);
+  return Object.fromEntries(columns) as Columns<Pick<Tables[Table], Name>>;
+}

@@ -1,0 +1,45 @@
+import type { Entity, Field, Mark, MarkValue } from '@milestones/protocol/marks';
+import { anyOf } from './bulk';
+import type { Database, MarksTable } from './schema';
+
+export const markOfRow = ({ entity, id, field, value, stamp }: Omit<MarksTable, 'queued_at'>): Mark =>
+  ({ entity, id, field, stamp, value: JSON.parse(value ?? 'null') as unknown }) as Mark;
+
+export const rowOfMark = (
+  { entity, id, field, value, stamp }: Mark,
+  queuedAt: number | null,
+): MarksTable => ({
+  entity,
+  id,
+  field,
+  value: value === null ? null : JSON.stringify(value),
+  stamp,
+  queued_at: queuedAt,
+});
+
+/** One field's values by id, without the tombstones: for some ids, or for all. */
+export async function readMarks<E extends Entity, F extends Field<E>>(
+  db: Database,
+  entity: E,
+  field: F,
+  ids?: readonly string[],
+): Promise<Map<string, MarkValue<E, F>>> {
+  const all = db
+    .selectFrom('marks')
+    .select(['id', 'value'])
+    .where('entity', '=', entity as Entity)
+    .where('field', '=', field as string)
+    .where('value', 'is not', null)
+    .$narrowType<{ value: string }>();
+  const rows = await (ids ? all.where('id', 'in', anyOf(ids)) : all).execute();
+  return new Map(rows.map(({ id, value }) => [id, JSON.parse(value) as MarkValue<E, F>]));
+}
+
+export async function readMark<E extends Entity, F extends Field<E>>(
+  db: Database,
+  entity: E,
+  id: string,
+  field: F,
+): Promise<MarkValue<E, F> | null> {
+  return (await readMarks(db, entity, field, [id])).get(id) ?? null;
+}
