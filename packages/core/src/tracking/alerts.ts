@@ -1,0 +1,112 @@
+import type { Atlas } from '@milestones/atlas/atlas';
+import { firstCounted } from '../fixes/counted';
+import { visitId } from '../ids';
+import type { JournalPorts } from '../journal';
+import type { Ledger, News } from '../ledger/ledger';
+import type { Notice } from '../ports/notifications';
+import { ALL_KINDS, type Kind } from '../records/kinds';
+import type { RecordEvent, Records } from '../records/records';
+import { countRegions } from '../regions/regions';
+import type { Settings } from '../settings/settings';
+import { deviceState } from '../storage/device-state';
+import { createFormat, type Format } from '../text/format';
+import { localDate, type LocalDate } from '../time/local-time';
+import { recordsNotice, regionNotice } from './notices';
+
+/** Neither rejects: the fix is saved by then, and must not be taken for lost. */
+export interface Alerts {
+  /** Tells the user of this news, and of whatever was held and still stands. */
+  announce(news: News): Promise<void>;
+  /** Keeps news from a fix that is in doubt for the next announcement. */
+  hold(news: News): Promise<void>;
+}
+
+interface Waiting {
+  eventIds: string[];
+  visitIds: string[];
+}
+
+const NOTHING: Waiting = { eventIds: [], visitIds: [] };
+// Only a kind's last event is ever announced, so older ones matter only while the later may be withdrawn.
+const MOST_HELD = 200;
+
+const held = deviceState('held-alerts', NOTHING);
+const lastSounded = deviceState<Partial<Record<Kind, LocalDate>>>('sounded-alerts', {});
+
+export function createAlerts(
+  {
+    ledger,
+    atlas,
+    settings,
+    records,
+  }: { ledger: Ledger; atlas: Atlas; settings: Settings; records: Records },
+  { errors, notifications, system }: JournalPorts,
+): Alerts {
+  const { db } = ledger;
+
+  const adding = (waiting: Waiting, news: News): Waiting => ({
+    eventIds: [
+      ...waiting.eventIds,
+      ...news.records.flatMap(({ eventId, first }) => (first ? [] : eventId)),
+    ].slice(-MOST_HELD),
+    visitIds: [
+      ...new Set([
+        ...waiting.visitIds,
+        ...news.regions.map(({ region }) => visitId(region.level, region.code)),
+      ]),
+    ],
+  });
+  const isEmpty = ({ eventIds, visitIds }: Waiting): boolean => eventIds.length + visitIds.length === 0;
+
+  async function ofRecords(eventIds: string[], format: Format): Promise<Notice[]> {
+    if (eventIds.length === 0) return [];
+    const current = await records.current();
+    const events = ALL_KINDS.flatMap((kind) => current[kind] ?? []).filter(({ id }) => eventIds.includes(id));
+    if (events.length === 0) return [];
+    const sounded = await lastSounded.get(db);
+    const dayOf = (event: RecordEvent): [Kind, LocalDate] => [event.kind, localDate(event.spot)];
+    const sound = events.map(dayOf).some(([kind, date]) => sounded[kind] !== date);
+    if (sound) await lastSounded.set(db, { ...sounded, ...Object.fromEntries(events.map(dayOf)) });
+    return [recordsNotice(events, sound, format, atlas.regions)];
+  }
+
+  async function ofRegions(visitIds: string[], countFlights: boolean, format: Format): Promise<Notice[]> {
+    if (visitIds.length === 0) return [];
+    const first = await firstCounted({ db, countFlights });
+    const visits = (await db.selectFrom('region_visits').selectAll().execute()).map((row) => ({
+      id: visitId(row.level, row.code),
+      region: atlas.regions.get(row.level, row.code),
+      fixId: row.fix_id,
+    }));
+    return visits
+      .filter(({ id, fixId }) => visitIds.includes(id) && fixId !== first?.id)
+      .map((visit) => regionNotice(visit, countRegions(visits), format));
+  }
+
+  async function announce(news: News): Promise<void> {
+    const before = await held.get(db);
+    const due = adding(before, news);
+    if (isEmpty(due)) return;
+    if (!isEmpty(before)) await held.set(db, NOTHING);
+    const { notifyRecords, units, countFlights } = await settings.get();
+    if (!notifyRecords) return;
+    const format = createFormat(system.locale(), units);
+    const notices = [
+      ...(await ofRegions(due.visitIds, countFlights, format)),
+      ...(await ofRecords(due.eventIds, format)),
+    ];
+    for (const notice of notices) await notifications.show(notice);
+  }
+
+  async function hold(news: News): Promise<void> {
+    if (!isEmpty(adding(NOTHING, news))) await held.set(db, adding(await held.get(db), news));
+  }
+
+  ledger.subscribe(async ({ erased }) => {
+    if (!erased) return;
+    await Promise.all([notifications.withdrawAll(), held.set(db, NOTHING), lastSounded.set(db, {})]);
+  });
+
+  const report = (error: unknown): void => errors.report(error);
+  return { announce: (news) => announce(news).catch(report), hold: (news) => hold(news).catch(report) };
+}
