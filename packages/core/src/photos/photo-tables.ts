@@ -16,10 +16,10 @@ type PhotoTables = {
     lon_e7: number | null;
     taken_at: number | null;
     header_read: 0 | 1;
-    altitude_m: number | null;
+    altitude_cm: number | null;
   };
-  /** The originals of photos that were attached on this device. */
-  photo_links: { photo_ref_id: string; asset_id: string };
+  /** The photos that were attached on this device. `picture` is a hash of the thumbnail made then. */
+  photo_links: { photo_ref_id: string; asset_id: string | null; picture: string };
 };
 
 export const withPhotoTables = (db: Database): Kysely<Tables & PhotoTables> => db.withTables<PhotoTables>();

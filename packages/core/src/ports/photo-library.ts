@@ -29,7 +29,7 @@ export interface PhotoLibrary {
   request(): Promise<void>;
   /** Lets the user change a limited selection. It may resolve before they finish. */
   chooseMore(): Promise<void>;
-  /** Oldest first. A page that is not full is the last. */
+  /** In a steady order. A page that is not full is the last. */
   list(page: { offset: number; limit: number }): Promise<Asset[]>;
   /** Both ends included. */
   takenBetween(from: number, to: number): Promise<Asset[]>;

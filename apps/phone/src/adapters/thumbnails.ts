@@ -1,0 +1,31 @@
+import type { Thumbnails } from '@milestones/core/ports/thumbnails';
+import { Directory, File, Paths } from 'expo-file-system';
+
+const ENDING = '.jpg';
+
+export function createThumbnails(): Thumbnails {
+  const folder = new Directory(Paths.document, 'thumbnails');
+  const fileOf = (photoRefId: string): File => new File(folder, photoRefId + ENDING);
+
+  function existing(photoRefId: string): File | null {
+    const file = fileOf(photoRefId);
+    return file.exists ? file : null;
+  }
+
+  return {
+    list: async () =>
+      (folder.exists ? folder.list() : []).flatMap(({ name }) =>
+        name.endsWith(ENDING) ? name.slice(0, -ENDING.length) : [],
+      ),
+    read: async (photoRefId) => existing(photoRefId)?.bytes() ?? null,
+    async write(photoRefId, jpeg) {
+      folder.create({ idempotent: true });
+      // A kill or a full disk leaves half a file under this name only, and the next write reuses it.
+      const unfinished = new File(folder, 'unfinished');
+      unfinished.write(jpeg);
+      unfinished.moveSync(fileOf(photoRefId), { overwrite: true });
+    },
+    remove: async (photoRefId) => existing(photoRefId)?.delete(),
+    uri: async (photoRefId) => existing(photoRefId)?.uri ?? null,
+  };
+}

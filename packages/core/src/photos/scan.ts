@@ -1,0 +1,102 @@
+import pMap from 'p-map';
+import { admit } from '../fixes/reading';
+import type { Stage } from '../imports/imports';
+import { InputError } from '../input-error';
+import type { Journal } from '../journal';
+import { canRead, type Asset, type PhotoLibrary } from '../ports/photo-library';
+import { inChunks } from '../storage/bulk';
+import { DAY_MS } from '../time/local-time';
+import { libraryScanned } from './photo-tables';
+import { forgetScanned, saveScanned, scannedIds, type ScannedPhoto } from './scanned-photos';
+
+/** How many calls to the library may be under way at once. On Android each holds a file open. */
+export const LIBRARY_CALLS = 8;
+
+const LISTED_AT_ONCE = 2000;
+/** An interrupted scan loses no more than this many. */
+const SAVED_AT_ONCE = 500;
+const RECENT_MS = 30 * DAY_MS;
+
+export interface ScanJob {
+  journal: Journal;
+  library: PhotoLibrary;
+  stage: Stage;
+}
+
+async function requireAccess(library: PhotoLibrary): Promise<void> {
+  if (!canRead(await library.access())) {
+    throw new InputError(
+      'The app may not read your photos. Allow that in the phone’s settings, then scan again.',
+    );
+  }
+}
+
+async function readAsset({ journal, library }: ScanJob, asset: Asset, now: number): Promise<ScannedPhoto> {
+  const assetId = asset.id;
+  const position = await library.locate(assetId);
+  if (!position) return { assetId, refusal: 'noPosition' };
+  const { borders } = journal.atlas;
+  let fix = admit({ lat: position.lat, lon: position.lon, time: asset.takenAt }, 'photo', borders, now);
+  // Android lists no date for a photo whose time names no zone. We know the place, and so the zone.
+  const header = fix === 'undated' ? await library.readHeader(assetId) : null;
+  const headerRead = header !== null && header !== 'inCloud';
+  if (headerRead) fix = admit({ ...header, ...position }, 'photo', borders, now);
+  if (typeof fix === 'string') return { assetId, refusal: fix };
+  return { assetId, lat: fix.lat, lon: fix.lon, takenAt: fix.takenAt, headerRead, altitudeM: fix.altitudeM };
+}
+
+async function scanAssets(job: ScanJob, unseen: readonly Asset[], total: number): Promise<void> {
+  const { journal, library, stage } = job;
+  const now = journal.ports.clock.now();
+  let done = total - unseen.length;
+
+  async function readOrSkip(asset: Asset): Promise<ScannedPhoto | null> {
+    stage.progress({ step: 'Scanning photos', done: done++, total, unit: 'photos' });
+    await stage.pace();
+    return readAsset(job, asset, now).catch(() => null);
+  }
+
+  for (const batch of inChunks(unseen, SAVED_AT_ONCE)) {
+    const read = (await pMap(batch, readOrSkip, { concurrency: LIBRARY_CALLS })).filter(
+      (photo) => photo !== null,
+    );
+    // Replies given after access was taken away say nothing about the photos.
+    await requireAccess(library);
+    // The cause may pass, so an unreadable photo is not saved and the next scan tries it again.
+    if (read.length < batch.length) stage.setAside('unreadable', batch.length - read.length);
+    await saveScanned(journal.ledger.db, read);
+  }
+}
+
+/** Reads every asset not seen before, however old, and forgets those that have left the library. */
+export async function scanLibrary(job: ScanJob): Promise<void> {
+  const { library, stage } = job;
+  const { db } = job.journal.ledger;
+  await requireAccess(library);
+  stage.progress({ step: 'Looking through your library', done: 0, total: 0 });
+  const unlisted = await scannedIds(db, stage.pace);
+  const unseen: Asset[] = [];
+  let total = 0;
+  let page: Asset[];
+  do {
+    page = await library.list({ offset: total, limit: LISTED_AT_ONCE });
+    for (const asset of page) {
+      if (!unlisted.delete(asset.id)) unseen.push(asset);
+    }
+    total += page.length;
+    await stage.pace();
+  } while (page.length === LISTED_AT_ONCE);
+  await forgetScanned(db, [...unlisted]);
+  await scanAssets(job, unseen, total);
+  await libraryScanned.set(db, true);
+}
+
+/** Reads the last weeks' photos only: a whole library is not scanned unless the user asks. */
+export async function scanRecent(job: ScanJob): Promise<void> {
+  const now = job.journal.ports.clock.now();
+  await requireAccess(job.library);
+  const recent = await job.library.takenBetween(now - RECENT_MS, now + DAY_MS);
+  const seen = await scannedIds(job.journal.ledger.db, job.stage.pace);
+  const unseen = recent.filter(({ id }) => !seen.has(id));
+  await scanAssets(job, unseen, recent.length);
+}

@@ -1,0 +1,21 @@
+export const photoTables: readonly string[] = [
+  // Rows are never numbered twice, because "new since" is a row number.
+  `create table photo_assets (
+    row integer primary key autoincrement,
+    asset_id text not null unique,
+    refusal text,
+    fix_id text,
+    lat_e7 integer,
+    lon_e7 integer,
+    taken_at integer,
+    header_read integer not null,
+    altitude_cm integer
+  )`,
+  'create index photo_assets_by_fix on photo_assets (fix_id)',
+
+  `create table photo_links (
+    photo_ref_id text primary key,
+    asset_id text,
+    picture text not null
+  ) without rowid`,
+];

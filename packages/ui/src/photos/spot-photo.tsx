@@ -1,0 +1,23 @@
+import type { PhotoSubject } from '@milestones/core/photos/cover';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useRead } from '../state/read';
+import { Picture } from './picture';
+
+interface Props extends PhotoSubject {
+  /** Sizes the frame, which holds the photo or else the fallback. */
+  style?: StyleProp<ViewStyle>;
+  fallback?: ReactNode;
+}
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });
+
+/** The one photo that stands for a record, a visit or any other fix. */
+export function SpotPhoto({ fixId, eventId, style, fallback }: Props): ReactElement {
+  const cover = useRead(['cover', fixId, eventId], (app) => app.photos.cover({ fixId, eventId }));
+  return (
+    <View style={[styles.frame, style]}>
+      {!cover.isPending && <Picture uris={[cover.data ?? null]} fallback={fallback} />}
+    </View>
+  );
+}
