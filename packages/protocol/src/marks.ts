@@ -59,6 +59,8 @@ export const MARK_FIELDS = {
       threshold: z.number().positive(),
       from: timeSchema,
       to: timeSchema,
+      /** For a skip: every fix of its import is left out for this kind, so that no runner-up steps in. */
+      wholeImport: z.boolean().optional(),
     }),
   },
   region_visits: {

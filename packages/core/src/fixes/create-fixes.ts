@@ -14,7 +14,7 @@ import { typedText } from '../text/typed-text';
 import { DAY_MS, MINUTE_MS, localDate, localDay } from '../time/local-time';
 import { today } from '../time/zones';
 import type { Alerts } from '../tracking/alerts';
-import { handTrack } from './by-hand';
+import { handTrack } from './track-names';
 import { isPresent } from './counted';
 import type { Correction, Fixes } from './fixes';
 import { eachCounted, listSetAside } from './list-fixes';

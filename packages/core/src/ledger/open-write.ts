@@ -1,13 +1,12 @@
 import type { Fix } from '@milestones/protocol/fix';
 import { markSchema } from '@milestones/protocol/marks';
-import { isPresent } from '../fixes/counted';
-import { fixId, parseEventId } from '../ids';
+import { fixId } from '../ids';
 import { InputError } from '../input-error';
-import { readAnnotated } from '../records/annotated';
 import { startOver } from '../replay/start-over';
 import { readScope } from '../settings/account-settings';
-import { ROWS_AT_ONCE, anyOf, inChunks } from '../storage/bulk';
+import { inChunks } from '../storage/bulk';
 import type { Write } from './ledger';
+import { removeImport } from './remove-import';
 import type { Stamps } from './stamps';
 import { storeFixes, type Writing } from './store-fixes';
 import { storeMarks } from './store-marks';
@@ -53,37 +52,7 @@ export function openWrite(writing: Writing, stamps: Stamps, onErase: () => void)
       return added;
     },
 
-    async removeImport(importId) {
-      const annotated = anyOf((await readAnnotated(db)).flatMap((id) => parseEventId(id)?.fixId ?? []));
-      const imported = db
-        .selectFrom('fixes')
-        .select('row')
-        .where(isPresent)
-        .where('import_id', '=', importId);
-      const tombstone = { deleted: 1, stamp: stamps.next(), queued_at: writing.now } as const;
-      let removed = 0;
-      for (let after = 0, more = true; more;) {
-        const page = imported
-          .where('row', '>', after)
-          .where('id', 'not in', annotated)
-          .orderBy('row')
-          .limit(ROWS_AT_ONCE);
-        const rows = await db
-          .updateTable('fixes')
-          .set(tombstone)
-          .where('row', 'in', page)
-          .returning(['row', 'taken_at', 'source', 'track'])
-          .execute();
-        for (const row of rows) {
-          stale.touchFix(row);
-          after = Math.max(after, row.row);
-        }
-        removed += rows.length;
-        more = rows.length === ROWS_AT_ONCE;
-      }
-      if (removed > 0) changed.facts = changed.queued = true;
-      return { removed, kept: (await imported.where('id', 'in', annotated).execute()).length };
-    },
+    removeImport: (importId) => removeImport(writing, importId, stamps.next()),
 
     async setMark(entity, id, field, value) {
       const mark = markSchema.safeParse({ entity, id, field, value, stamp: stamps.next() });

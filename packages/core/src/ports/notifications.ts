@@ -25,6 +25,8 @@ export interface Notifications {
   show(notice: Notice): Promise<void>;
   /** The system shows it once, whether or not the app is running. */
   schedule(notice: Notice, at: WallTime): Promise<void>;
+  /** The ids of the scheduled notices that have not been shown yet. */
+  pending(): Promise<string[]>;
   /** Cancels it if scheduled, and takes it away if shown. */
   withdraw(id: string): Promise<void>;
   withdrawAll(): Promise<void>;

@@ -1,5 +1,6 @@
 import type { PlaceLookup } from '@milestones/atlas/atlas';
 import { LIMITS } from '@milestones/protocol/limits';
+import { sql } from 'kysely';
 import { eventId } from '../ids';
 import { InputError } from '../input-error';
 import type { Ledger, Write } from '../ledger/ledger';
@@ -9,12 +10,11 @@ import { fixOfRow, fromHundredths } from '../storage/fix-rows';
 import { typedText } from '../text/typed-text';
 import { ALL_KINDS, TOLERANCE, byKind, type Kind } from './kinds';
 import { nextGoal } from './next-goal';
-import { readPeriodBests } from './period-bests';
+import { readPeaks, readPeriodBests } from './period-bests';
 import { eventsOfRows, findEventRow } from './read-events';
 import type { RecordEvent, Records } from './records';
 import { dismissalOf, findStayEdge, stayOf, type Dismissal } from './stay';
 import { standingEvents } from './stored-events';
-import { sql } from 'kysely';
 
 /** The mark holds the stay as it is now, so that no fix arriving in the middle of it can bring part of it back. */
 async function dismiss(write: Write, id: string): Promise<Dismissal> {
@@ -88,6 +88,8 @@ export function createRecords(ledger: Ledger, places: PlaceLookup): Records {
       setUndoably(ledger, { entity: 'record_events', id, field: 'dismissal' }, (write) => dismiss(write, id)),
 
     bests: (range) => reading(db, (scope) => readPeriodBests(scope, places, range)),
+
+    peaks: (range) => reading(db, (scope) => readPeaks(scope, range)),
 
     async months() {
       const { rows } = await sql<{ month: string }>`

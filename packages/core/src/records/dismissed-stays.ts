@@ -1,6 +1,6 @@
 import { FOREVER } from '../fixes/counted';
 import { parseEventId } from '../ids';
-import type { Stale, Stretch } from '../replay/stale';
+import { ALL_TIME, type Stale, type Stretch } from '../replay/stale';
 import type { Scope } from '../settings/account-settings';
 import { readMarks } from '../storage/marks';
 import type { Tables } from '../storage/schema';
@@ -34,6 +34,8 @@ export const readStays = async (scope: Scope): Promise<Stay[]> =>
 
 /** `known` holds where every change lies after it: a stay that goes on is followed from where it had got to. */
 async function findExtent(scope: Scope, id: string, stay: Stay, known: Extent | undefined): Promise<Extent> {
+  if (stay.skipped)
+    return { event_id: id, from_at: stay.from, to_at: stay.to, seen_from: FOREVER, seen_to: -FOREVER };
   const start = known
     ? { at: known.from_at, endedBy: known.seen_from }
     : await findStayEdge(scope, stay, 'from');
@@ -60,6 +62,8 @@ export async function regrowStays(
 
   for (const id of stale.dismissedEvents) {
     const old = extents.get(id);
+    // A skip can cover a whole import, wherever in time that lies.
+    if (old?.seen_from === FOREVER || marked.get(id)?.skipped) changed.push(ALL_TIME);
     if (old) changed.push({ from: old.from_at, to: old.to_at });
     extents.delete(id);
     await scope.db.deleteFrom('dismissed_stays').where('event_id', '=', id).execute();

@@ -4,13 +4,14 @@ import { readSpots } from '../fixes/spots';
 import { eventId } from '../ids';
 import { bestOf, daysOf, readTravelledSpans, type Span } from '../replay/spans';
 import type { Scope } from '../settings/account-settings';
+import { dateOfDay } from '../time/local-time';
 import type { DateRange } from '../time/period';
 import { readStays } from './dismissed-stays';
 import { isDismissed, type Valued } from './judge';
 import { ALL_KINDS, KINDS, TOLERANCE, byKind, type Kind } from './kinds';
 import { findEventRow } from './read-events';
-import type { PeriodBest } from './records';
-import type { Stay } from './stay';
+import type { PeriodBest, Records } from './records';
+import { mayDismissWithin, type Stay } from './stay';
 import { standingEvents } from './stored-events';
 
 /** Reads the most promising span first, and another only where a dismissal took that one's best away. */
@@ -56,4 +57,18 @@ export async function readPeriodBests(
     };
   }
   return bests;
+}
+
+export async function readPeaks(scope: Scope, range: DateRange): ReturnType<Records['peaks']> {
+  const stays = (await readStays(scope)).filter(({ kind }) => kind === 'highest');
+  const peaks = new Map<number, number>();
+  for (const span of await readTravelledSpans(scope.db, daysOf(range))) {
+    const peak = stays.some((stay) => mayDismissWithin(stay, span))
+      ? ((await bestIn(scope, 'highest', [span], stays))?.value ?? -Infinity)
+      : bestOf(span, 'highest');
+    if (peak > (peaks.get(span.localDay) ?? -Infinity)) peaks.set(span.localDay, peak);
+  }
+  return [...peaks]
+    .sort((a, b) => a[0] - b[0])
+    .map(([day, altitudeM]) => ({ date: dateOfDay(day), altitudeM }));
 }

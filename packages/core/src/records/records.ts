@@ -1,7 +1,7 @@
 import type { Place } from '@milestones/atlas/atlas';
 import type { Spot } from '../fixes/spot';
 import type { Undo } from '../ledger/ledger';
-import type { LocalTime } from '../time/local-time';
+import type { LocalDate, LocalTime } from '../time/local-time';
 import type { DateRange, Period } from '../time/period';
 import type { Kind } from './kinds';
 
@@ -50,6 +50,8 @@ export interface Records {
   remove(eventId: string): Promise<Undo>;
   /** The extremes among the counted fixes of some dates, records or not. */
   bests(range: DateRange): Promise<Record<Kind, PeriodBest | null>>;
+  /** The highest counted altitude of each date that has one, oldest first. */
+  peaks(range: DateRange): Promise<{ date: LocalDate; altitudeM: number }[]>;
   /** The months that hold a counted fix, newest first. */
   months(): Promise<Period[]>;
   /** Null while the kind has no record, and where nothing on Earth could beat it. */

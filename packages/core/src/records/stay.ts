@@ -5,8 +5,8 @@
 import type { Position } from '@milestones/atlas/distance';
 import type { MarkValue } from '@milestones/protocol/marks';
 import type { Stamp } from '@milestones/protocol/stamp';
-import { isAddedByHandAfter } from '../fixes/by-hand';
 import { FOREVER, scanCounted, type Counting, type JudgedFix } from '../fixes/counted';
+import { coversTrack, isFromImport } from '../fixes/track-names';
 import { DAY_MS } from '../time/local-time';
 import { KINDS, TOLERANCE, type Kind } from './kinds';
 
@@ -18,7 +18,7 @@ export interface Stay extends Dismissal {
   value: number;
 }
 
-/** A dismissal of one fix. The replay grows it into the stay around that fix. */
+/** A dismissal of one fix. The replay grows a deletion, but not a skip, over the stay around that fix. */
 export const dismissalOf = (fix: JudgedFix, kind: Kind, stamp: Stamp, skipped: boolean): Dismissal => ({
   stamp,
   skipped,
@@ -42,9 +42,17 @@ const isNear = (stay: Stay, value: number): boolean =>
   Math.abs(value - stay.value) < stay.threshold - TOLERANCE;
 
 export function dismisses(stay: Stay, fix: JudgedFix, value: number): boolean {
+  if (stay.wholeImport && isFromImport(fix.track, stay.stamp)) return true;
   const within = fix.takenAt >= stay.from && fix.takenAt <= stay.to && isNear(stay, value);
-  return (within || fix.id === stay.fixId) && !isAddedByHandAfter(fix.track, stay.stamp);
+  return (within || fix.id === stay.fixId) && coversTrack(stay, fix.track);
 }
+
+export const mayDismissWithin = (
+  stay: Stay,
+  span: { firstAt: number; lastAt: number; track: string },
+): boolean =>
+  (stay.wholeImport === true && isFromImport(span.track, stay.stamp)) ||
+  (span.firstAt <= stay.to && span.lastAt >= stay.from);
 
 export interface StayEdge {
   /** The time of the outermost fix of the stay so far. */

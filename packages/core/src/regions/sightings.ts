@@ -1,6 +1,6 @@
 import type { RegionLevel } from '@milestones/atlas/atlas';
 import type { MarkValue } from '@milestones/protocol/marks';
-import { isAddedByHandAfter } from '../fixes/by-hand';
+import { coversTrack } from '../fixes/track-names';
 import { visitId } from '../ids';
 import { areaOfText } from '../storage/fix-rows';
 import { readMarks } from '../storage/marks';
@@ -40,7 +40,7 @@ export function regionsSeen(
     if (!known.touched) return known.regions;
     const counting = known.regions.filter(({ id }) => {
       const dismissal = dismissals.get(id);
-      return !dismissal || takenAt > dismissal.until || isAddedByHandAfter(track, dismissal.stamp);
+      return !dismissal || takenAt > dismissal.until || !coversTrack(dismissal, track);
     });
     return counting.some(({ level }) => level === 'country') ? counting : [];
   };
