@@ -15,6 +15,7 @@ const compiling = (packages) => [`/node_modules/(?!(${packages.join('|')}))`];
 const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   testMatch: ['<rootDir>/packages/ui/**/*.test.tsx', '<rootDir>/apps/phone/**/*.test.{ts,tsx}'],
   transform: {
     '\\.m?[jt]sx?$': [
