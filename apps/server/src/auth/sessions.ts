@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Tokens } from '@milestones/protocol/api/auth';
-import { ProblemError } from '@milestones/protocol/api/problem';
+import { unauthorized } from '@milestones/protocol/api/problem';
 import type { Context } from '../context';
 import type { Database } from '../database/tables';
 import { spend } from '../rate-limits';
@@ -16,9 +16,6 @@ const newTokens = (): Tokens => ({
   refreshToken: newToken(),
   expiresIn: TOKEN_SECONDS,
 });
-
-export const unauthorized = (): ProblemError =>
-  new ProblemError({ code: 'unauthorized', message: 'Your session has ended. Sign in again.' });
 
 async function storeTokens(
   db: Database,

@@ -3,9 +3,8 @@
  * that brought the counter there. The token tells a server that was restored from a backup from one that was not,
  * even after other devices have moved the counter past the same value.
  */
-import { ProblemError } from '@milestones/protocol/api/problem';
+import { ProblemError, unauthorized } from '@milestones/protocol/api/problem';
 import type { Position } from '@milestones/protocol/api/sync';
-import { unauthorized } from '../auth/sessions';
 import type { Database } from '../database/tables';
 
 interface Point {

@@ -19,6 +19,8 @@ export interface SyncState {
   restoring: { done: number; total: number } | null;
   /** This device joined an account that had a history, and the user has yet to say whether it should track. */
   askTracking: boolean;
+  /** When another device deleted all data, for a week after this one followed it. */
+  wipedAt: number | null;
 }
 
 /** A row that the server would not take. It stays on this device. */
@@ -29,16 +31,26 @@ export interface RefusedRow {
   reason: string;
 }
 
-/** As the user typed them. Without an address, `Sync.serverUrl()` is used. */
+/** As the user typed them. A blank address means the server that the app was built with. */
 export interface AccountInput {
   email: string;
   serverUrl?: string;
 }
 
+/** A code is in the mail. */
+export interface CodeRequest {
+  account: Account;
+  /** The other account that this device's history has synced with, if any. */
+  leaving: Account | null;
+}
+
 /** What becomes of this device's history when it moves to another account. */
 export type HistoryChoice = 'merge' | 'replace';
 
-/** Whatever the user can put right, an unreachable server included, rejects with an `InputError`. */
+/**
+ * Whatever the user can put right rejects with an `InputError`. Its field is `email`, `serverUrl`, `code`, or
+ * `server` where the server refused or did not answer.
+ */
 export interface Sync {
   /** The same object until something changes. */
   state(): SyncState;
@@ -46,8 +58,7 @@ export interface Sync {
   subscribe(listener: () => void): () => void;
   /** The server last used, or else the one that the app was built with. */
   serverUrl(): string | null;
-  /** Has a code mailed. `leaving` is the other account that this device's history has synced with, if any. */
-  requestCode(input: AccountInput): Promise<{ account: Account; leaving: Account | null }>;
+  requestCode(input: AccountInput): Promise<CodeRequest>;
   /** Resolves once signed in, and the first sync follows. Leaving another account takes a choice. */
   signIn(account: Account, code: string, history?: HistoryChoice): Promise<void>;
   /** Works offline. The history and the queue stay on the device. */

@@ -68,3 +68,6 @@ export class ProblemError extends Error {
 
 export const isProblem = (error: unknown, ...codes: Problem['code'][]): error is ProblemError =>
   error instanceof ProblemError && codes.includes(error.problem.code);
+
+export const unauthorized = (): ProblemError =>
+  new ProblemError({ code: 'unauthorized', message: 'Your session has ended. Sign in again.' });

@@ -1,0 +1,87 @@
+/** The push queue is no table of its own: it is the fixes and marks whose `queued_at` is set. */
+import type { Facts, Receipt } from '@milestones/protocol/api/sync';
+import { sql } from 'kysely';
+import { fixOfRow, type FixRow } from '../storage/fix-rows';
+import { markOfRow } from '../storage/marks';
+import type { Database, MarksTable } from '../storage/schema';
+import { refuse, requeueRefused } from './refusals';
+import { withSync } from './sync-tables';
+
+type Queued = { queued_at: number };
+
+export interface Batch {
+  fixes: (FixRow & Queued & { version: string })[];
+  marks: (MarksTable & Queued)[];
+}
+
+/** A mark's stamp is its version. A fix's measurement can improve under the same stamp. */
+const FIX_VERSION = sql<string>`fixes.id || stamp || json_array(
+  lat_e7, lon_e7, taken_at, utc_offset_min, sequence, altitude_cm,
+  accuracy_cm, vertical_accuracy_cm, speed_cmps, flight, uncorrected)`;
+
+/** Marks go first, so that a note does not wait behind an import, and a restore meets home before the fixes. */
+export async function nextBatch(db: Database, limit: number): Promise<Batch> {
+  const marks = await db
+    .selectFrom('marks')
+    .selectAll()
+    .where('queued_at', 'is not', null)
+    .orderBy('queued_at')
+    .limit(limit)
+    .$narrowType<Queued>()
+    .execute();
+  const fixes = await db
+    .selectFrom('fixes')
+    .selectAll()
+    .select(FIX_VERSION.as('version'))
+    .where('queued_at', 'is not', null)
+    .orderBy('row')
+    .limit(limit - marks.length)
+    .$narrowType<Queued>()
+    .execute();
+  return { marks, fixes };
+}
+
+export const factsOf = ({ fixes, marks }: Batch): Facts => ({
+  fixes: fixes.map(fixOfRow),
+  marks: marks.map(markOfRow),
+});
+
+/** Takes out exactly the versions that were sent, so a row that changed meanwhile stays in. */
+export async function dequeue(
+  db: Database,
+  { fixes, marks }: Batch,
+  refused: Receipt['refused'],
+): Promise<void> {
+  const sentFixes = JSON.stringify(fixes.map(({ row, version }) => [row, version]));
+  await sql`
+    update fixes set queued_at = null where row in (
+      select row from json_each(${sentFixes}) as sent cross join fixes on row = sent.value ->> 0
+      where ${FIX_VERSION} = sent.value ->> 1)`.execute(db);
+
+  const sentMarks = JSON.stringify(marks.map(({ entity, id, field, stamp }) => [entity, id, field, stamp]));
+  await sql`
+    update marks set queued_at = null where (entity, id, field, stamp) in (
+      select value ->> 0, value ->> 1, value ->> 2, value ->> 3 from json_each(${sentMarks}))`.execute(db);
+
+  for (const { list, index, reason } of refused) {
+    const row = list === 'marks' ? marks[index] : ({ ...fixes[index], entity: 'fixes', field: '' } as const);
+    const { entity, id, field, stamp, queued_at } = row;
+    await refuse(db, { entity, id, field, stamp, queued_at, reason });
+  }
+}
+
+export async function countQueued(db: Database): Promise<number> {
+  const { rows } = await sql<{ count: number }>`
+    select (select count(*) from fixes where queued_at is not null)
+      + (select count(*) from marks where queued_at is not null) as count`.execute(db);
+  return rows[0].count;
+}
+
+/** For a server that may lack anything. The rows count as written long ago, so that any wipe takes them. */
+export async function requeueAll(db: Database): Promise<void> {
+  await requeueRefused(db);
+  for (const table of ['fixes', 'marks'] as const) {
+    await db.updateTable(table).set({ queued_at: 0 }).where('queued_at', 'is', null).execute();
+  }
+  await withSync(db).deleteFrom('sync_thumbnails').execute();
+}
