@@ -1,0 +1,1 @@
+export const serverName = (serverUrl: string): string => serverUrl.replace(/^https?:\/\//, '');
