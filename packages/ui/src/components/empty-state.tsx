@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/metrics';
-import { useColors } from '../theme/theme';
 import { CompassRose } from './compass-rose';
 import { Text } from './text';
 
@@ -14,18 +13,10 @@ interface Props {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon: Icon, title, message, children }: Props): ReactElement {
-  const colors = useColors();
+export function EmptyState({ icon, title, message, children }: Props): ReactElement {
   return (
     <View style={styles.state}>
-      <View>
-        <CompassRose size={104} star={!Icon} />
-        {Icon && (
-          <View style={[StyleSheet.absoluteFill, styles.icon]}>
-            <Icon size={38} strokeWidth={1.25} color={colors.ink} />
-          </View>
-        )}
-      </View>
+      <CompassRose size={112} icon={icon} />
       <Text role="heading" aria-level={2} variant="heading" centered>
         {title}
       </Text>
@@ -50,6 +41,5 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     padding: SPACE.lg,
   },
-  icon: { alignItems: 'center', justifyContent: 'center' },
   actions: { alignSelf: 'stretch', gap: SPACE.sm, marginTop: SPACE.sm },
 });

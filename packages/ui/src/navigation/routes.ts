@@ -1,12 +1,15 @@
 import type { RegionLevel } from '@milestones/atlas/atlas';
 import type { Kind } from '@milestones/core/records/kinds';
-import type { Period } from '@milestones/core/time/period';
+import type { PastHome } from '@milestones/core/settings/settings';
+import type { DateRange, Period, TimeFrame } from '@milestones/core/time/period';
 import { useNavigation, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
+export type TimeChoice = TimeFrame | Required<DateRange>;
+
 export type TabRoutes = {
   Records: { period?: Period } | undefined;
-  History: { period?: Period; view?: 'milestones' | 'trips' } | undefined;
+  History: { time?: TimeChoice; kind?: Kind; view?: 'milestones' | 'trips' } | undefined;
   Regions: { level?: RegionLevel; code?: string } | undefined;
   Stats: undefined;
 };
@@ -20,12 +23,11 @@ export type StackRoutes = {
   Record: { eventId: string };
   Best: { kind: Kind; period: Period };
   /** Any fix on its map, under a title that says why it matters. */
-  Spot: { fixId: string; title: string };
+  Spot: { fixId: string; title: string; setAside?: boolean };
   AddPlace: undefined;
   Settings: undefined;
-  Thresholds: undefined;
   PastHomes: undefined;
-  PastHome: { id?: string } | undefined;
+  PastHome: { home: PastHome } | undefined;
   SetAside: undefined;
   About: undefined;
   ImportPhotos: { catchUp?: boolean } | undefined;
@@ -42,6 +44,7 @@ type Routes = StackRoutes & TabRoutes;
 
 export interface ScreenProps<Name extends keyof Routes> {
   route: RouteProp<Routes, Name>;
+  navigation: { setParams(params: Partial<Routes[Name]>): void };
 }
 
 export type Navigation = NativeStackNavigationProp<StackRoutes>;

@@ -17,7 +17,7 @@ export interface Action<Args extends unknown[]> {
  * that field. Any other failure shows as a toast, and is reported unless it was the user's to put right.
  */
 export function useAction<Args extends unknown[]>(
-  work: (...args: Args) => Promise<unknown>,
+  work: (...args: Args) => unknown,
   fields: readonly string[] = [],
 ): Action<Args> {
   const { errors } = useApp().ports;

@@ -1,5 +1,13 @@
 import type { App } from '@milestones/core/app';
-import { keepPreviousData, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { useApp } from './app';
 import type { Follows } from './read-cache';
@@ -33,5 +41,22 @@ export function useRead<T>(
     enabled,
     subscribed: use(VisibleContext),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+/** Like `useRead`, for a long list of facts. Each page names the cursor of the next. */
+export function usePagedRead<Page extends { next: string | null }>(
+  key: QueryKey,
+  read: (app: App, cursor: string | null) => Promise<Page>,
+): UseInfiniteQueryResult<InfiniteData<Page>> {
+  const app = useApp();
+  return useInfiniteQuery({
+    queryKey: key,
+    queryFn: ({ pageParam }) => read(app, pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.next,
+    meta: { follows: 'facts' },
+    subscribed: use(VisibleContext),
+    placeholderData: keepPreviousData,
   });
 }

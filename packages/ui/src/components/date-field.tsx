@@ -1,0 +1,62 @@
+import { InputError } from '@milestones/core/input-error';
+import { parseDate } from '@milestones/core/text/parse-date';
+import type { LocalDate } from '@milestones/core/time/local-time';
+import { today } from '@milestones/core/time/zones';
+import { useState, type ReactElement } from 'react';
+import { useApp } from '../state/app';
+import { explainFailure } from '../state/failure';
+import { useFormat } from '../state/format';
+import { Field } from './field';
+
+interface Props {
+  label: string;
+  /** Null while the text is blank or is no date. */
+  value: LocalDate | null;
+  onChange(date: LocalDate | null): void;
+  error?: string | null;
+}
+
+export function requireDate(date: LocalDate | null, field: string): LocalDate {
+  if (!date) throw new InputError('Enter a date.', field);
+  return date;
+}
+
+/** Takes a date in any usual spelling, and says back how it read it. */
+export function DateField({ label, value, onChange, error }: Props): ReactElement {
+  const format = useFormat();
+  const now = today(useApp().ports.clock);
+  const [typed, setTyped] = useState<{ text: string; date: LocalDate | null; problem?: string }>();
+  const [typing, setTyping] = useState(false);
+  // A value that the form set itself replaces what was typed.
+  const current = typed?.date === value ? typed : undefined;
+  const written = value ? format.date(value) : '';
+  const text = current?.text ?? written;
+
+  function type(next: string): void {
+    try {
+      const date = next.trim() ? parseDate(next, format.locale, now) : null;
+      setTyped({ text: next, date });
+      onChange(date);
+    } catch (refusal) {
+      setTyped({ text: next, date: null, problem: explainFailure(refusal, 'That isn’t a date.') });
+      onChange(null);
+    }
+  }
+
+  return (
+    <Field
+      label={label}
+      value={text}
+      onChangeText={type}
+      onFocus={() => setTyping(true)}
+      onBlur={() => setTyping(false)}
+      selectTextOnFocus
+      autoCorrect={false}
+      autoComplete="off"
+      keyboardType="numbers-and-punctuation"
+      maxLength={60}
+      hint={value && text !== written ? `Read as ${written}` : 'Day, month and year'}
+      error={typing && !error ? null : (current?.problem ?? error)}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { App } from '@milestones/core/app';
+import { createFormat } from '@milestones/core/text/format';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Loaded } from '../components/loaded';
+import { CrashBoundary } from '../crashes/crash-boundary';
+import { AppContext, useApp } from '../state/app';
+import { FormatContext } from '../state/format';
+import { useRead } from '../state/read';
+import { createReadCache, followChanges } from '../state/read-cache';
+import { SettingsContext } from '../state/settings';
+import { Navigator } from './navigator';
+
+export function OpenedApp({
+  app,
+  takeLaunchLink,
+}: {
+  app: App;
+  takeLaunchLink(): string | undefined;
+}): ReactElement {
+  const { errors, system } = app.ports;
+  const [cache] = useState(() => createReadCache(errors));
+  useEffect(() => followChanges(cache, app.ledger, system), [cache, app, system]);
+  return (
+    <AppContext value={app}>
+      <QueryClientProvider client={cache}>
+        <CrashBoundary onError={(error) => errors.report(error)}>
+          <WithSettings>
+            <Navigator takeLaunchLink={takeLaunchLink} />
+          </WithSettings>
+        </CrashBoundary>
+      </QueryClientProvider>
+    </AppContext>
+  );
+}
+
+function WithSettings({ children }: { children: ReactNode }): ReactElement {
+  const settings = useRead(['settings'], (app) => app.settings.get());
+  const locale = useApp().ports.system.locale();
+  const units = settings.data?.units;
+  const format = useMemo(() => (units ? createFormat(locale, units) : null), [locale, units]);
+  // Once there are settings the screens stay, even if a later read of them fails.
+  if (!settings.data) return <Loaded read={settings}>{() => null}</Loaded>;
+  return (
+    <SettingsContext value={settings.data}>
+      <FormatContext value={format}>{children}</FormatContext>
+    </SettingsContext>
+  );
+}

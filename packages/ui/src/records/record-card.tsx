@@ -1,0 +1,134 @@
+import type { Spot } from '@milestones/core/fixes/spot';
+import { KINDS, type Kind } from '@milestones/core/records/kinds';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Flag } from '../components/flag';
+import { Neatline } from '../components/neatline';
+import { Text } from '../components/text';
+import { Touchable } from '../components/touchable';
+import { MiniMap } from '../map/mini-map';
+import { SpotPhoto } from '../photos/spot-photo';
+import { useFormat } from '../state/format';
+import { useLayout } from '../state/layout';
+import { usePlace } from '../state/place';
+import { useSettings } from '../state/settings';
+import { KIND_ICONS } from '../theme/kind-icons';
+import { RADIUS, SPACE } from '../theme/metrics';
+import { createStyles, useColors } from '../theme/theme';
+
+/** A record, or the best of a period. */
+export interface Extreme {
+  kind: Kind;
+  value: number;
+  spot: Spot;
+  eventId: string | null;
+  /** How a period's best stands to the record. */
+  remark?: string;
+}
+
+export function RecordCard({ extreme, onPress }: { extreme: Extreme; onPress(): void }): ReactElement {
+  const { kind, value, spot, eventId, remark } = extreme;
+  const styles = useStyles();
+  const color = useColors().kind[kind];
+  const format = useFormat();
+  const place = usePlace(spot);
+  const { home } = useSettings();
+  const { wide, width } = useLayout();
+  const picture = wide ? styles.tallPicture : styles.picture;
+  // The farthest record's value is its distance from home already.
+  const offset = home && KINDS[kind].measures !== 'distance' ? format.offsetFromHome(kind, spot, home) : null;
+  return (
+    <Touchable testID={`record-${kind}`} onPress={onPress} style={styles.card}>
+      <View aria-hidden>
+        <SpotPhoto
+          fixId={spot.fixId}
+          eventId={eventId ?? undefined}
+          style={picture}
+          fallback={<MiniMap position={spot} kind={kind} style={picture} />}
+        />
+        <View style={styles.flag}>
+          <Flag code={spot.country} width={21} />
+        </View>
+      </View>
+      <Neatline color={color} blocks={5} />
+      <View style={styles.words}>
+        <Text variant="label" color={color}>
+          {KINDS[kind].title}
+        </Text>
+        <Text variant="figure" style={width < 360 && styles.narrowFigure}>
+          {format.value(kind, value)}
+        </Text>
+        <Text variant="place" numberOfLines={2} style={styles.place}>
+          {place.title}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {format.date(spot)}
+        </Text>
+        {home && (
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {offset ?? `From ${home.label}`}
+          </Text>
+        )}
+        {remark && (
+          <Text variant="caption" tone="accent">
+            {remark}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export function BlankCard({
+  kind,
+  message,
+  reason,
+}: {
+  kind: Kind;
+  message: string;
+  reason?: string;
+}): ReactElement {
+  const styles = useStyles();
+  const color = useColors().kind[kind];
+  const Icon = KIND_ICONS[kind];
+  return (
+    <View testID={`record-${kind}`} accessible style={[styles.card, styles.blank]}>
+      <Icon size={22} strokeWidth={1.5} color={color} />
+      <Text variant="label" color={color} centered>
+        {KINDS[kind].title}
+      </Text>
+      <Text variant="place" tone="muted" centered>
+        {message}
+      </Text>
+      {reason && (
+        <Text variant="caption" tone="muted" centered>
+          {reason}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
+  blank: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.lg,
+    paddingHorizontal: SPACE.sm,
+  },
+  picture: { width: '100%', height: 88 },
+  tallPicture: { width: '100%', height: 132 },
+  flag: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
+  words: { padding: 10 },
+  narrowFigure: { fontSize: 22 },
+  place: { marginBottom: SPACE.xs },
+}));

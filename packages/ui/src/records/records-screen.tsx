@@ -1,0 +1,132 @@
+import type { App } from '@milestones/core/app';
+import { ALL_KINDS, KINDS, type KindRules } from '@milestones/core/records/kinds';
+import { rangeOfPeriod, type Period } from '@milestones/core/time/period';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { SyncPrompt } from '../account/sync-prompt';
+import { Card } from '../components/card';
+import { EmptyState } from '../components/empty-state';
+import { FirstSteps } from '../components/first-steps';
+import { IconButton } from '../components/icon-button';
+import { Loaded } from '../components/loaded';
+import { PeriodPicker } from '../components/period-picker';
+import { Screen } from '../components/screen';
+import { Text } from '../components/text';
+import { OverviewMap } from '../map/overview-map';
+import { useNav, type ScreenProps } from '../navigation/routes';
+import { CatchUpPrompt } from '../photos/catch-up-prompt';
+import { useFormat } from '../state/format';
+import { useLayout } from '../state/layout';
+import { useRead } from '../state/read';
+import { useSettings } from '../state/settings';
+import { BlankCard, RecordCard, type Extreme } from './record-card';
+import { RecordGrid } from './record-grid';
+import { TrackingBanners } from './tracking-banners';
+
+interface Shown {
+  period: Period | null;
+  extremes: Extreme[];
+}
+
+async function readExtremes({ records }: App, period: Period | null): Promise<Shown> {
+  const current = await records.current();
+  const bests = period === null ? null : await records.bests(rangeOfPeriod(period));
+  const extremes = ALL_KINDS.flatMap((kind): Extreme[] => {
+    const record = current[kind];
+    if (!bests) return record ? [{ ...record, eventId: record.id }] : [];
+    const best = bests[kind];
+    if (!best) return [];
+    const remark = best.eventId === record?.id ? 'All-time record' : undefined;
+    return [{ ...best, remark: best.beyondRecord ? 'Just beyond your record' : remark }];
+  });
+  return { period, extremes };
+}
+
+export function RecordsScreen({ route, navigation }: ScreenProps<'Records'>): ReactElement {
+  const { navigate } = useNav();
+  const period = route.params?.period ?? null;
+  const shown = useRead(['extremes', period], (app) => readExtremes(app, period), {
+    follows: 'facts',
+    keepPrevious: true,
+  });
+  return (
+    <Screen
+      title="Records"
+      actions={<IconButton icon={Plus} label="Add a place" onPress={() => navigate('AddPlace')} />}
+    >
+      <TrackingBanners />
+      <SyncPrompt />
+      <CatchUpPrompt />
+      <PeriodPicker value={period} onChange={(next) => navigation.setParams({ period: next ?? undefined })} />
+      <Loaded read={shown}>{(data) => <Extremes {...data} />}</Loaded>
+    </Screen>
+  );
+}
+
+/** Why a kind can be blank while others are filled. */
+const NEEDS: Partial<Record<KindRules['measures'], string>> = {
+  altitude: 'Needs a position with an altitude',
+  distance: 'Set your home in Settings',
+};
+
+function Extremes({ period, extremes }: Shown): ReactElement {
+  const { navigate } = useNav();
+  const format = useFormat();
+  const { home } = useSettings();
+  const { wide } = useLayout();
+
+  function open({ kind, eventId }: Extreme): void {
+    if (period) navigate('Best', { kind, period });
+    else if (eventId) navigate('Record', { eventId });
+  }
+
+  if (period && extremes.length === 0) {
+    return (
+      <EmptyState
+        title={`Nothing logged in ${format.period(period)}`}
+        message="Photos from then can fill it in."
+      >
+        <FirstSteps />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      {extremes.length > 0 ? (
+        <Card flush>
+          <OverviewMap
+            extremes={extremes.map(({ kind, spot }) => ({ kind, position: spot }))}
+            home={home}
+            onPressKind={(kind) => extremes.filter((extreme) => extreme.kind === kind).forEach(open)}
+            style={{ width: '100%', aspectRatio: wide ? 2.6 : 1.9 }}
+          />
+        </Card>
+      ) : (
+        <Card>
+          <Text role="heading" aria-level={2} variant="heading">
+            A blank chart
+          </Text>
+          <Text tone="muted">
+            Your first position sets your first records. Or begin with where you’ve already been.
+          </Text>
+          <FirstSteps />
+        </Card>
+      )}
+      <RecordGrid>
+        {(kind) => {
+          const extreme = extremes.find((other) => other.kind === kind);
+          if (extreme) return <RecordCard extreme={extreme} onPress={() => open(extreme)} />;
+          const { measures } = KINDS[kind];
+          const explained = measures === 'distance' ? !home : extremes.length > 0;
+          return (
+            <BlankCard
+              kind={kind}
+              message={period ? 'None' : 'Not yet set'}
+              reason={explained ? NEEDS[measures] : undefined}
+            />
+          );
+        }}
+      </RecordGrid>
+    </>
+  );
+}

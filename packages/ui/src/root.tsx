@@ -1,0 +1,95 @@
+import type { App } from '@milestones/core/app';
+import { useFonts } from 'expo-font';
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from './components/button';
+import { EmptyState } from './components/empty-state';
+import { Loading } from './components/loaded';
+import { Text } from './components/text';
+import { NativeMapContext, type NativeMap } from './map/map-view';
+import { OpenedApp } from './navigation/opened-app';
+import { explainFailure } from './state/failure';
+import { LayoutContext, WIDE_FROM } from './state/layout';
+import { COLORS } from './theme/colors';
+import { FONT_FILES } from './theme/font-files';
+import { SchemeContext, useSystemScheme } from './theme/theme';
+
+/** What an entry point hands to the screens alone, beside the ports that it hands to the core. */
+export interface UiPlatform {
+  /** Without one, maps are drawn from the bundled shapes. */
+  NativeMap?: NativeMap;
+}
+
+interface Props {
+  /** Called again for each retry. It has to keep its identity between renders. */
+  open(): Promise<App>;
+  platform: UiPlatform;
+}
+
+type Opening = { app: App; launchLinks: string[] } | { error: unknown } | null;
+
+/** The whole app. It fills its parent, which has to provide the safe area's insets. */
+export function Root({ open, platform }: Props): ReactElement {
+  const scheme = useSystemScheme();
+  const { fontScale, ...window } = useWindowDimensions();
+  const [{ width, height }, setSize] = useState<{ width: number; height: number }>(window);
+  const layout = useMemo(
+    () => ({ width, height, fontScale, wide: width >= WIDE_FROM }),
+    [width, height, fontScale],
+  );
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={[styles.root, { backgroundColor: COLORS[scheme].ground }]}
+    >
+      <SchemeContext value={scheme}>
+        <LayoutContext value={layout}>
+          <NativeMapContext value={platform.NativeMap ?? null}>
+            <Startup open={open} />
+          </NativeMapContext>
+        </LayoutContext>
+      </SchemeContext>
+    </View>
+  );
+}
+
+async function start(open: Props['open']): Promise<Opening> {
+  try {
+    const app = await open();
+    const link = await app.ports.system.launchLink().catch((error) => app.ports.errors.report(error));
+    return { app, launchLinks: link ? [link] : [] };
+  } catch (error) {
+    return { error };
+  }
+}
+
+function Startup({ open }: Pick<Props, 'open'>): ReactElement {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [opening, setOpening] = useState<Opening>(null);
+  const waiting = opening === null;
+  useEffect(() => {
+    if (waiting) void start(open).then(setOpening);
+  }, [open, waiting]);
+
+  // Should the typeface fail to load, the system's stands in.
+  if (!opening || !(fontsLoaded || fontError)) return <Loading />;
+  if ('app' in opening)
+    return <OpenedApp app={opening.app} takeLaunchLink={() => opening.launchLinks.pop()} />;
+  return (
+    <ScrollView contentContainerStyle={styles.failure}>
+      <EmptyState
+        icon={DatabaseZap}
+        title="Your history couldn’t be opened"
+        message={explainFailure(opening.error, 'Try again. If it keeps happening, restart this device.')}
+      >
+        <Button label="Retry" onPress={() => setOpening(null)} />
+        <Text variant="caption" tone="muted" centered>
+          Nothing has been deleted. Removing the app would delete whatever isn’t synced or backed up.
+        </Text>
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' }, failure: { flexGrow: 1 } });

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../components/banner';
+import { Section } from '../components/section';
+import { SwitchRow } from '../components/switch-row';
+import { useAction } from '../state/action';
+import { useApp } from '../state/app';
+import { useRead } from '../state/read';
+import { useSettings } from '../state/settings';
+
+const SWITCHES = [
+  { setting: 'notifyRecords', title: 'New records and regions', detail: 'As they happen' },
+  { setting: 'notifyMonthly', title: 'Monthly summary', detail: 'On the morning of the 1st' },
+  { setting: 'notifyYearly', title: 'Yearly summary', detail: 'On New Year’s Day' },
+] as const;
+
+export function NotificationSection(): ReactElement {
+  const app = useApp();
+  const settings = useSettings();
+  const { notifications, system } = app.ports;
+  const permission = useRead(['notification-permission'], () => notifications.permission());
+
+  const allow = useAction(async () => {
+    await (permission.data === 'denied' ? system.openSettings() : notifications.request());
+    app.ledger.announce();
+  });
+  const change = useAction(async (setting: string, on: boolean) => {
+    if (on && permission.data === 'undetermined') await notifications.request();
+    await app.settings.update({ [setting]: on });
+  });
+
+  const wanted = SWITCHES.some(({ setting }) => settings[setting]);
+  return (
+    <>
+      <Section title="Notifications">
+        {SWITCHES.map(({ setting, ...row }) => (
+          <SwitchRow
+            key={setting}
+            {...row}
+            value={settings[setting]}
+            onChange={(on) => change.run(setting, on)}
+          />
+        ))}
+      </Section>
+      {wanted && permission.isSuccess && permission.data !== 'granted' && (
+        <Banner
+          tone="caution"
+          title="Notifications aren’t allowed"
+          message="None of these will arrive until you allow them."
+          action={{
+            label: permission.data === 'denied' ? 'Open system settings' : 'Allow notifications',
+            onPress: allow.run,
+          }}
+        />
+      )}
+    </>
+  );
+}

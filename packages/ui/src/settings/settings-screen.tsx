@@ -1,0 +1,82 @@
+import type { SettingsValues, Units } from '@milestones/core/settings/settings';
+import Archive from 'lucide-react-native/icons/archive';
+import FileInput from 'lucide-react-native/icons/file-input';
+import Images from 'lucide-react-native/icons/images';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { AccountSection } from '../account/account-section';
+import { Row } from '../components/row';
+import { Screen } from '../components/screen';
+import { Section } from '../components/section';
+import { Segmented, type Choice } from '../components/segmented';
+import { Stack } from '../components/stack';
+import { SwitchRow } from '../components/switch-row';
+import { useNav } from '../navigation/routes';
+import { TrackingBanners } from '../records/tracking-banners';
+import { useAction } from '../state/action';
+import { useApp } from '../state/app';
+import { useLayout } from '../state/layout';
+import { useSettings } from '../state/settings';
+import { DeleteAllData } from './delete-all-data';
+import { NotificationSection } from './notification-section';
+import { TrackingSection } from './tracking-section';
+
+const UNIT_OPTIONS: readonly Choice<Units>[] = [
+  { value: 'metric', label: 'Metric' },
+  { value: 'imperial', label: 'Imperial' },
+];
+
+export function SettingsScreen(): ReactElement {
+  const { settings } = useApp();
+  const { home, units, crashReports } = useSettings();
+  const { navigate } = useNav();
+  const { wide } = useLayout();
+  const update = useAction((changes: Partial<SettingsValues>) => settings.update(changes));
+  return (
+    <Screen title="Settings" width="full">
+      <TrackingBanners />
+      <Stack row={wide} gap={wide ? 'xl' : 'lg'} style={wide && { alignItems: 'flex-start' }}>
+        <Stack gap="lg" fill={wide}>
+          <Section title="Where you live">
+            <Row title="Home" value={home?.label ?? 'Not set'} onPress={() => navigate('SetHome')} />
+            <Row title="Past homes" onPress={() => navigate('PastHomes')} />
+          </Section>
+          <TrackingSection />
+          <NotificationSection />
+          <Section title="Units" plain>
+            <Segmented
+              label="Units"
+              options={UNIT_OPTIONS}
+              value={units}
+              onChange={(next) => update.run({ units: next })}
+            />
+          </Section>
+        </Stack>
+        <Stack gap="lg" fill={wide}>
+          <AccountSection />
+          <Section title="Your data">
+            <Row icon={Images} title="Import from photos" onPress={() => navigate('ImportPhotos')} />
+            <Row
+              icon={FileInput}
+              title="Import from files"
+              detail="Google Timeline, GPX, KML, CSV and more"
+              onPress={() => navigate('ImportFiles')}
+            />
+            <Row icon={Undo} title="Past imports" onPress={() => navigate('PastImports')} />
+            <Row icon={Archive} title="Backup and export" onPress={() => navigate('Export')} />
+          </Section>
+          <Section title="This app">
+            <SwitchRow
+              title="Send crash reports"
+              detail="They never hold a position, a place or a note"
+              value={crashReports}
+              onChange={(on) => update.run({ crashReports: on })}
+            />
+            <Row title="About" onPress={() => navigate('About')} />
+          </Section>
+          <DeleteAllData />
+        </Stack>
+      </Stack>
+    </Screen>
+  );
+}

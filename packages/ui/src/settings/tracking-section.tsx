@@ -1,0 +1,67 @@
+import type { TrackingStatus } from '@milestones/core/tracking/tracking';
+import { useState, type ReactElement } from 'react';
+import { Row } from '../components/row';
+import { Section } from '../components/section';
+import { SwitchRow } from '../components/switch-row';
+import { useNav } from '../navigation/routes';
+import { useAction } from '../state/action';
+import { useApp } from '../state/app';
+import { useFormat } from '../state/format';
+import { useSettings } from '../state/settings';
+import { askForLocation, useTrackingStatus } from '../state/tracking';
+import { useRecount } from './recount';
+import { ThresholdsSheet } from './thresholds-sheet';
+
+const MODES: Record<TrackingStatus['mode'], string> = {
+  off: 'Off',
+  foreground: 'Only while the app is open',
+  background: 'Also in the background',
+};
+
+export function TrackingSection(): ReactElement {
+  const app = useApp();
+  const settings = useSettings();
+  const format = useFormat();
+  const status = useTrackingStatus();
+  const { navigate } = useNav();
+  const recount = useRecount('Counting again');
+  const [editing, setEditing] = useState(false);
+  const blocked = status?.access === 'denied' || status?.access === 'undetermined';
+
+  const track = useAction(async (trackingEnabled: boolean) => {
+    await app.settings.update({ trackingEnabled });
+    if (trackingEnabled && status?.access === 'undetermined') await askForLocation(app);
+    if (trackingEnabled && status?.access === 'denied') await app.ports.system.openSettings();
+  });
+  const flights = useAction((countFlights: boolean) =>
+    recount.run((options) => app.settings.update({ countFlights }, options)),
+  );
+
+  const degrees = [settings.thresholdLatDeg, settings.thresholdLonDeg].map(
+    (angle) => `${format.number(angle, 4)}°`,
+  );
+  return (
+    <Section title="Tracking">
+      <SwitchRow
+        title="Track my location"
+        detail={blocked ? 'Off until location is allowed' : MODES[status?.mode ?? 'off']}
+        value={settings.trackingEnabled && !blocked}
+        onChange={track.run}
+      />
+      <SwitchRow
+        title="Count flights"
+        detail="Let positions in the air set records and visits"
+        value={settings.countFlights}
+        onChange={flights.run}
+      />
+      <Row
+        title="Thresholds"
+        value={[...degrees, format.altitude(settings.thresholdAltM)].join(' · ')}
+        onPress={() => setEditing(true)}
+      />
+      <Row title="Positions set aside" onPress={() => navigate('SetAside')} />
+      {editing && <ThresholdsSheet onClose={() => setEditing(false)} />}
+      {recount.sheet}
+    </Section>
+  );
+}
