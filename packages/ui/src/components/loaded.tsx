@@ -7,23 +7,30 @@ import { useColors } from '../theme/theme';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 
-// Most reads are over sooner than this, and a spinner would only flicker.
-const PATIENCE_MS = 200;
+// Most work is over sooner than this, and a spinner would only flicker.
+const PATIENCE_MS = 250;
 
 const styles = StyleSheet.create({
   loading: { flexGrow: 1, minHeight: 96, alignItems: 'center', justifyContent: 'center' },
 });
 
-export function Loading(): ReactElement {
-  const colors = useColors();
+/** Holds back a sign of waiting until there is a wait to speak of. */
+export function IfSlow({ children }: { children: ReactNode }): ReactNode {
   const [slow, setSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
     return () => clearTimeout(timer);
   }, []);
+  return slow && children;
+}
+
+export function Loading(): ReactElement {
+  const colors = useColors();
   return (
     <View style={styles.loading}>
-      {slow && <ActivityIndicator aria-label="Loading" color={colors.accent} />}
+      <IfSlow>
+        <ActivityIndicator aria-label="Loading" color={colors.accent} />
+      </IfSlow>
     </View>
   );
 }

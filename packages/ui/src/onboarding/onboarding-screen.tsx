@@ -8,7 +8,7 @@ import { IntroPage } from './intro-page';
 import { PERMISSION_STEPS, type PermissionStep } from './permission-steps';
 
 export function OnboardingScreen(): ReactElement {
-  const { ports, settings, tracking } = useApp();
+  const { ports, settings } = useApp();
   const navigation = useNav();
   const { account } = useSyncState();
   const [step, setStep] = useState<PermissionStep | null>(null);
@@ -27,7 +27,6 @@ export function OnboardingScreen(): ReactElement {
   const skip = useAction(advance);
   const allow = useAction(async ({ request }: PermissionStep) => {
     await request(ports);
-    await tracking.refresh();
     await advance();
   });
 

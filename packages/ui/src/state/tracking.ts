@@ -6,9 +6,8 @@ export const useTrackingStatus = (): TrackingStatus | undefined =>
   useRead(['tracking'], (app) => app.tracking.status()).data;
 
 /** Asks for location, and once that is given, for location in the background. */
-export async function askForLocation({ ports: { location }, tracking, ledger }: App): Promise<void> {
+export async function askForLocation({ ports: { location }, tracking }: App): Promise<void> {
   await location.requestForeground();
   if ((await location.permission()).access === 'foreground') await location.requestAlways();
   await tracking.refresh();
-  ledger.announce();
 }
