@@ -1,7 +1,5 @@
 import type { Bounds } from '@milestones/atlas/atlas';
-import { EARTH_RADIUS_KM, type Position } from '@milestones/atlas/distance';
-
-export const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
+import type { Position } from '@milestones/atlas/distance';
 
 export const WHOLE_EARTH: Bounds = { south: -90, west: -180, north: 90, east: 180 };
 

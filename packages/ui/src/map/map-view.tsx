@@ -1,4 +1,4 @@
-import type { Position } from '@milestones/atlas/distance';
+import { KM_PER_DEGREE, type Position } from '@milestones/atlas/distance';
 import type { MultiPolygon } from 'geojson';
 import {
   createContext,
@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { useRead } from '../state/read';
 import type { Scheme } from '../theme/colors';
 import { SchemeContext, useColors } from '../theme/theme';
-import { centreOf, degreesWide, KM_PER_DEGREE } from './bounds';
+import { centreOf, degreesWide } from './bounds';
 import { Measured } from './measured';
 import { nativeBounds } from './native-bounds';
 import { Pin } from './pin';

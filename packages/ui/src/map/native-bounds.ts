@@ -1,5 +1,6 @@
 import type { Bounds } from '@milestones/atlas/atlas';
-import { boundsAround, centreOf, degreesWide, KM_PER_DEGREE, widen } from './bounds';
+import { KM_PER_DEGREE } from '@milestones/atlas/distance';
+import { boundsAround, centreOf, degreesWide, widen } from './bounds';
 import type { MapFrame } from './scene';
 
 /** From Hawaii and Alaska to Maine. */

@@ -1,5 +1,5 @@
 import type { Bounds, Region, Shape } from '@milestones/atlas/atlas';
-import { KM_PER_DEGREE } from './bounds';
+import { KM_PER_DEGREE } from '@milestones/atlas/distance';
 import { partsOf } from './vector/parts';
 
 /** About the size of Fiji's main island. A state's map opens closer than the world's, and so shows smaller ones. */

@@ -69,6 +69,8 @@ function valueDomain({
   return [Math.max(limits[0], fromZero && low < 0 ? low - spare : from), Math.min(limits[1], to)];
 }
 
+export const valueTicksOf = (series: Series): number[] => scaleLinear(valueDomain(series), [0, 1]).ticks(4);
+
 function timeDomain({ samples, from = Infinity, to }: Series): [number, number] {
   const end = Math.max(to, samples[samples.length - 1].time);
   const start = Math.min(samples[0].time, end - LEAST_TIME_SPAN);
@@ -108,15 +110,17 @@ export function plot(series: Series, box: Box, timeLabelWidth: number): Plot {
   const room = Math.max(1, Math.floor((box.right - box.left) / timeLabelWidth));
   const times = time.ticks(Math.min(room, 8));
   const every = Math.ceil(times.length / room);
+  // Where some have to go, a New Year stays, since it alone names the year.
+  const newYear = times.findIndex((date) => date.getUTCMonth() === 0);
   const timeTicks = times
-    .filter((_, index) => index % every === 0)
+    .filter((_, index) => (index - Math.max(0, newYear)) % every === 0)
     .map((date) => ({ time: date.getTime(), x: time(date) }))
     // Ticks every other day meet on the 31st and the 1st.
     .filter(({ x }, index, ticks) => !ticks[index + 1] || ticks[index + 1].x - x > timeLabelWidth * 0.75);
   const frame = {
     at: (index: number): Mark => all[index],
     barWidth: Math.min(12, Math.max(1, (time(DAY_MS) - time(0)) * 0.7)),
-    valueTicks: value.ticks(4).map((tick) => ({ value: tick, y: value(tick) })),
+    valueTicks: valueTicksOf(series).map((tick) => ({ value: tick, y: value(tick) })),
     timeTicks,
   };
 

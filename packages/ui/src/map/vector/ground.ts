@@ -1,7 +1,8 @@
 import type { Bounds, Scenery, Shape } from '@milestones/atlas/atlas';
+import { KM_PER_DEGREE } from '@milestones/atlas/distance';
 import { geoGraticule } from 'd3-geo';
 import type { MultiLineString, MultiPolygon } from 'geojson';
-import { degreesWide, KM_PER_DEGREE, touches } from '../bounds';
+import { degreesWide, touches } from '../bounds';
 import { partsOf } from './parts';
 import type { Outline } from './plane';
 import { trace } from './trace';

@@ -1,7 +1,7 @@
 import type { Bounds } from '@milestones/atlas/atlas';
-import { distanceKm, type Position } from '@milestones/atlas/distance';
+import { distanceKm, KM_PER_DEGREE, type Position } from '@milestones/atlas/distance';
 import { geoCentroid } from 'd3-geo';
-import { boundsAround, centreOf, degreesWide, KM_PER_DEGREE, lonLat, WHOLE_EARTH, widen } from '../bounds';
+import { boundsAround, centreOf, degreesWide, lonLat, WHOLE_EARTH, widen } from '../bounds';
 import type { MapFrame } from '../scene';
 import {
   boxAround,
@@ -44,13 +44,13 @@ function planeFor({ projection, points }: MapFrame): Plane {
   return centre ? globePlane(centre) : worldPlane(middle.lon);
 }
 
-/** Where a map of this size opens. */
-export function openingViewport(frame: MapFrame, size: Size): Viewport {
+/** Where a map of this size opens, with `room` around the points of its frame. */
+export function openingViewport(frame: MapFrame, size: Size, room = PIN_ROOM): Viewport {
   const plane = planeFor(frame);
   const points = frame.points.map(plane.project).filter((point) => point !== null);
   const closest = Math.min(MAX_SCALE, Math.min(size.width, size.height) / (frame.spanKm ?? 0));
   const camera =
-    points.length > 0 ? fit(boxAround(points), size, PIN_ROOM, closest) : fit(plane.extent, size, EDGE_ROOM);
+    points.length > 0 ? fit(boxAround(points), size, room, closest) : fit(plane.extent, size, EDGE_ROOM);
   return { plane, camera, size };
 }
 

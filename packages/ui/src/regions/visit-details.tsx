@@ -1,0 +1,83 @@
+import type { RegionDays, Visit } from '@milestones/core/regions/regions';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../components/row';
+import { Section } from '../components/section';
+import { Stack } from '../components/stack';
+import { Text } from '../components/text';
+import { MiniMap } from '../map/mini-map';
+import { useNav } from '../navigation/routes';
+import { SpotPhoto } from '../photos/spot-photo';
+import { SOURCES } from '../records/sources';
+import { useApp } from '../state/app';
+import { useFormat } from '../state/format';
+import { useLayout } from '../state/layout';
+import { createStyles } from '../theme/theme';
+import { DAYS_NOTE } from './levels';
+
+function DaysByYear({ total, years }: RegionDays): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const { fontScale } = useLayout();
+  const most = Math.max(...years.map(({ days }) => days));
+  return (
+    <Section plain title="Time there" note={DAYS_NOTE}>
+      <Text testID="days-total" variant="figure">
+        {format.count(total, 'day')}
+      </Text>
+      <Stack gap="xs">
+        {years.map(({ year, days }) => (
+          <Stack key={year} testID="days-of-year" accessible row gap="md">
+            <Text variant="caption" tone="muted" style={styles.figures}>
+              {year}
+            </Text>
+            <Stack fill>
+              <View style={[styles.bar, { width: `${(100 * days) / most}%` }]} />
+            </Stack>
+            <Text variant="caption" style={[styles.figures, { minWidth: 60 * fontScale }]}>
+              {format.count(days, 'day')}
+            </Text>
+          </Stack>
+        ))}
+      </Stack>
+    </Section>
+  );
+}
+
+export function VisitDetails({
+  visit: { spot, region },
+  days,
+}: {
+  visit: Visit;
+  days?: RegionDays;
+}): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const navigation = useNav();
+  const place = format.place(spot, useApp().atlas.regions);
+  return (
+    <>
+      <Section title="First visit">
+        <SpotPhoto
+          fixId={spot.fixId}
+          style={styles.picture}
+          fallback={<MiniMap position={spot} style={StyleSheet.absoluteFill} />}
+        />
+        <Row
+          title={region.level === 'continent' ? place.line : place.title}
+          detail={`${format.date(spot)} · ${SOURCES[spot.source]}`}
+          onPress={() =>
+            navigation.navigate('Spot', { fixId: spot.fixId, title: `First visit to ${region.name}` })
+          }
+        />
+      </Section>
+      {days && <DaysByYear {...days} />}
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  picture: { aspectRatio: 2.2 },
+  bar: { height: 8, minWidth: 2, backgroundColor: colors.map.visited },
+  figures: { fontVariant: ['tabular-nums'], textAlign: 'right' },
+}));
