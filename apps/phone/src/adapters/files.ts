@@ -4,7 +4,7 @@ import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 // A handle lasts for one read: on Android the library lets go of a document's descriptor, which may then be closed.
-function readBytes(file: File, offset: number, length: number): Uint8Array {
+export function readBytes(file: File, offset: number, length: number): Uint8Array {
   const handle = file.open(FileMode.ReadOnly);
   try {
     handle.offset = offset;

@@ -4,6 +4,7 @@ import type { Reading, Refusal } from '../fixes/reading';
 import type { Undo, WriteOptions } from '../ledger/ledger';
 import type { Kind } from '../records/kinds';
 import type { LocalTime } from '../time/local-time';
+import type { DateRange } from '../time/period';
 
 /** Why something that was read sets no record, visit or day. */
 export type SetAsideReason = Refusal | 'unreadable' | 'spike' | 'airborne';
@@ -58,8 +59,10 @@ export interface Report {
   setAside: Partial<Record<SetAsideReason, number>>;
   /** The fixes that Import adds: what is left after thinning, less those already in the history. */
   newFixes: number;
-  /** The first and last fix read. Null with none. */
-  span: { from: LocalTime; to: LocalTime } | null;
+  /** Fixes in the history of which the import has a better measurement. */
+  betterFixes: number;
+  /** The dates of the first and last fix read. Null with none. */
+  span: Required<DateRange> | null;
   remarks: string[];
 }
 
@@ -124,8 +127,7 @@ export type PastImport = MarkValue<'imports', 'summary'> & { id: string };
 
 /** A candidate that was left unticked, and so stays out of later imports. */
 export type SkippedItem =
-  | ({ id: string; kind: Kind; value: number; lat: number; lon: number } & LocalTime)
-  | { id: string; region: Region };
+  ({ id: string; kind: Kind; value: number } & CandidateFix) | { id: string; region: Region };
 
 export interface Imports {
   /** Reads a source, and changes nothing. Input that the user can put right rejects with an `InputError`. */
@@ -135,6 +137,6 @@ export interface Imports {
   /** Removes the fixes that the import added. Those with a note or an attached photo are `kept`. */
   undo(importId: string, options?: WriteOptions): Promise<{ removed: number; kept: number }>;
   skipped(): Promise<SkippedItem[]>;
-  /** Lets skipped items count after all. */
-  include(items: readonly SkippedItem[]): Promise<Undo>;
+  /** Lets a skipped item count after all. */
+  include(item: SkippedItem): Promise<Undo>;
 }

@@ -1,6 +1,5 @@
 /** What Google's formats have in common. */
 import type { Position } from '@milestones/atlas/distance';
-import { seaLevelAltitude } from '../../fixes/geoid';
 import type { Reading } from '../../fixes/reading';
 import type { Json } from '../formats/format';
 import { readE7 } from './degrees';
@@ -28,14 +27,13 @@ export function readingAt(
   { time, zoneless }: Time,
   measured: Measured = {},
 ): Reading {
-  const altitude = readNumber(measured.altitude);
-  const convertible = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && !Number.isNaN(altitude);
   return {
     lat,
     lon,
     time,
     zoneless,
-    altitudeM: convertible ? seaLevelAltitude(lat, lon, altitude) : NaN,
+    altitudeM: readNumber(measured.altitude),
+    ellipsoidal: true,
     accuracyM: readNumber(measured.accuracy),
     verticalAccuracyM: readNumber(measured.verticalAccuracy),
     speedMps: readNumber(measured.speed),

@@ -1,0 +1,79 @@
+import type { Journal } from '../journal';
+import { standingEvents } from '../records/stored-events';
+import { readScope } from '../settings/account-settings';
+import { commitImport } from './commit';
+import type { Draft, DraftOptions, ImportResult, ImportSource, Progress, Report } from './imports';
+import type { Job } from './job';
+import { createPace } from './pace';
+import { openReview } from './review/review';
+import { readStanding } from './review/standing';
+import { createStage } from './staging/stage';
+import { vetterOf } from './staging/vet-days';
+import { thin } from './thinning/thin';
+
+/** The one path of an import: read, vet, thin, review and, on the user's word, commit. */
+export async function draftImport(
+  journal: Journal,
+  from: ImportSource,
+  options: DraftOptions = {},
+): Promise<Draft> {
+  const { ledger, atlas, ports } = journal;
+  const { source, label } = from;
+  const { borders } = atlas;
+
+  let latest: Progress | undefined;
+  const pace = createPace(ports.clock, options.signal, () => latest && options.onProgress?.(latest));
+  const progress = (next: Progress): void => {
+    if (next.step !== latest?.step) options.onProgress?.(next);
+    latest = next;
+  };
+
+  const { stage, staged } = createStage({ source, borders, now: ports.clock.now(), pace, progress });
+  const remarks = (await from.read(stage)) ?? [];
+
+  const job: Job = {
+    ...(await readScope(ledger.db)),
+    borders,
+    vet: vetterOf(source, borders),
+    pace,
+    progress,
+  };
+  const standing = await readStanding(job);
+  const { additions, spikes, airborne, span } = await thin(
+    source,
+    [...staged.tracks.values()],
+    job,
+    standing,
+  );
+  stage.setAside('spike', spikes);
+  stage.setAside('airborne', airborne);
+  const review = await openReview(additions, standing, job, atlas.regions);
+  await pace();
+
+  const { points, setAside } = staged;
+  const [newFixes, betterFixes] = [additions.count, additions.better.length];
+  const report: Report = { source, points, setAside, newFixes, betterFixes, span, remarks };
+  return {
+    ...review,
+    report,
+    async commit(writeOptions = {}): Promise<ImportResult> {
+      const { records, regions } = review.preview();
+      const skips = review.skips();
+      const { importId, news } = await commitImport(
+        journal,
+        { source, label, additions, skips },
+        writeOptions,
+      );
+      // Tracking and sync go on during a review, so the ledger has the last word.
+      const held = await standingEvents(ledger.db);
+      return {
+        importId,
+        report,
+        records: records.flatMap(({ kind, candidates }) =>
+          candidates.filter(({ fixId }) => fixId === held[kind]?.fix_id),
+        ),
+        regions: regions.filter(({ region }) => news.regions.some((visit) => visit.region === region)),
+      };
+    },
+  };
+}

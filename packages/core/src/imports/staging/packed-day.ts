@@ -1,0 +1,85 @@
+/**
+ * Files come in any order, so every fix has to be held until the last is read. Here one takes about 15 bytes:
+ * each field as a whole number, stored as its difference from the previous fix's, in as few bytes as that needs.
+ */
+import type { Measurement } from '@milestones/protocol/fix';
+import { eachPaced, type Pace } from '../pace';
+
+export interface PackedDay {
+  count: number;
+  bytes: Uint8Array;
+  length: number;
+  previous: number[];
+}
+
+const FIELDS = 9;
+const LONGEST_FIX_BYTES = 7 * FIELDS;
+
+// Even numbers are values, so that one odd number can stand for none.
+const hundredths = (value: number | null): number => (value === null ? 1 : 2 * Math.round(value * 100));
+const fromHundredths = (packed: number): number | null => (packed === 1 ? null : packed / 200);
+
+export const emptyDay = (): PackedDay => ({
+  count: 0,
+  bytes: new Uint8Array(LONGEST_FIX_BYTES),
+  length: 0,
+  previous: new Array<number>(FIELDS).fill(0),
+});
+
+function put(day: PackedDay, field: number, value: number): void {
+  const change = value - day.previous[field];
+  day.previous[field] = value;
+  let rest = change < 0 ? -2 * change - 1 : 2 * change;
+  for (; rest > 127; rest = Math.floor(rest / 128)) day.bytes[day.length++] = rest | 128;
+  day.bytes[day.length++] = rest;
+}
+
+export function pack(day: PackedDay, fix: Measurement): void {
+  if (day.length + LONGEST_FIX_BYTES > day.bytes.length) {
+    const larger = new Uint8Array(Math.ceil(day.length * 1.4) + LONGEST_FIX_BYTES);
+    larger.set(day.bytes);
+    day.bytes = larger;
+  }
+  put(day, 0, Math.round(fix.lat * 1e7));
+  put(day, 1, Math.round(fix.lon * 1e7));
+  put(day, 2, fix.takenAt);
+  put(day, 3, hundredths(fix.altitudeM));
+  put(day, 4, hundredths(fix.accuracyM));
+  put(day, 5, hundredths(fix.verticalAccuracyM));
+  put(day, 6, hundredths(fix.speedMps));
+  put(day, 7, 2 * fix.utcOffsetMin + Number(fix.flight));
+  put(day, 8, fix.sequence);
+  day.count++;
+}
+
+/** Each call gives the next of the day's `count` fixes, in the order packed. */
+export function unpacker({ bytes }: PackedDay): () => Measurement {
+  const values = new Float64Array(FIELDS);
+  let at = 0;
+  return () => {
+    for (let field = 0; field < FIELDS; field++) {
+      let packed = bytes[at] & 127;
+      for (let scale = 128; bytes[at++] > 127; scale *= 128) packed += (bytes[at] & 127) * scale;
+      values[field] += packed & 1 ? (packed + 1) / -2 : packed / 2;
+    }
+    return {
+      lat: values[0] / 1e7,
+      lon: values[1] / 1e7,
+      takenAt: values[2],
+      utcOffsetMin: values[7] >> 1,
+      sequence: values[8],
+      altitudeM: fromHundredths(values[3]),
+      accuracyM: fromHundredths(values[4]),
+      verticalAccuracyM: fromHundredths(values[5]),
+      speedMps: fromHundredths(values[6]),
+      flight: (values[7] & 1) === 1,
+    };
+  };
+}
+
+export async function unpackAll(day: PackedDay, pace: Pace): Promise<Measurement[]> {
+  const next = unpacker(day);
+  const fixes: Measurement[] = [];
+  await eachPaced(day.count, pace, () => fixes.push(next()));
+  return fixes;
+}

@@ -1,0 +1,84 @@
+import type { Measurement } from '@milestones/protocol/fix';
+import { isBetterMeasurement } from '@milestones/protocol/merge-fix';
+import { anyOf, inChunks, ROWS_AT_ONCE } from '../../storage/bulk';
+import { fixOfRow, type FixRow } from '../../storage/fix-rows';
+import type { Job } from '../job';
+import { eachPaced } from '../pace';
+import { emptyDay, pack, type PackedDay } from '../staging/packed-day';
+import { idOf } from '../staging/tidy-day';
+import type { Kept } from './evidence';
+import { FOR_OUTLINE } from './outline';
+
+/** What an import would change. */
+export interface Additions {
+  /** For each track, its new fixes by UTC day, in order. */
+  tracks: Map<number, PackedDay>[];
+  count: number;
+  /** Better measurements of fixes that are in the history. */
+  better: { fix: Measurement; held: Pick<FixRow, 'track' | 'thresholds' | 'vetted'> }[];
+}
+
+export interface KeptDay {
+  track: number;
+  day: number;
+  kept: Kept[];
+}
+
+interface Sieve {
+  /** All tracks of one day at once, since they may hold the same fixes. */
+  take(parts: KeptDay[]): Promise<void>;
+  finish(): Promise<Additions>;
+}
+
+/** Sorts kept fixes into those that are new, those that improve on a stored one, and the rest. */
+export function createSieve({ db, pace }: Job, trackCount: number): Sieve {
+  const tracks = Array.from({ length: trackCount }, () => new Map<number, PackedDay>());
+  const additions: Additions = { tracks, count: 0, better: [] };
+  const waiting: (KeptDay & { ids: string[] })[] = [];
+  const best = new Map<string, Measurement>();
+
+  async function sift(): Promise<void> {
+    const rows = new Map<string, FixRow>();
+    for (const ids of inChunks([...best.keys()])) {
+      const found = await db.selectFrom('fixes').selectAll().where('id', 'in', anyOf(ids)).execute();
+      for (const row of found) if (!row.deleted) rows.set(row.id, row);
+      await pace();
+    }
+    for (const { track, day, kept, ids } of waiting.splice(0)) {
+      // After a deletion or a move of home other fixes would be kept for their records, but the day is not new.
+      const imported = kept.every(({ reasons }, at) => !(reasons & FOR_OUTLINE) || rows.has(ids[at]));
+      const packed = emptyDay();
+      await eachPaced(kept.length, pace, (at) => {
+        const { fix } = kept[at];
+        const row = rows.get(ids[at]);
+        if (best.get(ids[at]) !== fix) return;
+        if (!row && !imported) pack(packed, fix);
+        if (row && isBetterMeasurement(fix, fixOfRow(row))) {
+          additions.better.push({
+            fix,
+            held: { track: row.track, thresholds: row.thresholds, vetted: row.vetted },
+          });
+        }
+      });
+      if (packed.count > 0) tracks[track].set(day, packed);
+      additions.count += packed.count;
+    }
+    best.clear();
+  }
+
+  return {
+    async take(parts): Promise<void> {
+      for (const part of parts) {
+        const ids: string[] = [];
+        await eachPaced(part.kept.length, pace, (at) => {
+          const { fix } = part.kept[at];
+          const twin = best.get((ids[at] = idOf(fix)));
+          if (!twin || isBetterMeasurement(fix, twin)) best.set(ids[at], fix);
+        });
+        waiting.push({ ...part, ids });
+      }
+      if (best.size >= ROWS_AT_ONCE / 2) await sift();
+    },
+    finish: () => sift().then(() => additions),
+  };
+}
