@@ -18,6 +18,7 @@ const onPhone = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   testMatch: ['<rootDir>/packages/ui/**/*.test.tsx', '<rootDir>/apps/phone/**/*.test.{ts,tsx}'],
   transform: {
+    '\\.(bin|db)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     '\\.m?[jt]sx?$': [
       'babel-jest',
       { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
