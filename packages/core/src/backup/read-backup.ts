@@ -27,7 +27,7 @@ export async function readBackup(
     fault(`is damaged: ${where}. Copy it again, or use another backup.`);
   if (file.size === 0) throw fault('is empty.');
   if (!(await isBackup(file)))
-    throw fault('is not a backup made by this app. Tracks go in through Import from Files.');
+    throw fault('is not a backup made by this app. Tracks go in through Import from files.');
 
   const counts: BackupCounts = { marks: 0, fixes: 0, thumbnails: 0 };
   const lines = lineSplitter();

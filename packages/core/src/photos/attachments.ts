@@ -3,6 +3,7 @@ import type { Journal } from '../journal';
 import type { Undo, Write } from '../ledger/ledger';
 import type { PickedPhoto } from '../ports/photo-library';
 import type { RecordEvent } from '../records/records';
+import { sweepThumbnails } from './cleanup';
 import { photoRefsOf, type PhotoRef } from './cover';
 import { addPhotoRef, attachedPhotoId, digest, removePhotoRef } from './photo-refs';
 import { withPhotoTables } from './photo-tables';
@@ -69,12 +70,16 @@ export function createAttachments(
     const counts = { added: 0, alreadyThere: 0, unreadable: 0 };
     const photos = await photoLibrary.pick(PICKED_AT_ONCE);
     if (photos.length === 0) return counts;
-    await ledger.write(async (write) => {
+    async function attachAll(write: Write): Promise<void> {
       for (const picked of photos) {
         if (!picked.thumbnail) counts.unreadable += 1;
         else if (await attachOne(write, event, picked, picked.thumbnail)) counts.added += 1;
         else counts.alreadyThere += 1;
       }
+    }
+    await ledger.write(attachAll).catch(async (error: unknown) => {
+      await sweepThumbnails(ledger, thumbnails);
+      throw error;
     });
     return counts;
   }

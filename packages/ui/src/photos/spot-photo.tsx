@@ -7,14 +7,16 @@ import { Picture } from './picture';
 interface Props extends PhotoSubject {
   /** Sizes the frame, which holds the photo or else the fallback. */
   style?: StyleProp<ViewStyle>;
+  /** Without one, there is no frame either until there is a photo. */
   fallback?: ReactNode;
 }
 
 const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });
 
 /** The one photo that stands for a record, a visit or any other fix. */
-export function SpotPhoto({ fixId, eventId, style, fallback }: Props): ReactElement {
+export function SpotPhoto({ fixId, eventId, style, fallback }: Props): ReactElement | null {
   const cover = useRead(['cover', fixId, eventId], (app) => app.photos.cover({ fixId, eventId }));
+  if (!cover.data && fallback === undefined) return null;
   return (
     <View style={[styles.frame, style]}>
       {!cover.isPending && <Picture uris={[cover.data ?? null]} fallback={fallback} />}

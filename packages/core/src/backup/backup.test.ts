@@ -1,0 +1,193 @@
+import { fixSchema } from '@milestones/protocol/fix';
+import { AWKWARD_NOTE, liveIn } from '@milestones/test/histories/lived-in';
+import { fillWithHistory } from '@milestones/test/histories/seeded-history';
+import { openTestApp } from '@milestones/test/node/open-test-app';
+import { startTestServer } from '@milestones/test/servers/test-server';
+import { fileOf } from '@milestones/test/stand-ins/files';
+import { readFileSync } from 'node:fs';
+import { InputError } from '../input-error';
+import { fixOfRow } from '../storage/fix-rows';
+import { markOfRow } from '../storage/marks';
+import { FIX_COLUMNS } from './backup-format';
+
+const VERSION_1 = readFileSync(`${__dirname}/fixtures/version-1.jsonl`, 'utf8');
+
+const phones = [];
+async function open(options) {
+  phones.push(await openTestApp(options));
+  return phones.at(-1);
+}
+
+afterEach(async () => {
+  for (const { app, errors } of phones.splice(0)) {
+    await app.close();
+    expect(errors.reported).toEqual([]);
+  }
+});
+
+async function backUp({ app, sharing }) {
+  await app.exports.share('backup');
+  const file = sharing.shared.at(-1);
+  return fileOf(file.name, await file.text());
+}
+
+/** The facts, and all that the user sees of them. */
+async function dataOf({ app, thumbnails }) {
+  await app.photos.settled();
+  const { db } = app.ledger;
+  const { home, units, thresholdLatDeg } = await app.settings.get();
+  const marks = await db.selectFrom('marks').selectAll().where('field', '!=', 'thumbUrl').execute();
+  return {
+    fixes: (await db.selectFrom('fixes').selectAll().orderBy('id').execute()).map(fixOfRow),
+    marks: marks.map(markOfRow),
+    thumbnails: await Promise.all(
+      (await thumbnails.list()).sort().map(async (id) => [id, [...(await thumbnails.read(id))]]),
+    ),
+    settings: { home, units, thresholdLatDeg },
+    records: await app.records.current(),
+    history: await app.history.list({}),
+    trips: await app.trips.list(),
+    imports: await app.imports.past(),
+  };
+}
+
+test('backup, wipe and restore give equal data, and restoring again changes nothing', async () => {
+  const phone = await open();
+  const empty = await dataOf(phone);
+  await liveIn(phone);
+  await fillWithHistory(phone.app, { fixes: 700, seed: 8 });
+  const before = await dataOf(phone);
+  const backup = await backUp(phone);
+  expect(backup.name).toBe('milestones-2027-06-15-backup.jsonl');
+
+  phone.photoLibrary.remove();
+  await phone.app.sync.deleteAllData();
+  expect(await dataOf(phone)).toEqual(empty);
+  const fixes = before.fixes.filter(({ deleted }) => !deleted).length;
+  expect(await phone.app.exports.restore(backup)).toMatchObject({
+    fixes,
+    newFixes: fixes,
+    thumbnails: before.thumbnails.length,
+  });
+  expect(await dataOf(phone)).toEqual(before);
+
+  expect(await phone.app.exports.restore(backup)).toMatchObject({ fixes, newFixes: 0 });
+  expect(await dataOf(phone)).toEqual(before);
+});
+
+test('signed in, what is restored after a wipe reaches the other devices, thumbnails included', async () => {
+  const server = await startTestServer();
+  async function signedIn() {
+    const phone = await open({ serverUrl: server.url, clock: { stoppedAt: null } });
+    const { account } = await phone.app.sync.requestCode({ email: 'ada@example.com' });
+    await phone.app.sync.signIn(account, await server.inbox.codeFor(account.email));
+    await phone.app.sync.syncNow();
+    return phone;
+  }
+  try {
+    const phone = await signedIn();
+    await liveIn(phone);
+    await phone.app.sync.syncNow();
+    const tablet = await signedIn();
+    const before = await dataOf(phone);
+    expect(await dataOf(tablet)).toEqual(before);
+
+    const backup = await backUp(phone);
+    phone.photoLibrary.remove();
+    expect(await phone.app.sync.deleteAllData()).toEqual({ cloud: true });
+    await phone.app.exports.restore(backup);
+    for (const { app } of [phone, tablet, phone]) await app.sync.syncNow();
+    for (const device of [phone, tablet, await signedIn()]) expect(await dataOf(device)).toEqual(before);
+  } finally {
+    await server.close();
+  }
+});
+
+test('merging keeps what was added, changed and removed since the backup', async () => {
+  const phone = await open();
+  const { app, thumbnails } = phone;
+  await liveIn(phone);
+  const backup = await backUp(phone);
+  const { north } = await app.records.current();
+  await app.records.setNote(north.id, 'Written later');
+  await app.fixes.addByHand({ lat: -54.8, lon: -68.3, date: '2026-01-01' });
+  const [{ ref }] = await app.photos.list({ fixId: north.spot.fixId, eventId: north.id });
+  await app.photos.remove(ref);
+  const before = await dataOf(phone);
+
+  await app.exports.restore(backup);
+  expect(await dataOf(phone)).toEqual(before);
+  expect(await thumbnails.list()).not.toContain(ref.id);
+});
+
+test('a backup holds every field of a fix, and every mark however many there are', async () => {
+  expect([...FIX_COLUMNS].sort()).toEqual(Object.keys(fixSchema.shape).sort());
+
+  const [phone, other] = [await open(), await open()];
+  await phone.app.ledger.write(async (write) => {
+    for (let note = 0; note < 250; note++)
+      await write.setMark('record_events', phone.randomness.uuid(), 'note', `${note}`);
+  });
+  await other.app.exports.restore(await backUp(phone));
+  expect((await dataOf(other)).marks).toHaveLength(250);
+});
+
+describe('the backup that version 1 wrote', () => {
+  test.each([
+    ['as it is', VERSION_1],
+    ['after an editor on Windows saved it', `\ufeff${VERSION_1.trimEnd().replaceAll('\n', '\r\n')}`],
+  ])('opens %s', async (_, text) => {
+    const phone = await open();
+    const { app } = phone;
+    await app.exports.restore(fileOf('renamed.txt', text));
+
+    const { north, south, highest } = await app.records.current();
+    expect(north).toMatchObject({ value: 69.6492, note: AWKWARD_NOTE, spot: { source: 'photo' } });
+    expect(south.spot.country).toBe('NP');
+    expect(highest).toMatchObject({ value: 2175, spot: { placeName: '+Thamel <east>' } });
+    const countries = (await app.regions.visits()).filter(({ region }) => region.level === 'country');
+    expect(countries.map(({ region }) => region.code)).toEqual(['NP', 'NO', 'US']);
+    expect(await app.settings.get()).toMatchObject({ home: { label: 'Boulder' }, thresholdAltM: 25 });
+    expect(await app.settings.pastHomes()).toMatchObject([{ label: 'Seattle' }]);
+    expect((await app.trips.list())[0].name).toBe('Windy weekend');
+    const photos = await app.photos.list({ fixId: north.spot.fixId, eventId: north.id });
+    expect(photos.map(({ thumbnail }) => thumbnail)).toEqual([expect.any(String), expect.any(String)]);
+  });
+
+  const lines = VERSION_1.trimEnd().split('\n');
+  test.each([
+    ['emptied', '', /is empty/],
+    ['of another kind', '{"locations":[]}', /is not a backup/],
+    ['cut within a line', VERSION_1.slice(0, -90), /is cut off/],
+    ['cut after a line', `${lines.slice(0, -1).join('\n')}\n`, /is cut off/],
+    ['short of a line', lines.filter((_, index) => index !== 2).join('\n'), /lines are missing/],
+    ['with a latitude off the Earth', VERSION_1.replace('",69.6492,', '",99.6492,'), /line 3 cannot be read/],
+    [
+      'with a path for a thumbnail’s name',
+      VERSION_1.replace(/("thumbnail","id":")[^"]+/, '$1../x'),
+      /line 4 cannot be read/,
+    ],
+    ['with an endless line', `${lines[0]}\n${'x'.repeat(8_100_000)}`, /line 2 is too long/],
+    ['written twice into one file', VERSION_1 + VERSION_1, /something follows its end/],
+    ['of a later version', VERSION_1.replace('"version":1', '"version":2'), /newer version/],
+  ])('%s is refused, and changes nothing', async (_, text, message) => {
+    const phone = await open();
+    const before = await dataOf(phone);
+    const refusal = await phone.app.exports.restore(fileOf('backup.jsonl', text)).catch((error) => error);
+    expect(refusal).toBeInstanceOf(InputError);
+    expect(refusal.message).toMatch(message);
+    expect(await dataOf(phone)).toEqual(before);
+  });
+
+  test('changes nothing if the restore is cancelled', async () => {
+    const phone = await open();
+    const before = await dataOf(phone);
+    const cancel = new AbortController();
+    const { write } = phone.thumbnails;
+    phone.thumbnails.write = (id, jpeg) => write(id, jpeg).then(() => cancel.abort());
+    await expect(
+      phone.app.exports.restore(fileOf('backup.jsonl', VERSION_1), { signal: cancel.signal }),
+    ).rejects.toThrow();
+    expect(await dataOf(phone)).toEqual(before);
+  });
+});
