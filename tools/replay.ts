@@ -110,7 +110,7 @@ async function replay(): Promise<object | null> {
   const reports: Report[] = [];
   for (const source of await sourcesOf(positionals)) {
     const report = await accept(journal, source).catch(complain);
-    for (const remark of report?.remarks ?? []) console.error(remark);
+    for (const why of report?.leftOut ?? []) console.error(why);
     if (report) reports.push(report);
   }
   return reports.length > 0 ? describe(journal, reports) : null;

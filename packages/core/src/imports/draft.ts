@@ -1,8 +1,9 @@
 import type { Journal } from '../journal';
+import type { Clock } from '../ports/clock';
 import { standingEvents } from '../records/stored-events';
 import { readScope } from '../settings/account-settings';
 import { commitImport } from './commit';
-import type { Draft, DraftOptions, ImportResult, ImportSource, Progress, Report } from './imports';
+import type { Draft, DraftOptions, ImportResult, ImportSource, Report, Stage } from './imports';
 import type { Job } from './job';
 import { createPace } from './pace';
 import { openReview } from './review/review';
@@ -10,6 +11,27 @@ import { readStanding } from './review/standing';
 import { createStage } from './staging/stage';
 import { vetterOf } from './staging/vet-days';
 import { thin } from './thinning/thin';
+
+/** Drawing progress more often than this would only slow the work. */
+const PROGRESS_EVERY_MS = 100;
+
+function pacing(clock: Clock, { signal, onProgress }: DraftOptions): Pick<Stage, 'pace' | 'progress'> {
+  let told = { step: '', at: 0 };
+  return {
+    pace: createPace(clock, signal),
+    progress(progress): void {
+      const at = clock.now();
+      if (
+        progress.step === told.step &&
+        Math.abs(at - told.at) < PROGRESS_EVERY_MS &&
+        progress.done < progress.total
+      )
+        return;
+      told = { step: progress.step, at };
+      onProgress?.(progress);
+    },
+  };
+}
 
 /** The one path of an import: read, vet, thin, review and, on the user's word, commit. */
 export async function draftImport(
@@ -21,13 +43,7 @@ export async function draftImport(
   const { source, label } = from;
   const { borders } = atlas;
 
-  let latest: Progress | undefined;
-  const pace = createPace(ports.clock, options.signal, () => latest && options.onProgress?.(latest));
-  const progress = (next: Progress): void => {
-    if (next.step !== latest?.step) options.onProgress?.(next);
-    latest = next;
-  };
-
+  const { pace, progress } = pacing(ports.clock, options);
   const { stage, staged } = createStage({ source, borders, now: ports.clock.now(), pace, progress });
   const remarks = (await from.read(stage)) ?? [];
 
@@ -50,9 +66,9 @@ export async function draftImport(
   const review = await openReview(additions, standing, job, atlas.regions);
   await pace();
 
-  const { points, setAside } = staged;
+  const { points, setAside, leftOut } = staged;
   const [newFixes, betterFixes] = [additions.count, additions.better.length];
-  const report: Report = { source, points, setAside, newFixes, betterFixes, span, remarks };
+  const report: Report = { source, points, setAside, newFixes, betterFixes, span, remarks, leftOut };
   return {
     ...review,
     report,

@@ -33,12 +33,14 @@ export interface Stage {
   add(reading: Reading, track?: string): Refusal | null;
   /** Counts what never became a reading. */
   setAside(reason: SetAsideReason, count?: number): void;
+  /** Tells the user about a file that could not be used. */
+  leaveOut(why: string): void;
   /** Marks the track's readings strictly between two times as a flight, whenever they are added. */
   flight(from: number, to: number, track?: string): void;
   /** If `work` rejects, the tracks that it began and all that it counted are taken back. */
   attempt<T>(work: () => Promise<T>): Promise<T>;
-  /** Cheap: the screen hears of it at the next `pace`. */
-  progress(progress: Progress): void;
+  /** Cheap: the screen is told a few times a second. */
+  progress: (progress: Progress) => void;
   /** Await it every few milliseconds of work. It lets the screen draw when that is due, and rejects after Cancel. */
   pace: () => Promise<void>;
 }
@@ -64,6 +66,8 @@ export interface Report {
   /** The dates of the first and last fix read. Null with none. */
   span: Required<DateRange> | null;
   remarks: string[];
+  /** Why each file that could not be used was left out. */
+  leftOut: string[];
 }
 
 export interface CandidateFix extends LocalTime {

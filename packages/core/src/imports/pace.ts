@@ -9,11 +9,10 @@ export type Pace = () => Promise<void>;
  * For a long job to await every few milliseconds. It lets the screen draw when that is due, and rejects once
  * `signal` is aborted.
  */
-export function createPace(clock: Clock, signal?: AbortSignal, beforePause?: () => void): Pace {
+export function createPace(clock: Clock, signal?: AbortSignal): Pace {
   let resumedAt = clock.now();
   return async () => {
     if (Math.abs(clock.now() - resumedAt) >= SLICE_MS) {
-      beforePause?.();
       await new Promise<void>((resolve) => clock.after(0, resolve));
       resumedAt = clock.now();
     }

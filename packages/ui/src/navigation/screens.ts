@@ -4,6 +4,8 @@ import { ExportScreen } from '../exports/export-screen';
 import { PastHomeScreen } from '../home/past-home-screen';
 import { PastHomesScreen } from '../home/past-homes-screen';
 import { SetHomeScreen } from '../home/set-home-screen';
+import { ImportFilesScreen } from '../imports/import-files-screen';
+import { PastImportsScreen } from '../imports/past-imports-screen';
 import { OfferImportScreen } from '../onboarding/offer-import-screen';
 import { OnboardingScreen } from '../onboarding/onboarding-screen';
 import { PhotoViewerScreen } from '../photos/photo-viewer-screen';
@@ -33,5 +35,7 @@ export const SCREENS: { [Name in keyof StackRoutes]?: (props: ScreenProps<Name>)
   SetAside: SetAsideScreen,
   About: AboutScreen,
   PhotoViewer: PhotoViewerScreen,
+  ImportFiles: ImportFilesScreen,
+  PastImports: PastImportsScreen,
   Export: ExportScreen,
 };

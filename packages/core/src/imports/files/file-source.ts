@@ -1,6 +1,7 @@
 import { LIMITS } from '@milestones/protocol/limits';
 import { InputError } from '../../input-error';
 import type { ReadableFile } from '../../ports/files';
+import { listOf } from '../../text/list';
 import type { ImportSource, Stage } from '../imports';
 import { faults } from '../parsers/faults';
 import { readFile, type Outcome } from './read-file';
@@ -58,10 +59,8 @@ export function fileSource(files: readonly ReadableFile[]): ImportSource {
       const problems = describeFaults(outcomes);
       if (formats.length === 0) throw new InputError(problems.join('\n'));
       const count = formats.length === 1 ? '1 file' : `${formats.length} files`;
-      return [
-        `Read ${count}: ${[...new Set(formats)].join(', ')}.`,
-        ...problems.map((text) => `Left out: ${text}`),
-      ];
+      for (const problem of problems) stage.leaveOut(problem);
+      return [`From ${count}: ${listOf([...new Set(formats)])}.`];
     },
   };
 }

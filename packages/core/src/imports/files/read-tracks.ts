@@ -1,6 +1,7 @@
+import { isBackup } from '../../backup/is-backup';
 import type { Reading, Refusal } from '../../fixes/reading';
 import { InputError } from '../../input-error';
-import type { Chunks } from '../chunks';
+import { fileInMemory, type Chunks } from '../chunks';
 import type { Sink } from '../formats/format';
 import { openParser } from '../formats/formats';
 import type { Stage } from '../imports';
@@ -50,6 +51,7 @@ export async function readTracks(
     }
   }
 
+  if (await isBackup(fileInMemory('', first))) throw faults.backup();
   const parser = openParser(first, {
     add,
     addEach: (...line) => void lines.push(line),

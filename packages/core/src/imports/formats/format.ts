@@ -45,5 +45,5 @@ export interface JsonFormat {
 }
 
 /** The items of what should be a list. */
-export const listOf = (value: Json | undefined): readonly (Json | undefined)[] =>
+export const itemsOf = (value: Json | undefined): readonly (Json | undefined)[] =>
   Array.isArray(value) ? value : [];

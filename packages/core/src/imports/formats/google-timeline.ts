@@ -4,7 +4,7 @@ import { readPair } from '../values/degrees';
 import { isFlight, readingAt } from '../values/google';
 import { readNumber } from '../values/numbers';
 import { readTime, type Time } from '../values/times';
-import { listOf, type Json, type JsonFormat, type Sink } from './format';
+import { itemsOf, type Json, type JsonFormat, type Sink } from './format';
 
 // Android wraps the text in an object, and iOS does not.
 const positionOf = (place: Json | undefined): Position => readPair(place?.latLng ?? place?.LatLng ?? place);
@@ -25,7 +25,7 @@ function readSegment({ startTime, endTime, visit, activity, timelinePath }: Json
     // The flight's path lies in other segments, which only its times connect it with.
     if (isFlight(activity.topCandidate?.type)) sink.flight(start.time, end.time);
   }
-  for (const point of listOf(timelinePath))
+  for (const point of itemsOf(timelinePath))
     sink.add(readingAt(positionOf(point?.point), timeOnPath(point, start)));
 }
 

@@ -18,6 +18,8 @@ export const faults = {
   noLocations: (): InputError => new NoLocations('holds no locations.'),
   unknown: (): InputError => new UnknownFormat(`is not in a format that can be imported. Choose ${KNOWN}.`),
   nothingInArchive: (): InputError => new UnknownFormat(`holds no file with locations. Choose ${KNOWN}.`),
+  backup: (): InputError =>
+    new InputError('is a backup of this app. To restore it, choose it by itself, unpacked.'),
   unreadable: (): InputError =>
     new InputError('could not be read. Save it to this device, and choose it again.'),
   cutOff: (): InputError => new InputError('is cut off before its end. Export or download it again.'),

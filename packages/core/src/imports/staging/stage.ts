@@ -12,7 +12,7 @@ export interface StagedTrack {
   flights: { from: number; to: number }[];
 }
 
-export interface Staged extends Pick<Report, 'points' | 'setAside'> {
+export interface Staged extends Pick<Report, 'points' | 'setAside' | 'leftOut'> {
   tracks: Map<string, StagedTrack>;
 }
 
@@ -27,7 +27,7 @@ export function createStage({ source, borders, now, pace, progress }: Setting): 
   stage: Stage;
   staged: Staged;
 } {
-  const staged: Staged = { tracks: new Map(), points: 0, setAside: {} };
+  const staged: Staged = { tracks: new Map(), points: 0, setAside: {}, leftOut: [] };
   const keys: string[] = [];
 
   function trackOf(key: string): StagedTrack {
@@ -47,6 +47,7 @@ export function createStage({ source, borders, now, pace, progress }: Setting): 
     pace,
     progress,
     setAside,
+    leaveOut: (why) => void staged.leftOut.push(why),
     add(reading, key = ''): Refusal | null {
       const fix = admit(reading, source, borders, now);
       const isPoint = fix !== 'noPosition' && reading.time !== null;
