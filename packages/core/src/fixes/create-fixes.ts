@@ -9,7 +9,7 @@ import { ALL_KINDS } from '../records/kinds';
 import { readScope, reading } from '../settings/account-settings';
 import { readMark, readMarks } from '../storage/marks';
 import type { Database } from '../storage/schema';
-import { createFormat } from '../text/format';
+import { sharedFormat } from '../text/shared-format';
 import { typedText } from '../text/typed-text';
 import { DAY_MS, MINUTE_MS, localDate, localDay } from '../time/local-time';
 import { today } from '../time/zones';
@@ -74,7 +74,7 @@ export function createFixes(
 
   async function altitudeOf(db: Database, typed: number | null): Promise<number | null> {
     const { countFlights, units } = await readScope(db);
-    return checkedAltitude(typed, countFlights, createFormat(system.locale(), units));
+    return checkedAltitude(typed, countFlights, sharedFormat(system.locale(), units));
   }
 
   return {

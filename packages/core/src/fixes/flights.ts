@@ -18,7 +18,7 @@ const TURNAROUND_HOURS = 1 / 3;
 const CRUISE_KMH = 800;
 const FAST_CRUISE_KMH = 1000;
 const ABOVE_ANY_AIRPORT_M = 5000;
-const ABOVE_THE_RUNWAY_M = 250;
+const ABOVE_THE_RUNWAY_M = 120;
 
 interface Run {
   first: number;
@@ -36,6 +36,7 @@ export function steadyNeighbour(track: Track, order: Int32Array, at: number, ste
 }
 
 export function isAtAirport(track: Track, fix: number, airports: Airports): boolean {
+  if (reportedKmh(track, fix) > TAKEOFF_KMH) return false;
   const airport = airports.airportAt(track.lat[fix], track.lon[fix]);
   return airport !== null && !(track.altitudeM[fix] > (airport.elevationM ?? Infinity) + ABOVE_THE_RUNWAY_M);
 }

@@ -6,7 +6,8 @@ import type { Ledger } from '../ledger/ledger';
 import { setUndoably } from '../ledger/undoable';
 import { deviceState } from '../storage/device-state';
 import type { Database } from '../storage/schema';
-import { createFormat, type Format } from '../text/format';
+import type { Format } from '../text/format';
+import { sharedFormat } from '../text/shared-format';
 import { today } from '../time/zones';
 import { DEFAULT_ACCOUNT_SETTINGS, readScope } from './account-settings';
 import type { AccountSettings, DeviceSettings, Settings, SettingsValues } from './settings';
@@ -60,7 +61,7 @@ export function createSettings(ledger: Ledger, { clock, randomness, system }: Jo
     async update(changes, options) {
       await ledger.write(async (write) => {
         const held = await readSettings(write.db);
-        checkThresholds(changes, createFormat(system.locale(), changes.units ?? held.units));
+        checkThresholds(changes, sharedFormat(system.locale(), changes.units ?? held.units));
         const account = among(DEFAULT_ACCOUNT_SETTINGS, changes);
         for (const field of Object.keys(account) as (keyof AccountSettings)[]) {
           await write.setMark('settings', SETTINGS_ID, field, account[field] ?? null);

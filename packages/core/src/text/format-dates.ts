@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS, dayOfDate, type LocalDate, type LocalTime } from '../time/local-time';
 import { rangeOfPeriod, type Period } from '../time/period';
+import { western } from './western';
 
 /** Dates read as the clocks of the place showed them, wherever the device is now. */
 export interface DateFormat {
@@ -22,7 +23,9 @@ export function createDateFormat(locale: string): DateFormat {
     // Made on first use: each costs milliseconds, and a background wake needs few or none.
     let format: Intl.DateTimeFormat | undefined;
     return (when) =>
-      (format ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' })).format(wallTime(when));
+      (format ??= new Intl.DateTimeFormat(western(locale), { ...options, timeZone: 'UTC' })).format(
+        wallTime(when),
+      );
   };
   const day = { month: 'short', day: 'numeric' } as const;
   const clock = { hour: 'numeric', minute: '2-digit' } as const;

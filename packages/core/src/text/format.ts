@@ -7,6 +7,7 @@ import type { RegionCounts } from '../regions/regions';
 import type { Units } from '../settings/settings';
 import { createDateFormat, type DateFormat } from './format-dates';
 import { UNITS, type Unit } from './units';
+import { western } from './western';
 
 /** `text` is the two together: "64.15° N" of "64.15°" and "N", "4,401 m" of "4,401" and "m". */
 export interface Quantity {
@@ -49,7 +50,7 @@ export function createFormat(locale: string, units: Units): Format {
     const key = most * 100 + least;
     const format =
       formats.get(key) ??
-      new Intl.NumberFormat(locale, { minimumFractionDigits: least, maximumFractionDigits: most });
+      new Intl.NumberFormat(western(locale), { minimumFractionDigits: least, maximumFractionDigits: most });
     formats.set(key, format);
     // What rounds to zero would otherwise keep its minus sign.
     return format.format(Math.abs(value) < 0.5 / 10 ** most ? 0 : value);

@@ -1,5 +1,6 @@
 import { InputError } from '../input-error';
 import { DAY_MS, dateOfDay, dayOfDate, type LocalDate } from '../time/local-time';
+import { western } from './western';
 
 const DAYS_AGO = new Map([
   ['today', 0],
@@ -12,20 +13,37 @@ const fold = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 
-/** From 1, or 0 where the word starts no month's name, or more than one. */
-function monthNamed(word: string, locale: string): number {
+const wordsOf = (text: string): string[] =>
+  text.match(/[\p{L}\p{M}][\p{L}\p{M}.]+/gu)?.map((word) => word.replace(/\./g, '')) ?? [];
+
+/** From 1, or 0 where no word starts the name of exactly one month. */
+function monthNamed(words: string[], locale: string): number {
   for (const language of [locale, 'en']) {
-    const format = new Intl.DateTimeFormat(language, { month: 'long', timeZone: 'UTC' });
-    const months = Array.from({ length: 12 }, (_, index) => index + 1).filter((month) =>
-      fold(format.format(Date.UTC(2001, month - 1, 15))).startsWith(word),
+    // Within a date, since many languages spell a month differently there.
+    const formats = (['long', 'short'] as const).map(
+      (month) =>
+        new Intl.DateTimeFormat(western(language), {
+          day: 'numeric',
+          month,
+          year: 'numeric',
+          timeZone: 'UTC',
+        }),
     );
-    if (months.length === 1) return months[0];
+    const names = Array.from({ length: 12 }, (_, month) =>
+      formats.flatMap((format) => wordsOf(fold(format.format(Date.UTC(2001, month, 15))))),
+    );
+    for (const word of words) {
+      const matching = names.filter((spellings) =>
+        spellings.some((name) => name === word || (word.length > 2 && name.startsWith(word))),
+      );
+      if (matching.length === 1) return names.indexOf(matching[0]) + 1;
+    }
   }
   return 0;
 }
 
 function writesMonthFirst(locale: string): boolean {
-  const sample = new Intl.DateTimeFormat(locale, { timeZone: 'UTC' }).format(Date.UTC(2000, 10, 23));
+  const sample = new Intl.DateTimeFormat(western(locale), { timeZone: 'UTC' }).format(Date.UTC(2000, 10, 23));
   return sample.indexOf('11') < sample.indexOf('23');
 }
 
@@ -34,7 +52,7 @@ function partsOf(typed: string, locale: string): [string, number, number] | null
   const numbers = typed.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3').match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = numbers;
   if (numbers.length === 2) {
-    const month = (typed.match(/\p{L}{3,}/gu) ?? []).map((word) => monthNamed(word, locale)).find(Boolean);
+    const month = monthNamed(wordsOf(typed), locale);
     if (!month) return null;
     return first.length === 4 ? [first, month, Number(second)] : [second, month, Number(first)];
   }

@@ -11,7 +11,11 @@ const UNIT_WORDS: readonly [RegExp, Units][] = [
 ];
 
 const tidy = (text: string): string =>
-  text.normalize('NFKC').toLowerCase().replace(/\s/g, '').replace(/[−–]/, '-');
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\u200e\u200f\u061c]/g, '')
+    .replace(/[−–]/, '-');
 
 function plainNumber(digits: string, example: string): number {
   if (!PLAIN.test(digits)) throw new InputError(`Enter a number, such as ${example}.`);

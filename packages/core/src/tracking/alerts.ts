@@ -9,7 +9,8 @@ import type { RecordEvent, Records } from '../records/records';
 import { countRegions } from '../regions/regions';
 import type { Settings } from '../settings/settings';
 import { deviceState } from '../storage/device-state';
-import { createFormat, type Format } from '../text/format';
+import type { Format } from '../text/format';
+import { sharedFormat } from '../text/shared-format';
 import { localDate, type LocalDate } from '../time/local-time';
 import { recordsNotice, regionNotice } from './notices';
 
@@ -90,7 +91,7 @@ export function createAlerts(
     if (!isEmpty(before)) await held.set(db, NOTHING);
     const { notifyRecords, units, countFlights } = await settings.get();
     if (!notifyRecords) return;
-    const format = createFormat(system.locale(), units);
+    const format = sharedFormat(system.locale(), units);
     const notices = [
       ...(await ofRegions(due.visitIds, countFlights, format)),
       ...(await ofRecords(due.eventIds, format)),

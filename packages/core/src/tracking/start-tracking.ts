@@ -66,7 +66,7 @@ export function startTracking(
       refresh().catch(report);
     }),
     ledger.subscribe(async () => {
-      if (wanted !== null && wanted !== (await isWanted())) await refresh();
+      if (wanted !== (await isWanted())) await refresh();
     }),
   ];
   refresh().catch(report);
