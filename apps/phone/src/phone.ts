@@ -1,0 +1,86 @@
+import borders from '@milestones/atlas/dist/borders.bin';
+import gazetteer from '@milestones/atlas/dist/gazetteer.db';
+import shapes from '@milestones/atlas/dist/shapes.bin';
+import { onFirstUse } from '@milestones/atlas/on-first-use';
+import { createCrashReports } from '@milestones/core/crashes/crash-reports';
+import type { Delivery } from '@milestones/core/ports/location';
+import type { System } from '@milestones/core/ports/system';
+import type { Widgets } from '@milestones/core/ports/widgets';
+import { openServices, type Services } from '@milestones/core/services';
+import { ROLLBAR_URL } from '@milestones/protocol/crash-report';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import type { BuildSettings } from '../config/build-settings';
+import { clock } from './adapters/clock';
+import { installErrorReports } from './adapters/error-reports';
+import { keychain } from './adapters/keychain';
+import { location } from './adapters/location';
+import { createNetwork } from './adapters/network';
+import { createNotifications } from './adapters/notifications';
+import { randomness } from './adapters/randomness';
+import { createStorage } from './adapters/storage';
+import { createSystem } from './adapters/system';
+import { createThumbnails } from './adapters/thumbnails';
+
+export interface Phone {
+  system: System;
+  /** The one open journal, which the location task and the screens share. */
+  services: () => Promise<Services>;
+  /** Takes the fixes of a background wake. Never rejects. */
+  wake: (delivery: Delivery) => Promise<void>;
+}
+
+/** Hands the core this device's ports. Nothing is opened until it is needed. */
+export function createPhone(widgets: Widgets): Phone {
+  const { version = '', extra } = Constants.expoConfig ?? {};
+  const { serverUrl = null, rollbarToken = null, variant } = extra?.settings as BuildSettings;
+
+  const network = createNetwork();
+  const errors = installErrorReports(
+    createCrashReports(
+      { clock, network },
+      {
+        url: ROLLBAR_URL,
+        token: rollbarToken,
+        context: { environment: variant, platform: Platform.OS === 'ios' ? 'ios' : 'android', version },
+        isAllowed: async () => (await (await services()).settings.get()).crashReports,
+      },
+    ),
+  );
+  const ports = {
+    clock,
+    errors,
+    keychain,
+    location,
+    network,
+    notifications: createNotifications(clock),
+    randomness,
+    storage: createStorage({ borders, gazetteer, shapes }),
+    system: createSystem(),
+    thumbnails: createThumbnails(),
+    widgets,
+  };
+  const services: Phone['services'] = onFirstUse(() =>
+    openServices(ports, { serverUrl, allowHttp: variant === 'development' }),
+  );
+
+  // While the journal cannot be opened, as on a full disk, fixes wait here for the next wake.
+  let waiting: Delivery['readings'] = [];
+
+  async function wake(delivery: Delivery): Promise<void> {
+    waiting = [...waiting, ...delivery.readings];
+    const { tracking, ledger, sync } = await services();
+    const readings = waiting;
+    waiting = [];
+    // iOS can suspend the app at any moment, so what matters most goes first and the network last.
+    if (readings.length > 0) await tracking.deliver({ readings });
+    await ledger.settled();
+    await sync.syncNow();
+  }
+
+  return {
+    system: ports.system,
+    services,
+    wake: (delivery) => wake(delivery).catch((error: unknown) => errors.report(error)),
+  };
+}

@@ -1,0 +1,4 @@
+import type { UiPlatform } from '@milestones/ui/root';
+
+// Android's: every map is the vector map, since react-native-maps needs a Google key there.
+export const platform: UiPlatform = {};

@@ -1,0 +1,26 @@
+.home-screen {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 14px;
+  margin-inline: -16px;
+  padding: 18px 0;
+  background: linear-gradient(160deg, #9cc4da, #d9c7dd 60%, #f1dfb8);
+}
+
+.home-screen.dark {
+  background: linear-gradient(160deg, #1d3d55, #33284a 60%, #05090d);
+}
+
+.home-screen .widget {
+  display: flex;
+  flex-direction: column;
+  gap: 0;
+  max-width: 100%;
+  padding: 0;
+  overflow: hidden;
+  border: 0;
+  border-radius: 22px;
+  text-align: start;
+  white-space: normal;
+}
