@@ -16,11 +16,11 @@ import { readTowns } from './sources/towns';
 /** The content of each file in dist/. Borders come first, because places and shapes take their regions from them. */
 export function buildFiles(): Record<string, Uint8Array | string> {
   const states = readUsStates();
-  const tree = buildBorderTree(states);
+  const towns = readTowns();
+  const tree = buildBorderTree(states, towns);
   const locate = createLocator(tree.words, tree.areas);
   const shapes = packShapes(buildShapes(states, locate));
 
-  const towns = readTowns();
   const airports = readAirports();
   const regions = listRegions(tree.areas, locate, towns);
   const settlements = townEntries(towns, locate);

@@ -1,4 +1,5 @@
 import type { Geometry } from 'geojson';
+import simplify from 'simplify-js';
 
 /** x then y, as in GeoJSON. */
 export type Point = number[];
@@ -57,4 +58,19 @@ export function densify(ring: Ring, step: number): Ring {
     dense.push(ring[i]);
   }
   return dense;
+}
+
+export function simplifyLine(line: Point[], tolerance: number): Point[] {
+  const points = line.map((point) => ({ x: point[0], y: point[1] }));
+  return simplify(points, tolerance, true).map(({ x, y }) => [x, y]);
+}
+
+export function extent(points: Point[], axis: 0 | 1): [least: number, most: number] {
+  const values = points.map((point) => point[axis]);
+  return [values.reduce((a, b) => Math.min(a, b)), values.reduce((a, b) => Math.max(a, b))];
+}
+
+export function dropSmallRings(polygons: Polygon[], leastArea: number): Polygon[] {
+  const isLarge = (ring: Ring): boolean => Math.abs(signedArea(ring)) >= leastArea;
+  return polygons.filter(([outer]) => isLarge(outer)).map((polygon) => polygon.filter(isLarge));
 }

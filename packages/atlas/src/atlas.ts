@@ -1,4 +1,4 @@
-import type { MultiPolygon } from 'geojson';
+import type { MultiLineString, MultiPolygon } from 'geojson';
 
 export type RegionLevel = 'us_state' | 'country' | 'continent';
 
@@ -17,9 +17,11 @@ export interface Borders {
   /** Changes whenever an answer of the atlas might. */
   readonly version: string;
   /** Allocates nothing: equal answers are the same object. */
-  locate(lat: number, lon: number): Area;
+  readonly locate: (lat: number, lon: number) => Area;
   /** The airport whose grounds hold the point: the nearest within 4 km. */
   airportAt(lat: number, lon: number): { elevationM: number | null } | null;
+  /** Metres of mean sea level above the WGS 84 ellipsoid, by EGM96. */
+  geoidHeightM(lat: number, lon: number): number;
 }
 
 export interface Region {
@@ -86,13 +88,28 @@ export interface PlaceLookup {
 
 /** A region as drawn: cut at ±180°, and wound as d3-geo expects. */
 export interface Shape {
-  code: string;
-  geometry: MultiPolygon;
+  readonly code: string;
+  /** The plain extremes of its coordinates, so Russia's run from −180° to 180°. */
+  readonly bounds: Bounds;
+  /** Decoded when first read. */
+  readonly geometry: MultiPolygon;
+}
+
+/** `coarse` suits a whole-world view and `fine` a close one. */
+export type Detail = 'coarse' | 'fine';
+
+/** What makes an inland place recognisable. */
+export interface Scenery {
+  lakes: MultiPolygon;
+  rivers: MultiLineString;
+  /** Within the United States, Canada, Brazil and Australia. */
+  stateLines: MultiLineString;
 }
 
 export interface Shapes {
-  /** `coarse` suits a whole-world view and `fine` a close one. Decoded on first use, then kept. */
-  load(level: RegionLevel, detail: 'coarse' | 'fine'): Promise<readonly Shape[]>;
+  /** Leaves out regions too small to see at this detail. Decoded on first use, then kept. */
+  load(level: RegionLevel, detail: Detail): Promise<readonly Shape[]>;
+  scenery(detail: Detail): Promise<Scenery>;
 }
 
 /** The bundled files, which each platform reaches in its own way. */

@@ -1,11 +1,12 @@
 /**
- * The body of borders.bin is a grid of TILES × TILES references, then the nodes that they lead to, then the airports.
+ * The body of borders.bin is a grid of TILES × TILES references, the nodes that they lead to, the airports and the geoid.
  *
  *     reference < 0     the answer: areas[~reference]
  *     even reference    a split at word reference / 2: four references, south-west first, row by row
  *     odd reference     an outline at word (reference - 1) / 2: the reference for inside, the one for outside,
  *                       a count, and that many points of a closed path, each x << 16 | y within the tile
  *     airport           latitude and longitude in AIRPORT_UNITS, and elevation; ordered by latitude
+ *     geoid             16-bit heights in centimetres, in rows from the South Pole, each from −180° to 180°
  */
 import type { RegionLevel } from './atlas';
 
@@ -24,6 +25,10 @@ export const AIRPORT_UNITS = 1e5;
 export const AIRPORT_WORDS = 3;
 export const NO_ELEVATION = -32768;
 
+export const GEOID_STEPS_PER_DEGREE = 2;
+export const GEOID_ROWS = 180 * GEOID_STEPS_PER_DEGREE + 1;
+export const GEOID_COLUMNS = 360 * GEOID_STEPS_PER_DEGREE + 1;
+
 type Code = string | null;
 export type AreaRow = [country: Code, usState: Code, continent: Code, timeZone: Code];
 export type RegionRow = [code: string, name: string, countedApart: boolean, lat: number, lon: number];
@@ -34,4 +39,5 @@ export interface BordersHeader {
   areas: AreaRow[];
   regions: Record<RegionLevel, RegionRow[]>;
   airportsAt: number;
+  geoidAt: number;
 }

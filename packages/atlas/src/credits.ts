@@ -18,6 +18,12 @@ export const DATA_CREDITS: readonly DataCredit[] = [
   { use: 'US states', source: 'US Census Bureau', licence: 'Public domain', url: 'https://www.census.gov' },
   { use: 'Airports', source: 'OurAirports', licence: 'Public domain', url: 'https://ourairports.com' },
   {
+    use: 'Sea level',
+    source: 'EGM96, by NGA and NASA',
+    licence: 'Public domain',
+    url: 'https://earth-info.nga.mil',
+  },
+  {
     use: 'Landmarks, parks, summits and capes',
     source: 'This app’s own list',
     licence: 'Model-labelled',

@@ -70,6 +70,11 @@ function tidy(text: string): string {
     .trim();
 }
 
+/** One latitude or longitude, in any spelling that `parseCoordinates` reads. */
+export function parseAngle(text: string): number | null {
+  return text.length > MAX_LENGTH ? null : (readAngle(tidy(text))?.degrees ?? null);
+}
+
 /**
  * Reads a pasted position: decimal degrees with points or commas, degrees with minutes and seconds, or a map link.
  * Latitude comes first unless letters or labels say otherwise. Null for other text, and for text with two readings.

@@ -1,6 +1,7 @@
 import { createAirportFinder } from './airport-finder';
 import type { Atlas } from './atlas';
 import type { BordersHeader } from './borders-format';
+import { createGeoid } from './geoid';
 import { createLocator } from './locator';
 import { readPack } from './pack';
 import { createRegionCatalog } from './region-catalog';
@@ -18,7 +19,8 @@ export function readBorders(bytes: Uint8Array): Pick<Atlas, 'borders' | 'regions
     borders: {
       version: header.version,
       locate: createLocator(words, areas),
-      airportAt: createAirportFinder(words.subarray(header.airportsAt)),
+      airportAt: createAirportFinder(words.subarray(header.airportsAt, header.geoidAt)),
+      geoidHeightM: createGeoid(words.subarray(header.geoidAt)),
     },
     regions: createRegionCatalog(header.regions),
   };

@@ -1,11 +1,13 @@
 import type { Area } from '../../src/atlas';
 import { TILE_SIZE, WORLD_SIZE } from '../../src/borders-format';
+import type { Position } from '../../src/distance';
 import type { Outline } from '../sources/outlines';
 import { readTimeZones, type ZoneNode } from '../sources/time-zones';
 import { answersOf, decide, pointCount, type Decision } from './decision';
 import { clipLayers, quartersOf, type Cell, type Layer } from './layer';
 import { createNearestState } from './nearest-state';
 import { overlays } from './overlays';
+import { settledGround } from './settled-ground';
 import { TreeWriter } from './tree-writer';
 import { zoneLayers } from './zone-layers';
 
@@ -23,7 +25,8 @@ function lacksState(area: Area): boolean {
   return area.country === 'US' && !area.usState;
 }
 
-export function buildBorderTree(states: Outline[]): BorderTree {
+export function buildBorderTree(states: Outline[], towns: Position[]): BorderTree {
+  const isSettled = settledGround(towns);
   const zones = readTimeZones();
   const nearestState = createNearestState(states);
   const writer = new TreeWriter();
@@ -61,7 +64,7 @@ export function buildBorderTree(states: Outline[]): BorderTree {
   function descendToTiles(node: ZoneNode, layers: Layer[], cell: Cell): void {
     if (!node && !layers.length) return;
     if (cell.size === TILE_SIZE) {
-      writer.setTile(cell, compile([...zoneLayers(zones, node, cell), ...layers], cell));
+      writer.setTile(cell, compile([...zoneLayers(zones, node, cell, isSettled), ...layers], cell));
       return;
     }
     const nodes = zones.quartersOf(node);

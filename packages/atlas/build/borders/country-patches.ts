@@ -25,6 +25,9 @@ export function readCountryPatches(): CountryPatch[] {
     { replaces: ['RS'], country: 'XK', polygons: outline('XKX') },
     { replaces: [null, 'NO'], country: 'BV', timeZone: 'Etc/UTC', polygons: outline('BVT') },
     { replaces: [null, 'TF', 'AU'], country: 'HM', timeZone: 'Indian/Kerguelen', polygons: outline('HMD') },
+    // Jan Mayen keeps Oslo's time, and the base at Guantánamo Bay New York's.
+    { replaces: ['NO'], country: 'SJ', polygons: [[box(-11, 70, -6, 72)]] },
+    { replaces: ['US'], country: 'CU', polygons: [[box(-76, 19, -74, 21)]] },
     // Antarctic stations keep the time of the countries that supply them.
     { replaces: ['AR', 'CL', 'NZ', 'ZA', 'AU'], country: 'AQ', polygons: [[box(-180, -90, 180, -60)]] },
   ];

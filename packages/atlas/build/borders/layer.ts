@@ -1,7 +1,7 @@
 import { bboxClip } from '@turf/bbox-clip';
 import type { Area } from '../../src/atlas';
 import { EDGE_LAT, EDGE_LON, UNITS_PER_LAT, UNITS_PER_LON } from '../../src/borders-format';
-import { polygonsOf, signedArea, wind, type Polygon, type Ring } from '../geometry';
+import { polygonsOf, signedArea, wind, type Point, type Polygon, type Ring } from '../geometry';
 
 /** A square of the quadtree, in grid units. */
 export interface Cell {
@@ -22,15 +22,15 @@ export interface Layer {
 
 const NEGLIGIBLE_AREA = 0.5;
 
+export function pointToGrid(point: Point): Point {
+  return [
+    Math.round((point[0] + EDGE_LON) * UNITS_PER_LON),
+    Math.round((point[1] + EDGE_LAT) * UNITS_PER_LAT),
+  ];
+}
+
 export function toGrid(polygons: Polygon[]): Ring[] {
-  return polygons
-    .flatMap((polygon) => wind(polygon, 'anticlockwise'))
-    .map((ring) =>
-      ring.map((point) => [
-        Math.round((point[0] + EDGE_LON) * UNITS_PER_LON),
-        Math.round((point[1] + EDGE_LAT) * UNITS_PER_LAT),
-      ]),
-    );
+  return polygons.flatMap((polygon) => wind(polygon, 'anticlockwise')).map((ring) => ring.map(pointToGrid));
 }
 
 /** South-west first, row by row. */
@@ -43,14 +43,16 @@ export function coveredArea(rings: Ring[]): number {
   return rings.reduce((sum, ring) => sum + signedArea(ring), 0);
 }
 
+function areAligned(a: Point, b: Point, c: Point): boolean {
+  return (a[0] === b[0] && b[0] === c[0]) || (a[1] === b[1] && b[1] === c[1]);
+}
+
 /** Clipping leaves runs of points along the cell's sides, of which only the ends matter. */
 function dropStraightRuns(ring: Ring): Ring {
   const kept: Ring = [];
   for (const point of ring) {
     const last = kept.length - 1;
-    const straight = (axis: number): boolean =>
-      kept[last][axis] === point[axis] && kept[last - 1][axis] === point[axis];
-    if (last > 0 && (straight(0) || straight(1))) kept.pop();
+    if (last > 0 && areAligned(kept[last - 1], kept[last], point)) kept.pop();
     kept.push(point);
   }
   return kept;

@@ -1,10 +1,11 @@
 import { mainContinentOf } from '../continents';
+import type { Point } from '../geometry';
 import type { TimeZones, ZoneNode } from '../sources/time-zones';
 import { clipLayers, toGrid, type Cell, type Layer } from './layer';
 import { simplifyTile } from './simplify-tile';
 
 /** In grid units, which are 1.2 m tall and up to 2.4 m wide. */
-const TOLERANCE = { betweenCountries: 5, betweenZones: 20, atSea: 50 };
+const TOLERANCE = { throughTowns: 4, betweenCountries: 25, betweenZones: 60, atSea: 80 };
 
 /** Zones overlap where land is disputed or two times are kept. These win, in this order. */
 const PREFERRED_ZONES = ['Asia/Tbilisi', 'Asia/Hebron', 'Asia/Kolkata', 'Asia/Thimphu', 'Asia/Shanghai'];
@@ -15,14 +16,19 @@ function precedence(zone: string): number {
 }
 
 /** The layers that give a tile its time zones, and through them its countries. */
-export function zoneLayers(zones: TimeZones, node: ZoneNode, tile: Cell): Layer[] {
+export function zoneLayers(
+  zones: TimeZones,
+  node: ZoneNode,
+  tile: Cell,
+  isSettled: (point: Point) => boolean,
+): Layer[] {
   const outlines = zones.outlinesIn(node);
   const countries = new Set(outlines.map(({ code }) => zones.countryOf(code)));
   const border = countries.size > 1 ? 'betweenCountries' : outlines.length > 1 ? 'betweenZones' : 'atSea';
   const rings = simplifyTile(
     outlines.map(({ polygons }) => toGrid(polygons)),
     tile,
-    TOLERANCE[border],
+    (point) => TOLERANCE[countries.size > 1 && isSettled(point) ? 'throughTowns' : border],
   );
 
   const layers = [

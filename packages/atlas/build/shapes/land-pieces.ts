@@ -1,7 +1,7 @@
 import isoCountries from 'i18n-iso-countries';
 import type { Area, Borders } from '../../src/atlas';
 import { CONTINENT_CUTS, mainContinentOf } from '../continents';
-import { box, type Polygon } from '../geometry';
+import { box, extent, type Polygon } from '../geometry';
 import { readDrawnCountries } from '../sources/outlines';
 import { cut, flatten } from './cut';
 
@@ -18,9 +18,9 @@ const WESTERN_SAHARA = box(-18, 20, -8, 27.6614);
 
 /** Areas at points inside a polygon: the middle of every stretch that a few parallels run through it. */
 function sample(polygon: Polygon, locate: Borders['locate']): { area: Area; width: number }[] {
-  const lats = polygon[0].map(([, lat]) => lat).sort((a, b) => a - b);
+  const [south, north] = extent(polygon[0], 1);
   return Array.from({ length: SAMPLE_LINES }).flatMap((_, line) => {
-    const lat = lats[0] + ((lats[lats.length - 1] - lats[0]) * (line + 0.5)) / SAMPLE_LINES;
+    const lat = south + ((north - south) * (line + 0.5)) / SAMPLE_LINES;
     const crossings: number[] = [];
     for (const ring of polygon) {
       for (let i = 1; i < ring.length; i += 1) {
