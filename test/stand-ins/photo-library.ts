@@ -118,7 +118,7 @@ export function createPhotoLibrary(
     choose: async () => null,
     add(shots) {
       const { nextId } = state;
-      const added = shots.map((shot, index) => ({ ...shot, id: `asset-${nextId + index}` }));
+      const added = shots.map((shot, index) => ({ id: `asset-${nextId + index}`, ...shot }));
       added.forEach((photo) => byId.set(photo.id, photo));
       state.nextId += added.length;
       state.photos = ref([...byId.values()]);

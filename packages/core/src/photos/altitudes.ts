@@ -5,15 +5,16 @@
 import { distanceKm } from '@milestones/atlas/distance';
 import pMap from 'p-map';
 import { ABOVE_ANY_SUMMIT_M } from '../fixes/vet';
+import { addTo } from '../imports/job';
 import { eachPaced, type Pace } from '../imports/pace';
 import { inChunks } from '../storage/bulk';
 import { MINUTE_MS, localDay } from '../time/local-time';
 import { LIBRARY_CALLS, type ScanJob } from './scan';
-import { saveAltitudes, type PlacedPhoto } from './scanned-photos';
+import { saveAltitudes, type PendingPhoto } from './scanned-photos';
 
 /** The photos of one place and day, oldest first. */
-type Outing = PlacedPhoto[];
-type Open = (photo: PlacedPhoto) => Promise<void>;
+type Outing = PendingPhoto[];
+type Open = (photo: PendingPhoto) => Promise<void>;
 
 /** A place is a cell of about 2 km. */
 const CELLS_PER_DEGREE = 50;
@@ -23,27 +24,22 @@ const SAMPLED_AT = [0.5, 0, 1, 0.25, 0.75, 0.125, 0.375, 0.625, 0.875];
 const CLIMB_M = 30;
 /** No aircraft gets from above every summit to the ground in this time, nor farther than this. */
 const SAME_FLIGHT = { ms: 10 * MINUTE_MS, km: 200 };
-const SAVED_AT_ONCE = 200;
+const SAVED_AT_ONCE = 500;
 
-const altitudeOf = (photo: PlacedPhoto): number => photo.altitudeM ?? -Infinity;
-const isAloft = (photo: PlacedPhoto): boolean => altitudeOf(photo) > ABOVE_ANY_SUMMIT_M;
+const altitudeOf = (photo: PendingPhoto): number => photo.altitudeM ?? -Infinity;
+const isAloft = (photo: PendingPhoto): boolean => altitudeOf(photo) > ABOVE_ANY_SUMMIT_M;
 
 async function groupBy(
-  photos: readonly PlacedPhoto[],
-  keyOf: (photo: PlacedPhoto) => number,
+  photos: readonly PendingPhoto[],
+  keyOf: (photo: PendingPhoto) => number,
   pace: Pace,
-): Promise<Map<number, PlacedPhoto[]>> {
-  const groups = new Map<number, PlacedPhoto[]>();
-  await eachPaced(photos.length, pace, (index) => {
-    const key = keyOf(photos[index]);
-    const group = groups.get(key);
-    if (group) group.push(photos[index]);
-    else groups.set(key, [photos[index]]);
-  });
+): Promise<Map<number, PendingPhoto[]>> {
+  const groups = new Map<number, PendingPhoto[]>();
+  await eachPaced(photos.length, pace, (index) => addTo(groups, keyOf(photos[index]), photos[index]));
   return groups;
 }
 
-function placeAndDay({ lat, lon, takenAt }: PlacedPhoto): number {
+function placeAndDay({ lat, lon, takenAt }: PendingPhoto): number {
   const cell = (degrees: number): number => Math.floor((degrees + 180) * CELLS_PER_DEGREE);
   const solarDay = localDay(takenAt, lon * 4);
   return (solarDay * 20_000 + cell(lat)) * 20_000 + cell(lon);
@@ -86,10 +82,10 @@ async function sample(outing: Outing, open: Open): Promise<void> {
 }
 
 /** The photos with no altitude that were taken moments from one high in the air. */
-async function findInFlight(photos: readonly PlacedPhoto[], pace: Pace): Promise<Set<PlacedPhoto>> {
-  const slotOf = (photo: PlacedPhoto): number => Math.floor(photo.takenAt / SAME_FLIGHT.ms);
+async function findInFlight(photos: readonly PendingPhoto[], pace: Pace): Promise<Set<PendingPhoto>> {
+  const slotOf = (photo: PendingPhoto): number => Math.floor(photo.takenAt / SAME_FLIGHT.ms);
   const aloft = await groupBy(photos.filter(isAloft), slotOf, pace);
-  const isBeside = (photo: PlacedPhoto, slot: number): boolean =>
+  const isBeside = (photo: PendingPhoto, slot: number): boolean =>
     aloft
       .get(slotOf(photo) + slot)
       ?.some(
@@ -97,7 +93,7 @@ async function findInFlight(photos: readonly PlacedPhoto[], pace: Pace): Promise
           Math.abs(other.takenAt - photo.takenAt) <= SAME_FLIGHT.ms &&
           distanceKm(other.lat, other.lon, photo.lat, photo.lon) <= SAME_FLIGHT.km,
       ) ?? false;
-  const inFlight = new Set<PlacedPhoto>();
+  const inFlight = new Set<PendingPhoto>();
   await eachPaced(photos.length, pace, (index) => {
     const photo = photos[index];
     if (photo.altitudeM === null && [-1, 0, 1].some((slot) => isBeside(photo, slot))) inFlight.add(photo);
@@ -106,7 +102,7 @@ async function findInFlight(photos: readonly PlacedPhoto[], pace: Pace): Promise
 }
 
 export interface AltitudeFindings {
-  inFlight: Set<PlacedPhoto>;
+  inFlight: Set<PendingPhoto>;
   /** How many photos belong to outings with no altitude because their originals are not on the device. */
   inCloud: number;
 }
@@ -114,15 +110,15 @@ export interface AltitudeFindings {
 /** Fills in `altitudeM` on the photos that it opens, and saves it so that none is opened twice. */
 export async function readAltitudes(
   { journal, library, stage }: ScanJob,
-  photos: readonly PlacedPhoto[],
+  photos: readonly PendingPhoto[],
 ): Promise<AltitudeFindings> {
   const outings = [...(await groupBy(photos, placeAndDay, stage.pace)).values()];
-  const elsewhere = new Set<PlacedPhoto>();
-  const unsaved: PlacedPhoto[] = [];
+  const elsewhere = new Set<PendingPhoto>();
+  const unsaved: PendingPhoto[] = [];
   let done = 0;
   let inCloud = 0;
 
-  async function open(photo: PlacedPhoto): Promise<void> {
+  async function open(photo: PendingPhoto): Promise<void> {
     if (photo.headerRead || elsewhere.has(photo)) return;
     await stage.pace();
     // The library has placed the photo, so it counts even if its file will not open.

@@ -9,8 +9,8 @@ import { lastScannedRow } from './scanned-photos';
 
 export interface CatchUpJob extends RepeatedJob {
   found(): CatchUp | null;
-  /** The photos scanned so far are no longer new. */
-  markReviewed(): Promise<void>;
+  /** The photos scanned up to a row, or else so far, are no longer new. */
+  markReviewed(row?: number): Promise<void>;
 }
 
 /** An old photo that only adds a step to a record's past is not worth interrupting the user for. */
@@ -37,9 +37,9 @@ export function createCatchUp(journal: Journal, library: PhotoLibrary, draftPhot
   return {
     ...job,
     found: () => found,
-    async markReviewed() {
+    async markReviewed(row) {
       await job.cancel();
-      await reviewedThrough.set(ledger.db, await lastScannedRow(ledger.db));
+      await reviewedThrough.set(ledger.db, row ?? (await lastScannedRow(ledger.db)));
       show(null);
     },
   };

@@ -6,6 +6,7 @@ import { createPhotoDrafts } from './draft-photos';
 import { createGallery } from './gallery';
 import { assetOwner, forgetAssets } from './photo-tables';
 import type { PhotoPorts, Photos } from './photos';
+import { lastScannedRow } from './scanned-photos';
 import { createThumbnailQueue } from './thumbnail-queue';
 
 export async function createPhotos(journal: Journal, imports: Imports, ports: PhotoPorts): Promise<Photos> {
@@ -32,7 +33,10 @@ export async function createPhotos(journal: Journal, imports: Imports, ports: Ph
     system.onForegroundChange(onForegroundChange),
     ledger.subscribe(async ({ facts, erased }) => {
       if (erased) await catchUp.markReviewed();
-      if (facts && system.isForeground()) queue.request();
+      if (!facts || !system.isForeground()) return;
+      queue.request();
+      // Tracking or a sync may have brought what the prompt offers.
+      if (catchUp.found() && scans === 0) catchUp.request();
     }),
   ];
   onForegroundChange(system.isForeground());
@@ -44,19 +48,20 @@ export async function createPhotos(journal: Journal, imports: Imports, ports: Ph
       scans += 1;
       await catchUp.cancel();
       const draft = await draftPhotos(scope, options).finally(() => (scans -= 1));
+      const lastRow = await lastScannedRow(ledger.db);
       return {
         ...draft,
         async commit(writeOptions) {
           const result = await draft.commit(writeOptions);
           queue.retry();
           // The import stands whether or not this does.
-          await catchUp.markReviewed().catch((error: unknown) => journal.ports.errors.report(error));
+          await catchUp.markReviewed(lastRow).catch((error: unknown) => journal.ports.errors.report(error));
           return result;
         },
       };
     },
     catchUp: catchUp.found,
-    dismissCatchUp: catchUp.markReviewed,
+    dismissCatchUp: () => catchUp.markReviewed(),
     async settled() {
       await catchUp.settled();
       await ledger.settled();

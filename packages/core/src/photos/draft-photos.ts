@@ -1,6 +1,7 @@
 import type { Draft, DraftOptions, Imports, Stage } from '../imports/imports';
 import { eachPaced } from '../imports/pace';
 import type { Journal } from '../journal';
+import { oneAtATime } from '../one-at-a-time';
 import type { PhotoLibrary } from '../ports/photo-library';
 import { readAltitudes } from './altitudes';
 import { libraryScanned, reviewedThrough } from './photo-tables';
@@ -33,13 +34,9 @@ export function createPhotoDrafts(journal: Journal, imports: Imports, library: P
     return inCloud > 0 ? [cloudRemark(inCloud, journal.ports.system.locale())] : [];
   }
 
-  return (scope, options) =>
-    imports.draft(
-      {
-        source: 'photo',
-        label: scope === 'new' ? 'New photos' : 'Photo library',
-        read: (stage) => read(scope, stage),
-      },
-      options,
-    );
+  // A cancelled scan takes a moment to stop, and two at once would each save the same assets.
+  return oneAtATime((scope, options) => {
+    const label = scope === 'new' ? 'New photos' : 'Photo library';
+    return imports.draft({ source: 'photo', label, read: (stage) => read(scope, stage) }, options);
+  });
 }

@@ -7,14 +7,14 @@ import { canRead, type Asset, type PhotoLibrary } from '../ports/photo-library';
 import { inChunks } from '../storage/bulk';
 import { DAY_MS } from '../time/local-time';
 import { libraryScanned } from './photo-tables';
-import { forgetScanned, saveScanned, scannedIds, type ScannedPhoto } from './scanned-photos';
+import { forgetScanned, saveScanned, scannedRows, type ScannedPhoto } from './scanned-photos';
 
 /** How many calls to the library may be under way at once. On Android each holds a file open. */
 export const LIBRARY_CALLS = 8;
 
 const LISTED_AT_ONCE = 2000;
 /** An interrupted scan loses no more than this many. */
-const SAVED_AT_ONCE = 500;
+const SAVED_AT_ONCE = 1000;
 const RECENT_MS = 30 * DAY_MS;
 
 export interface ScanJob {
@@ -53,7 +53,11 @@ async function scanAssets(job: ScanJob, unseen: readonly Asset[], total: number)
   async function readOrSkip(asset: Asset): Promise<ScannedPhoto | null> {
     stage.progress({ step: 'Scanning photos', done: done++, total, unit: 'photos' });
     await stage.pace();
-    return readAsset(job, asset, now).catch(() => null);
+    try {
+      return await readAsset(job, asset, now);
+    } catch {
+      return null;
+    }
   }
 
   for (const batch of inChunks(unseen, SAVED_AT_ONCE)) {
@@ -74,20 +78,21 @@ export async function scanLibrary(job: ScanJob): Promise<void> {
   const { db } = job.journal.ledger;
   await requireAccess(library);
   stage.progress({ step: 'Looking through your library', done: 0, total: 0 });
-  const unlisted = await scannedIds(db, stage.pace);
+  const unlisted = await scannedRows(db, stage.pace);
+  // A library that changes between two pages can list an asset in both.
+  const listed = new Set<string>();
   const unseen: Asset[] = [];
-  let total = 0;
-  let page: Asset[];
-  do {
-    page = await library.list({ offset: total, limit: LISTED_AT_ONCE });
+  for (let offset = 0, more = true; more; offset += LISTED_AT_ONCE) {
+    const page = await library.list({ offset, limit: LISTED_AT_ONCE });
     for (const asset of page) {
-      if (!unlisted.delete(asset.id)) unseen.push(asset);
+      if (!unlisted.delete(asset.id) && !listed.has(asset.id)) unseen.push(asset);
+      listed.add(asset.id);
     }
-    total += page.length;
+    more = page.length === LISTED_AT_ONCE;
     await stage.pace();
-  } while (page.length === LISTED_AT_ONCE);
-  await forgetScanned(db, [...unlisted]);
-  await scanAssets(job, unseen, total);
+  }
+  await forgetScanned(db, [...unlisted.values()]);
+  await scanAssets(job, unseen, listed.size);
   await libraryScanned.set(db, true);
 }
 
@@ -96,7 +101,7 @@ export async function scanRecent(job: ScanJob): Promise<void> {
   const now = job.journal.ports.clock.now();
   await requireAccess(job.library);
   const recent = await job.library.takenBetween(now - RECENT_MS, now + DAY_MS);
-  const seen = await scannedIds(job.journal.ledger.db, job.stage.pace);
+  const seen = await scannedRows(job.journal.ledger.db, job.stage.pace);
   const unseen = recent.filter(({ id }) => !seen.has(id));
   await scanAssets(job, unseen, recent.length);
 }

@@ -8,7 +8,7 @@ import type { Database } from '../storage/schema';
 import { withPhotoTables } from './photo-tables';
 
 /** A photo with a place and a time. */
-export interface PlacedPhoto {
+interface PlacedPhoto {
   assetId: string;
   lat: number;
   lon: number;
@@ -16,6 +16,10 @@ export interface PlacedPhoto {
   /** Until it is, the altitude is unknown rather than absent. */
   headerRead: boolean;
   altitudeM: number | null;
+}
+
+export interface PendingPhoto extends PlacedPhoto {
+  row: number;
 }
 
 export type ScannedPhoto = PlacedPhoto | { assetId: string; refusal: Refusal };
@@ -39,20 +43,20 @@ export async function saveScanned(db: Database, photos: readonly ScannedPhoto[])
         ],
   );
   await sql`
-    insert or ignore into photo_assets (asset_id, header_read, refusal, fix_id, lat_e7, lon_e7, taken_at, altitude_cm)
+    insert into photo_assets (asset_id, header_read, refusal, fix_id, lat_e7, lon_e7, taken_at, altitude_cm)
     select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
     from json_each(${JSON.stringify(rows)})`.execute(db);
 }
 
-export async function saveAltitudes(db: Database, photos: readonly PlacedPhoto[]): Promise<void> {
-  const altitudes = Object.fromEntries(photos.map((photo) => [photo.assetId, centimetres(photo)]));
+export async function saveAltitudes(db: Database, photos: readonly PendingPhoto[]): Promise<void> {
+  const altitudes = photos.map((photo) => [photo.row, centimetres(photo)]);
   await sql`
-    update photo_assets set header_read = 1, altitude_cm = read.value
-    from json_each(${JSON.stringify(altitudes)}) as read where asset_id = read.key`.execute(db);
+    update photo_assets set header_read = 1, altitude_cm = value ->> 1
+    from json_each(${JSON.stringify(altitudes)}) where row = value ->> 0`.execute(db);
 }
 
-export async function forgetScanned(db: Database, assetIds: readonly string[]): Promise<void> {
-  await withPhotoTables(db).deleteFrom('photo_assets').where('asset_id', 'in', anyOf(assetIds)).execute();
+export async function forgetScanned(db: Database, rows: readonly number[]): Promise<void> {
+  await withPhotoTables(db).deleteFrom('photo_assets').where('row', 'in', anyOf(rows)).execute();
 }
 
 export async function lastScannedRow(db: Database): Promise<number> {
@@ -60,52 +64,52 @@ export async function lastScannedRow(db: Database): Promise<number> {
   return rows[0].last ?? 0;
 }
 
-export async function scannedIds(db: Database, pace: Pace): Promise<Set<string>> {
-  const ids = new Set<string>();
-  const last = await lastScannedRow(db);
-  for (let after = 0; after < last; after += ROWS_AT_ONCE) {
-    const { rows } = await sql<{ page: string }>`
-      select json_group_array(asset_id) as page from photo_assets
-      where row > ${after} and row <= ${after + ROWS_AT_ONCE}`.execute(db);
-    for (const id of JSON.parse(rows[0].page) as string[]) ids.add(id);
-    await pace();
-  }
-  return ids;
-}
-
-type PendingRow = [
-  assetId: string,
-  latE7: number,
-  lonE7: number,
-  takenAt: number,
-  read: 0 | 1,
-  altitudeCm: number | null,
-];
-
-/** The photos scanned after a row whose fix is not in the history: never imported, or imported and undone. */
-export async function pendingPhotos(db: Database, afterRow: number, pace: Pace): Promise<PlacedPhoto[]> {
-  const photos: PlacedPhoto[] = [];
+/** Goes through the rows after one, a page at a time, each row as the list of some of its columns. */
+async function eachRow<Columns>(
+  db: Database,
+  { columns, afterRow = 0, where = 'true' }: { columns: string; afterRow?: number; where?: string },
+  pace: Pace,
+  take: (columns: Columns) => void,
+): Promise<void> {
   const last = await lastScannedRow(db);
   for (let after = afterRow; after < last; after += ROWS_AT_ONCE) {
     const { rows } = await sql<{ page: string }>`
-      select json_group_array(json_array(asset_id, lat_e7, lon_e7, taken_at, header_read, altitude_cm)) as page
-      from photo_assets
-      where row > ${after} and row <= ${after + ROWS_AT_ONCE} and refusal is null
-        and not exists (select 1 from fixes where fixes.id = fix_id and not deleted)`.execute(db);
-    for (const [assetId, latE7, lonE7, takenAt, read, altitudeCm] of JSON.parse(
-      rows[0].page,
-    ) as PendingRow[]) {
+      select json_group_array(json_array(${sql.raw(columns)})) as page from photo_assets
+      where row > ${after} and row <= ${after + ROWS_AT_ONCE} and ${sql.raw(where)}`.execute(db);
+    (JSON.parse(rows[0].page) as Columns[]).forEach(take);
+    await pace();
+  }
+}
+
+/** By asset id. */
+export async function scannedRows(db: Database, pace: Pace): Promise<Map<string, number>> {
+  const rows = new Map<string, number>();
+  await eachRow(db, { columns: 'asset_id, row' }, pace, ([id, row]: [string, number]) => rows.set(id, row));
+  return rows;
+}
+
+/** The photos scanned after a row whose fix is not in the history: never imported, or imported and undone. */
+export async function pendingPhotos(db: Database, afterRow: number, pace: Pace): Promise<PendingPhoto[]> {
+  const photos: PendingPhoto[] = [];
+  await eachRow<[number, string, number, number, number, 0 | 1, number | null]>(
+    db,
+    {
+      columns: 'row, asset_id, lat_e7, lon_e7, taken_at, header_read, altitude_cm',
+      afterRow,
+      where: 'refusal is null and not exists (select 1 from fixes where fixes.id = fix_id and not deleted)',
+    },
+    pace,
+    ([row, assetId, latE7, lonE7, takenAt, read, altitudeCm]) =>
       photos.push({
+        row,
         assetId,
         lat: latE7 / E7,
         lon: lonE7 / E7,
         takenAt,
         headerRead: read === 1,
         altitudeM: fromHundredths(altitudeCm),
-      });
-    }
-    await pace();
-  }
+      }),
+  );
   return photos;
 }
 

@@ -8,6 +8,7 @@ import { ImportFilesScreen } from '../imports/import-files-screen';
 import { PastImportsScreen } from '../imports/past-imports-screen';
 import { OfferImportScreen } from '../onboarding/offer-import-screen';
 import { OnboardingScreen } from '../onboarding/onboarding-screen';
+import { ImportPhotosScreen } from '../photos/import-photos-screen';
 import { PhotoViewerScreen } from '../photos/photo-viewer-screen';
 import { BestScreen } from '../records/best-screen';
 import { RecordScreen } from '../records/record-screen';
@@ -34,6 +35,7 @@ export const SCREENS: { [Name in keyof StackRoutes]?: (props: ScreenProps<Name>)
   PastHome: PastHomeScreen,
   SetAside: SetAsideScreen,
   About: AboutScreen,
+  ImportPhotos: ImportPhotosScreen,
   PhotoViewer: PhotoViewerScreen,
   ImportFiles: ImportFilesScreen,
   PastImports: PastImportsScreen,

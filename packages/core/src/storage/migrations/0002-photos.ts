@@ -1,8 +1,9 @@
 export const photoTables: readonly string[] = [
-  // Rows are never numbered twice, because "new since" is a row number.
+  // Rows are never numbered twice, because "new since" is a row number. Asset ids have no index: they come in
+  // random order, so that each save of a scan would rewrite most of it.
   `create table photo_assets (
     row integer primary key autoincrement,
-    asset_id text not null unique,
+    asset_id text not null,
     refusal text,
     fix_id text,
     lat_e7 integer,
