@@ -24,6 +24,8 @@ export async function openDatabase(url: string, onLost: (error: Error) => void):
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    // Frees an account's lock when the instance that holds it has vanished.
+    idle_in_transaction_session_timeout: 30_000,
     types,
   });
   // Unheard, a lost connection would end the process. The pool listens only to those that are idle.

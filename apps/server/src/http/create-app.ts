@@ -34,6 +34,11 @@ export async function createApp(settings: Settings, context: Context, log: Log):
   app.setNotFoundHandler((_, reply) =>
     sendProblem(reply, { code: 'not_found', message: 'There is no such endpoint. See /openapi.json.' }),
   );
+  // A connection that was busy when the shutdown began would otherwise hold it up until it timed out.
+  app.addHook('onSend', (_, reply, payload, done) => {
+    if (!app.server.listening) reply.header('Connection', 'close');
+    done(null, payload);
+  });
   app.addHook('onResponse', (request, reply, done) => {
     log.request({
       method: request.method,

@@ -6,20 +6,17 @@
 import { sql } from 'kysely';
 import type { Database } from '../storage/schema';
 import { DAY_MS } from '../time/local-time';
+import type { Batch } from './queue';
 import { withSync } from './sync-tables';
 
 const REMEMBERED_MS = 90 * DAY_MS;
 
-export async function rememberWrites(
-  db: Database,
-  rows: { stamp: string; queued_at: number }[],
-): Promise<void> {
-  const times = Object.fromEntries(
-    rows.filter((row) => row.queued_at > 0).map((row) => [row.stamp, row.queued_at]),
-  );
-  await sql`insert or ignore into sync_writes select key, value from json_each(${JSON.stringify(times)})`.execute(
-    db,
-  );
+export async function rememberWrites(db: Database, { fixes, marks }: Batch): Promise<void> {
+  const rows = JSON.stringify([...fixes, ...marks].map(({ queued_at, stamp, id }) => [queued_at, stamp, id]));
+  await sql`
+    insert or ignore into sync_writes
+    select value ->> 0, value ->> 1, min(value ->> 2), max(value ->> 2) from json_each(${rows})
+    group by 1, 2`.execute(db);
 }
 
 export async function forgetOldWrites(db: Database, now: number): Promise<void> {
@@ -33,6 +30,7 @@ export async function requeueWrittenAfter(db: Database, time: number): Promise<v
   for (const table of ['fixes', 'marks']) {
     await sql`
       update ${sql.table(table)} as fact set queued_at = written_at from sync_writes
-      where fact.stamp = sync_writes.stamp and written_at > ${time}`.execute(db);
+      where written_at > ${time} and id between first_id and last_id
+        and fact.stamp = sync_writes.stamp`.execute(db);
   }
 }

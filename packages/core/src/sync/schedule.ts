@@ -1,3 +1,4 @@
+import { oneAtATime } from '../one-at-a-time';
 import type { Clock } from '../ports/clock';
 import type { Network } from '../ports/network';
 import type { System } from '../ports/system';
@@ -23,18 +24,12 @@ export function startSchedule(
   { clock, network, system }: { clock: Clock; network: Network; system: System },
   attempt: (signal: AbortSignal) => Promise<Outcome>,
 ): Schedule {
-  let last: Promise<unknown> = Promise.resolve();
+  const inTurn = oneAtATime(<T>(work: () => Promise<T>) => work());
   let waiting: Promise<void> | null = null;
   let controller = new AbortController();
   let cancelTimer: (() => void) | undefined;
   let failures = 0;
   let stopped = false;
-
-  function inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = last.then(work);
-    last = result.catch(() => undefined);
-    return result;
-  }
 
   function plan(outcome: Outcome): void {
     failures = outcome === 'failed' ? failures + 1 : 0;
@@ -87,7 +82,7 @@ export function startSchedule(
       subscriptions.forEach((unsubscribe) => unsubscribe());
       cancelTimer?.();
       controller.abort();
-      await last;
+      await inTurn(() => Promise.resolve());
     },
   };
 }

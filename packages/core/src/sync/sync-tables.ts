@@ -15,8 +15,8 @@ export interface Refusal {
 
 type SyncTables = {
   sync_refusals: Refusal;
-  /** When the rows that were pushed lately had been written, by this device's clock. */
-  sync_writes: { stamp: string; written_at: number };
+  /** Runs of rows that were pushed lately, with when they had been written by this device's clock. */
+  sync_writes: { written_at: number; stamp: string; first_id: string; last_id: string };
   /** Thumbnails that the server is known to hold, with the stamp that their reference had. */
   sync_thumbnails: { id: string; stamp: string };
 };

@@ -9,8 +9,13 @@ export const syncTables: readonly string[] = [
     primary key (entity, id, field)
   ) without rowid`,
 
-  'create table sync_writes (stamp text primary key, written_at integer not null) without rowid',
-  'create index sync_writes_by_time on sync_writes (written_at)',
+  `create table sync_writes (
+    written_at integer not null,
+    stamp text not null,
+    first_id text not null,
+    last_id text not null,
+    primary key (written_at, stamp, first_id, last_id)
+  ) without rowid`,
 
   'create table sync_thumbnails (id text primary key, stamp text not null) without rowid',
   "create index marks_with_thumbnail on marks (stamp) where field = 'thumbUrl' and value is not null",
