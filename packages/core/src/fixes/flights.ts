@@ -36,7 +36,6 @@ export function steadyNeighbour(track: Track, order: Int32Array, at: number, ste
 }
 
 export function isAtAirport(track: Track, fix: number, airports: Airports): boolean {
-  if (reportedKmh(track, fix) > TAKEOFF_KMH) return false;
   const airport = airports.airportAt(track.lat[fix], track.lon[fix]);
   return airport !== null && !(track.altitudeM[fix] > (airport.elevationM ?? Infinity) + ABOVE_THE_RUNWAY_M);
 }
@@ -88,7 +87,7 @@ function isLingering(track: Track, order: Int32Array, at: number, step: Step): b
 /** Whether a fix within a flight is its departure, its arrival or a layover. */
 function isOnTheGround(track: Track, order: Int32Array, run: Run, at: number, airports: Airports): boolean {
   const fix = order[at];
-  if (track.altitudeM[fix] > ABOVE_ANY_AIRPORT_M || reportedKmh(track, fix) > FLIGHT_KMH) return false;
+  if (track.altitudeM[fix] > ABOVE_ANY_AIRPORT_M || reportedKmh(track, fix) > TAKEOFF_KMH) return false;
 
   if (
     isLingering(track, order, at, -1) ||
@@ -107,7 +106,7 @@ function isOnTheGround(track: Track, order: Int32Array, run: Run, at: number, ai
   }
 
   // In a sparse track, the fix next to a flight may be at a home or a hotel.
-  if ((at !== run.first && at !== run.last) || reportedKmh(track, fix) > TAKEOFF_KMH) return false;
+  if (at !== run.first && at !== run.last) return false;
   return spareHours(track, fix, order[at === run.first ? at + 1 : at - 1], CRUISE_KMH) >= TURNAROUND_HOURS;
 }
 

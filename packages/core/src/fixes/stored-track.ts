@@ -8,7 +8,7 @@ import type { Track } from './track';
 import { CONTEXT } from './vet';
 
 export interface StoredTrack extends Track {
-  id: string[];
+  row: number[];
   vetted: number[];
 }
 
@@ -36,12 +36,12 @@ export async function readTrack(db: Database, fixes: FixQuery, { from, to }: Str
       .orderBy('taken_at')
       .orderBy('sequence')
       .orderBy('id'),
-    ['id', 'vetted', 'taken_at', 'lat_e7', 'lon_e7', 'altitude_cm', 'speed_cmps', 'flight'],
+    ['row', 'vetted', 'taken_at', 'lat_e7', 'lon_e7', 'altitude_cm', 'speed_cmps', 'flight'],
   );
   const scaled = (column: (number | null)[], scale: number): number[] =>
     column.map((value) => (value ?? NaN) / scale);
   return {
-    id: columns.id,
+    row: columns.row,
     vetted: columns.vetted,
     takenAt: columns.taken_at,
     lat: scaled(columns.lat_e7, E7),

@@ -19,19 +19,19 @@ export async function revet(db: Database, stale: Stale, airports: Airports): Pro
     for (const stretch of joined(affected)) {
       for await (const page of pagesOfDays(fixes, stretch)) {
         const track = await readTrack(db, fixes, await withNeighbours(fixes, widened(page)));
-        const changed: Record<number, string[]> = { [GROUNDED]: [], [SPIKE]: [], [AIRBORNE]: [] };
+        const changed: Record<number, number[]> = { [GROUNDED]: [], [SPIKE]: [], [AIRBORNE]: [] };
         vetTrack(track, airports).forEach((verdict, fix) => {
           const time = track.takenAt[fix];
           if (verdict === track.vetted[fix] || time < page.from || time > page.to) return;
-          changed[verdict].push(track.id[fix]);
+          changed[verdict].push(track.row[fix]);
           stale.touch(time);
         });
-        for (const [verdict, ids] of Object.entries(changed)) {
-          if (ids.length === 0) continue;
+        for (const [verdict, rows] of Object.entries(changed)) {
+          if (rows.length === 0) continue;
           await db
             .updateTable('fixes')
             .set({ vetted: Number(verdict) })
-            .where('id', 'in', anyOf(ids))
+            .where('row', 'in', anyOf(rows))
             .execute();
         }
       }

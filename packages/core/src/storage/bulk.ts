@@ -2,7 +2,7 @@
  * Many rows in one statement. They cross to SQLite and back as one JSON text, which on a phone and in a browser
  * costs far less than a value at a time. SQLite may round a fraction in JSON, so only text and integers go this way.
  */
-import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type Insertable, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from './schema';
 
 /** Few enough that making one statement's text never holds up a frame. */
@@ -43,14 +43,17 @@ export async function insertRows<Table extends keyof Tables>(
 export type Columns<Row> = { [Name in keyof Row]: Row[Name][] };
 
 /** The named columns of a query's rows, in its order, each as an array. */
-export async function readColumns<Table extends keyof Tables, Name extends keyof Tables[Table] & string>(
+export async function readColumns<
+  Table extends keyof Tables,
+  Name extends keyof Selectable<Tables[Table]> & string,
+>(
   db: Database,
   query: SelectQueryBuilder<Tables, Table, unknown>,
   names: readonly Name[],
-): Promise<Columns<Pick<Tables[Table], Name>>> {
+): Promise<Columns<Pick<Selectable<Tables[Table]>, Name>>> {
   const arrays = sql.raw(names.map((name) => `json_group_array(${name}) as ${name}`).join());
   const rows = query.select(names.map((name) => sql.raw(name).as(name)));
   const result = await sql<Record<Name, string>>`select ${arrays} from ${rows}`.execute(db);
   const columns = names.map((name): [Name, unknown] => [name, JSON.parse(result.rows[0][name])]);
-  return Object.fromEntries(columns) as Columns<Pick<Tables[Table], Name>>;
+  return Object.fromEntries(columns) as Columns<Pick<Selectable<Tables[Table]>, Name>>;
 }

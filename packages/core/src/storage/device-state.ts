@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from './schema';
 
 /** One JSON value that belongs to this device and never syncs. Erasing the facts leaves it. */
@@ -17,10 +18,9 @@ export function deviceState<T>(key: string, initial: T): DeviceState<T> {
       return row ? (JSON.parse(row.value) as T) : initial;
     },
     async set(db, value) {
-      await db
-        .replaceInto('device_state')
-        .values({ key, value: JSON.stringify(value) })
-        .execute();
+      // An unchanged value is left alone, which spares the disk a flush.
+      await sql`insert into device_state values (${key}, ${JSON.stringify(value)})
+        on conflict do update set value = excluded.value where value <> excluded.value`.execute(db);
     },
   };
 }
