@@ -46,7 +46,7 @@ function onIos() {
   const widgets = registerWidgets();
   const shared = new Directory('file:///mock/group/ExpoWidgets/');
   let runLayout;
-  beforeAll(async () => (runLayout = await startWidgetRuntime(jest.requireActual('./ios/layout').layout)));
+  beforeAll(() => void (runLayout = startWidgetRuntime(jest.requireActual('./ios/layout').layout)));
   const paint = (name, size, kind, colorScheme = 'light') =>
     runLayout(native.widgets.get(WIDGETS[name].nativeName) ?? {}, {
       widgetFamily: SIZES[size].family,

@@ -9,9 +9,8 @@ import type { RecordEvent } from '../records/records';
 import { countRegions, type RegionCounts } from '../regions/regions';
 import { sharedFormat } from '../text/shared-format';
 
-async function readCounts({ ledger, atlas }: Journal): Promise<WidgetSnapshot['regions']> {
-  const rows = await ledger.db.selectFrom('region_visits').select(['level', 'code']).execute();
-  const visited = countRegions(rows.map(({ level, code }) => ({ region: atlas.regions.get(level, code) })));
+async function readCounts({ regions, atlas }: Journal): Promise<WidgetSnapshot['regions']> {
+  const visited = await regions.counts();
   const count = (name: keyof RegionCounts, level: RegionLevel): WidgetCount => ({
     visited: visited[name],
     total: countRegions(atlas.regions.list(level).map((region) => ({ region })))[name],
