@@ -8,7 +8,7 @@ import { EmptyState } from './components/empty-state';
 import { Loading } from './components/loaded';
 import { Text } from './components/text';
 import { NativeMapContext, type NativeMap } from './map/map-view';
-import { OpenedApp } from './navigation/opened-app';
+import { OpenedApp, type Opened } from './navigation/opened-app';
 import { explainFailure } from './state/failure';
 import { LayoutContext, WIDE_FROM } from './state/layout';
 import { COLORS } from './theme/colors';
@@ -23,11 +23,11 @@ export interface UiPlatform {
 
 interface Props {
   /** Called again for each retry. It has to keep its identity between renders. */
-  open(): Promise<App>;
+  open: () => Promise<App>;
   platform: UiPlatform;
 }
 
-type Opening = { app: App; launchLinks: string[] } | { error: unknown } | null;
+type Opening = Opened | { error: unknown } | null;
 
 /** The whole app. It fills its parent, which has to provide the safe area's insets. */
 export function Root({ open, platform }: Props): ReactElement {
@@ -58,7 +58,7 @@ async function start(open: Props['open']): Promise<Opening> {
   try {
     const app = await open();
     const link = await app.ports.system.launchLink().catch((error) => app.ports.errors.report(error));
-    return { app, launchLinks: link ? [link] : [] };
+    return { app, launchLink: link ?? null };
   } catch (error) {
     return { error };
   }
@@ -74,8 +74,7 @@ function Startup({ open }: Pick<Props, 'open'>): ReactElement {
 
   // Should the typeface fail to load, the system's stands in.
   if (!opening || !(fontsLoaded || fontError)) return <Loading />;
-  if ('app' in opening)
-    return <OpenedApp app={opening.app} takeLaunchLink={() => opening.launchLinks.pop()} />;
+  if ('app' in opening) return <OpenedApp {...opening} />;
   return (
     <ScrollView contentContainerStyle={styles.failure}>
       <EmptyState

@@ -8,10 +8,10 @@ import { Field } from './field';
 
 interface AltitudeInput {
   text: string;
-  setText(text: string): void;
+  setText: (text: string) => void;
   changed: boolean;
   /** In metres, or null where blank. Throws an `InputError` about `field`. */
-  read(field: string): number | null;
+  read: (field: string) => number | null;
 }
 
 /** The text of an altitude in the user's units. Left alone it gives the first value back, unrounded. */

@@ -15,8 +15,8 @@ interface Props {
   title?: string;
   message?: string;
   icon?: LucideIcon;
-  action?: { label: string; onPress(): void };
-  onDismiss?(): void;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
 }
 
 const LOOKS = {

@@ -10,7 +10,7 @@ type Variant = 'primary' | 'secondary' | 'quiet' | 'danger';
 
 interface Props {
   label: string;
-  onPress(): void;
+  onPress: () => void;
   variant?: Variant;
   icon?: LucideIcon;
   busy?: boolean;

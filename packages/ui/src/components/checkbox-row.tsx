@@ -10,7 +10,7 @@ type Checked = boolean | 'mixed';
 
 interface Props extends Omit<RowProps, 'onPress' | 'role' | 'aria-checked'> {
   checked: Checked;
-  onChange(checked: boolean): void;
+  onChange: (checked: boolean) => void;
 }
 
 export function CheckboxRow({ checked, onChange, leading, ...row }: Props): ReactElement {

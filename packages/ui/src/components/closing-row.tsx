@@ -6,11 +6,11 @@ import { useToast } from '../state/overlays';
 import { Row, type RowProps } from './row';
 
 interface Props extends RowProps {
-  act(): Promise<Undo>;
+  act: () => Promise<Undo>;
   /** The toast's message. */
   done: string;
   /** In place of plainly going back. */
-  close?(): void;
+  close?: () => void;
 }
 
 /** Acts at once, closes the screen, and offers Undo. */

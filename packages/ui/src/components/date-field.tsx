@@ -12,7 +12,7 @@ interface Props {
   label: string;
   /** Null while the text is blank or is no date. */
   value: LocalDate | null;
-  onChange(date: LocalDate | null): void;
+  onChange: (date: LocalDate | null) => void;
   error?: string | null;
 }
 

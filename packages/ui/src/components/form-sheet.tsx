@@ -9,7 +9,7 @@ interface Props {
   /** Closing it would lose something that the user typed. */
   changed: boolean;
   save: Action<[]>;
-  onClose(): void;
+  onClose: () => void;
   children: ReactNode;
 }
 

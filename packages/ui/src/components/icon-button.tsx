@@ -8,7 +8,7 @@ interface Props {
   icon: LucideIcon;
   /** For screen readers. */
   label: string;
-  onPress(): void;
+  onPress: () => void;
   color?: string;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -1,7 +1,7 @@
 interface KeyEvent {
   key?: string;
-  preventDefault(): void;
-  stopPropagation(): void;
+  preventDefault: () => void;
+  stopPropagation: () => void;
 }
 
 /** Props that make a view answer one key of a hardware keyboard. */

@@ -36,7 +36,13 @@ export function Loading(): ReactElement {
 }
 
 /** Draws a read's data, or else its loading state, or its failure with a way to try again. */
-export function Loaded<T>({ read, children }: { read: Read<T>; children(data: T): ReactNode }): ReactNode {
+export function Loaded<T>({
+  read,
+  children,
+}: {
+  read: Read<T>;
+  children: (data: T) => ReactNode;
+}): ReactNode {
   if (read.isPending) return <Loading />;
   if (read.isSuccess) return children(read.data);
   return (

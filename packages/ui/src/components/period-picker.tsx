@@ -15,7 +15,7 @@ import { Stack } from './stack';
 interface Props {
   /** Null is all time. */
   value: Period | null;
-  onChange(period: Period | null): void;
+  onChange: (period: Period | null) => void;
 }
 
 /** `length` is how much of a date names a period of that span. */

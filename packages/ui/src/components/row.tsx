@@ -21,7 +21,7 @@ export interface RowProps extends Pick<
   trailing?: ReactNode;
   /** A toned row acts at once, so it has no chevron. */
   tone?: 'accent' | 'danger';
-  onPress?(): void;
+  onPress?: () => void;
   disabled?: boolean;
   testID?: string;
 }

@@ -8,7 +8,7 @@ import { IconButton } from './icon-button';
 interface Props {
   label: string;
   value: string;
-  onChangeText(text: string): void;
+  onChangeText: (text: string) => void;
   placeholder?: string;
   autoFocus?: boolean;
 }

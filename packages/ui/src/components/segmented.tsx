@@ -15,7 +15,7 @@ interface Props<T> {
   label: string;
   options: readonly Choice<T>[];
   value: T;
-  onChange(value: T): void;
+  onChange: (value: T) => void;
 }
 
 export function Segmented<T extends string>({ label, options, value, onChange }: Props<T>): ReactElement {

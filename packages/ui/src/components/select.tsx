@@ -16,7 +16,7 @@ interface Props<T> {
   value: T;
   /** On the button, in place of the chosen option's label. */
   shown?: string;
-  onChange(value: T): void;
+  onChange: (value: T) => void;
 }
 
 /** A button that names the choice, and opens a sheet of the others. */

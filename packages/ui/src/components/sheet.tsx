@@ -33,7 +33,7 @@ import { Text } from './text';
 
 interface Props {
   title: string;
-  onClose(): void;
+  onClose: () => void;
   /** The children are rows that run to the edges. */
   flush?: boolean;
   /** Buttons that stay in view while the children scroll. */

@@ -6,7 +6,7 @@ import { Row, type RowProps } from './row';
 
 interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'disabled'> {
   value: boolean;
-  onChange(value: boolean): void;
+  onChange: (value: boolean) => void;
 }
 
 const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });

@@ -46,7 +46,7 @@ function nameOf({ from, to }: Dates, format: Format): string {
 
 interface Props {
   value: TimeChoice;
-  onChange(choice: TimeChoice): void;
+  onChange: (choice: TimeChoice) => void;
 }
 
 export function TimeFrameFilter({ value, onChange }: Props): ReactElement {
@@ -67,7 +67,7 @@ export function TimeFrameFilter({ value, onChange }: Props): ReactElement {
   );
 }
 
-function RangeSheet({ value, onChange, onClose }: Props & { onClose(): void }): ReactElement {
+function RangeSheet({ value, onChange, onClose }: Props & { onClose: () => void }): ReactElement {
   const now = today(useApp().ports.clock);
   const opened = useRangeOf(value);
   const [from, setFrom] = useState<LocalDate | null>(opened.from ?? null);

@@ -4,7 +4,7 @@ import { TOUCH } from '../theme/metrics';
 import { onKey } from './keys';
 
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
-  onPress(): void;
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }

@@ -100,7 +100,7 @@ export function EntryRow({ entry }: { entry: HistoryEntry }): ReactElement {
           ) : null}
         </View>
       </View>
-      <SpotPhoto fixId={spot.fixId} eventId={event?.id} style={styles.photo} fallback={null} />
+      <SpotPhoto fixId={spot.fixId} eventId={event?.id} style={styles.photo} />
     </Touchable>
   );
 }

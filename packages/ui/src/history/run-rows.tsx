@@ -19,7 +19,7 @@ interface FoldProps {
   run: Run;
   hidden: number;
   open: boolean;
-  onToggle(run: Run): void;
+  onToggle: (run: Run) => void;
 }
 
 /** Opens and closes the records that led up to the day's best. */
@@ -56,7 +56,7 @@ export function StepRow({ event: { id, kind, value, spot, note } }: { event: Rec
           {[format.time(spot), place.title, note && `“${note}”`].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <SpotPhoto fixId={spot.fixId} eventId={id} style={styles.photo} fallback={null} />
+      <SpotPhoto fixId={spot.fixId} eventId={id} style={styles.photo} />
     </Touchable>
   );
 }

@@ -14,7 +14,7 @@ import { useFormat } from '../state/format';
 
 interface Props {
   value: Home | null;
-  onChange(home: Home | null): void;
+  onChange: (home: Home | null) => void;
 }
 
 export function HomeChooser({ value, onChange }: Props): ReactElement {

@@ -6,7 +6,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { use, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import { use, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { OverlayHost } from '../components/overlay-host';
 import { useApp } from '../state/app';
 import { useSettings } from '../state/settings';
@@ -35,35 +35,36 @@ function themeOf(scheme: Scheme): Theme {
   };
 }
 
-/** `takeLaunchLink` gives the link that started the app once only, so that recovering from a crash starts afresh. */
-export function Navigator({ takeLaunchLink }: { takeLaunchLink(): string | undefined }): ReactElement {
-  const app = useApp();
+export function Navigator({ launchLink }: { launchLink: string | null }): ReactElement {
+  const { atlas, ports } = useApp();
   const { onboarded } = useSettings();
-  const [firstScreen] = useState(onboarded ? 'Tabs' : 'Onboarding');
   const scheme = use(SchemeContext);
   const theme = useMemo(() => themeOf(scheme), [scheme]);
   const navigation = useNavigationContainerRef<StackRoutes>();
 
-  function follow(link = ''): void {
-    const to = onboarded && destinationOf(link, app.atlas.regions);
-    if (to) navigation.dispatch(StackActions[to.name === 'Tabs' ? 'popTo' : 'push'](to.name, to.params));
-  }
-  const onLink = useEffectEvent(follow);
-  useEffect(() => app.ports.system.onLink((link) => onLink(link)), [app]);
+  const [initialState] = useState(() => {
+    if (!onboarded) return { routes: [{ name: 'Onboarding' }] };
+    const to = destinationOf(launchLink ?? '', atlas.regions) ?? { name: 'Tabs' };
+    return { routes: to.name === 'Tabs' ? [to] : [{ name: 'Tabs' }, to] };
+  });
+
+  useEffect(() => {
+    if (!onboarded) return;
+    return ports.system.onLink((link) => {
+      const to = destinationOf(link, atlas.regions);
+      if (to) navigation.dispatch(StackActions[to.name === 'Tabs' ? 'popTo' : 'push'](to.name, to.params));
+    });
+  }, [atlas, navigation, onboarded, ports]);
 
   return (
     <NavigationContainer
       ref={navigation}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={() => follow(takeLaunchLink())}
+      initialState={initialState}
     >
       <OverlayHost>
-        <Stack.Navigator
-          initialRouteName={firstScreen}
-          screenOptions={{ headerShown: false }}
-          screenLayout={screenLayout}
-        >
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
           {Object.entries(SCREENS).map(([name, screen]) => (
             <Stack.Screen key={name} name={name} component={screen as () => ReactElement} />
           ))}

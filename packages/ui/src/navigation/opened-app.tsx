@@ -11,22 +11,29 @@ import { createReadCache, followChanges } from '../state/read-cache';
 import { SettingsContext } from '../state/settings';
 import { Navigator } from './navigator';
 
-export function OpenedApp({
-  app,
-  takeLaunchLink,
-}: {
+export interface Opened {
   app: App;
-  takeLaunchLink(): string | undefined;
-}): ReactElement {
+  launchLink: string | null;
+}
+
+export function OpenedApp({ app, launchLink }: Opened): ReactElement {
   const { errors, system } = app.ports;
   const [cache] = useState(() => createReadCache(errors));
+  const [link, setLink] = useState(launchLink);
   useEffect(() => followChanges(cache, app.ledger, system), [cache, app, system]);
+
+  function onCrash(error: unknown): void {
+    errors.report(error);
+    // Following the link again could lead straight back to what crashed.
+    setLink(null);
+  }
+
   return (
     <AppContext value={app}>
       <QueryClientProvider client={cache}>
-        <CrashBoundary onError={(error) => errors.report(error)}>
+        <CrashBoundary onError={onCrash}>
           <WithSettings>
-            <Navigator takeLaunchLink={takeLaunchLink} />
+            <Navigator launchLink={link} />
           </WithSettings>
         </CrashBoundary>
       </QueryClientProvider>

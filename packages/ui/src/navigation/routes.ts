@@ -44,7 +44,7 @@ type Routes = StackRoutes & TabRoutes;
 
 export interface ScreenProps<Name extends keyof Routes> {
   route: RouteProp<Routes, Name>;
-  navigation: { setParams(params: Partial<Routes[Name]>): void };
+  navigation: { setParams: (params: Partial<Routes[Name]>) => void };
 }
 
 export type Navigation = NativeStackNavigationProp<StackRoutes>;

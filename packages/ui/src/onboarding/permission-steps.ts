@@ -13,8 +13,8 @@ export interface PermissionStep {
   promise: string;
   allow: string;
   /** The system would show its question. */
-  isOpen(ports: App['ports']): Promise<boolean>;
-  request(ports: App['ports']): Promise<void>;
+  isOpen: (ports: App['ports']) => Promise<boolean>;
+  request: (ports: App['ports']) => Promise<void>;
 }
 
 export const PERMISSION_STEPS: readonly PermissionStep[] = [

@@ -12,7 +12,7 @@ import { useToast } from '../state/overlays';
 
 const FIELDS = ['placeName', 'date', 'altitudeM'] as const;
 
-export function CorrectionSheet({ spot, onClose }: { spot: Spot; onClose(): void }): ReactElement {
+export function CorrectionSheet({ spot, onClose }: { spot: Spot; onClose: () => void }): ReactElement {
   const { fixes } = useApp();
   const toast = useToast();
   const [before] = useState({ placeName: spot.placeName, date: localDate(spot), altitudeM: spot.altitudeM });

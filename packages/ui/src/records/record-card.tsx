@@ -26,7 +26,7 @@ export interface Extreme {
   remark?: string;
 }
 
-export function RecordCard({ extreme, onPress }: { extreme: Extreme; onPress(): void }): ReactElement {
+export function RecordCard({ extreme, onPress }: { extreme: Extreme; onPress: () => void }): ReactElement {
   const { kind, value, spot, eventId, remark } = extreme;
   const styles = useStyles();
   const color = useColors().kind[kind];

@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
   cell: { padding: HALF_GAP },
 });
 
-export function RecordGrid({ children }: { children(kind: Kind): ReactNode }): ReactElement {
+export function RecordGrid({ children }: { children: (kind: Kind) => ReactNode }): ReactElement {
   const { width, fontScale } = useLayout();
   const columns = Math.max(1, Math.min(3, Math.floor(width / (CARD_WIDTH * Math.max(1, fontScale)))));
   return (

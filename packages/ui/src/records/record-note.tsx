@@ -35,7 +35,7 @@ export function RecordNote({ event }: { event: RecordEvent }): ReactElement {
   );
 }
 
-function NoteSheet({ event, onClose }: { event: RecordEvent; onClose(): void }): ReactElement {
+function NoteSheet({ event, onClose }: { event: RecordEvent; onClose: () => void }): ReactElement {
   const { records } = useApp();
   const format = useFormat();
   const [opened] = useState(event.note ?? '');

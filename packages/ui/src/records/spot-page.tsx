@@ -1,6 +1,5 @@
 import type { Spot } from '@milestones/core/fixes/spot';
 import { KINDS, type Kind } from '@milestones/core/records/kinds';
-import type { Source } from '@milestones/protocol/fix';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/button';
@@ -21,6 +20,7 @@ import { usePlace } from '../state/place';
 import { useSettings } from '../state/settings';
 import { SPACE } from '../theme/metrics';
 import { useColors } from '../theme/theme';
+import { SOURCES } from './sources';
 
 interface Props {
   spot: Spot;
@@ -30,13 +30,6 @@ interface Props {
   changes: ReactNode;
   children?: ReactNode;
 }
-
-const SOURCES: Record<Source, string> = {
-  tracked: 'Tracked',
-  photo: 'From a photo',
-  file: 'From a file',
-  manual: 'Added by hand',
-};
 
 /** One fix on its map, with all that is known of it. */
 export function SpotPage({ spot, figure, changes, children }: Props): ReactElement {

@@ -15,7 +15,7 @@ interface Props {
   position: Position;
   name: string;
   detail?: string;
-  onChange(): void;
+  onChange: () => void;
 }
 
 const styles = StyleSheet.create({ words: { padding: SPACE.md, paddingLeft: SPACE.lg } });

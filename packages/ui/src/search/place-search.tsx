@@ -37,7 +37,7 @@ const PLACE_KINDS: Record<PlaceKind, { icon: LucideIcon; name?: string }> = {
 };
 
 interface Props {
-  onChoose(place: Place): void;
+  onChoose: (place: Place) => void;
   autoFocus?: boolean;
   /** Shown until something is typed. */
   children?: ReactNode;

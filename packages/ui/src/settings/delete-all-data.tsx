@@ -22,7 +22,7 @@ export function DeleteAllData(): ReactElement {
   );
 }
 
-function DeleteSheet({ onClose }: { onClose(): void }): ReactElement {
+function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { settings, sync } = useApp();
   const navigation = useNav();
   const toast = useToast();

@@ -9,7 +9,7 @@ import { useLongTask } from '../state/long-task';
 
 interface Recount {
   /** Resolves to false if the user cancelled, which changes nothing. */
-  run(write: (options: WriteOptions) => Promise<void>): Promise<boolean>;
+  run: (write: (options: WriteOptions) => Promise<void>) => Promise<boolean>;
   /** To be rendered. */
   sheet: ReactNode;
 }

@@ -19,7 +19,7 @@ const ANGLES = [
 const ALTITUDE = 'thresholdAltM';
 const TENTH_OF_A_DEGREE_KM = 11.1;
 
-export function ThresholdsSheet({ onClose }: { onClose(): void }): ReactElement {
+export function ThresholdsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { settings } = useApp();
   const current = useSettings();
   const format = useFormat();

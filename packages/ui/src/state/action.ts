@@ -6,10 +6,10 @@ import { useToast } from './overlays';
 
 export interface Action<Args extends unknown[]> {
   /** Never rejects, and does nothing while the last run is still under way. */
-  run(...args: Args): void;
+  run: (...args: Args) => void;
   busy: boolean;
   /** The last run's message for one of `fields`. */
-  errorOf(field: string): string | undefined;
+  errorOf: (field: string) => string | undefined;
 }
 
 /**

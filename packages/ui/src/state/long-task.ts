@@ -6,8 +6,8 @@ interface LongTask {
   /** From 0 to 1 while it runs, and otherwise null. */
   fraction: number | null;
   /** Keeps the screen on meanwhile. Resolves to null if it was cancelled. */
-  run<T>(work: (options: WriteOptions) => Promise<T>): Promise<T | null>;
-  cancel(): void;
+  run: <T>(work: (options: WriteOptions) => Promise<T>) => Promise<T | null>;
+  cancel: () => void;
 }
 
 /** Leaving the screen cancels it. */

@@ -21,9 +21,9 @@ interface Question {
 /** Whatever lies over the screens. */
 interface Overlays {
   toast: Toast | null;
-  question: (Question & { answer(yes: boolean): void }) | null;
+  question: (Question & { answer: (yes: boolean) => void }) | null;
   /** Open sheets by id, the topmost last. */
-  sheets: Record<string, { draw(): ReactNode }>;
+  sheets: Record<string, { draw: () => ReactNode }>;
 }
 
 export const createOverlays = (): Overlays => proxy({ toast: null, question: null, sheets: {} });
@@ -32,8 +32,8 @@ export const [OverlaysContext, useOverlays] = createProvided<Overlays>('An overl
 
 interface Toaster {
   /** With `undo`, the toast offers it. */
-  show(message: string, undo?: Undo): void;
-  fail(message: string): void;
+  show: (message: string, undo?: Undo) => void;
+  fail: (message: string) => void;
 }
 
 export function useToast(): Toaster {

@@ -25,7 +25,7 @@ export function followChanges(
   const cache = client.getQueryCache();
   // A read under way may have missed the change. It is left to finish, so that a stream of changes cannot
   // keep a screen loading for ever, and is then repeated once.
-  const overtaken = new WeakSet<Query>();
+  const overtaken = new WeakSet();
 
   function invalidate(matches: (query: Query) => boolean): void {
     const stale = new Set(cache.getAll().filter(matches));
