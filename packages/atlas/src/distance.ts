@@ -15,3 +15,8 @@ export function distanceKm(lat1: number, lon1: number, lat2: number, lon2: numbe
     northward * northward + Math.cos(lat1 * RADIANS) * Math.cos(lat2 * RADIANS) * eastward * eastward;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+/** False for NaN too. */
+export function isOnEarth(lat: number, lon: number): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}

@@ -1,5 +1,6 @@
 import type { Area, Borders } from './atlas';
 import * as format from './borders-format';
+import { isOnEarth } from './distance';
 
 const JUST_INSIDE = 1e-7;
 
@@ -15,8 +16,7 @@ export function createLocator(words: Int32Array, areas: readonly Area[]): Border
 
   return function locate(lat: number, lon: number): Area {
     if (!(lat < EDGE_LAT && lat > -EDGE_LAT && lon < EDGE_LON && lon > -EDGE_LON)) {
-      const onEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
-      return onEarth ? locate(clamp(lat, EDGE_LAT), clamp(lon, EDGE_LON)) : areas[0];
+      return isOnEarth(lat, lon) ? locate(clamp(lat, EDGE_LAT), clamp(lon, EDGE_LON)) : areas[0];
     }
     const tree = words;
     let x = (lon + EDGE_LON) * UNITS_PER_LON;

@@ -1,4 +1,4 @@
-import type { Position } from './distance';
+import { isOnEarth, type Position } from './distance';
 
 const MAX_LENGTH = 100;
 const DECIMAL = String.raw`(-?\d+(?:\.\d+)?)`;
@@ -42,7 +42,7 @@ function readAngle(text: string): Angle | null {
 }
 
 function onEarth(lat: number, lon: number): Position | null {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
+  return isOnEarth(lat, lon) ? { lat, lon } : null;
 }
 
 function readPair(left: string, right: string, lonFirst: boolean): (Position & { alike: boolean }) | null {

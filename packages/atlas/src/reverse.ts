@@ -1,19 +1,21 @@
-import type { Bounds, Place } from './atlas';
-import { distanceKm, KM_PER_DEGREE } from './distance';
+import type { Bounds, Place, PlaceKind } from './atlas';
+import { distanceKm, isOnEarth, KM_PER_DEGREE } from './distance';
 import { aroundBox, PLACE_COLUMNS, PLACES_AROUND_BOX, type Gazetteer, type PlaceRow } from './gazetteer';
 import { PLACE_KINDS, RANGE_KM, UNITS_PER_DEGREE } from './gazetteer-format';
 
 /** A town is wider than its homes suggest: this much is added to its reach when no town holds the point. */
 const OUTSKIRTS_KM = 3;
+const PRECEDENCE: Partial<Record<PlaceKind, number>> = { airport: 0.1, town: 1, park: 2 };
 const HALF_TURN = 180 * UNITS_PER_DEGREE;
+/** The difference in longitude, the short way round. */
+const EASTWARD = `(${HALF_TURN} - abs(${HALF_TURN} - abs(lon - ?)))`;
 
 // SQLite ranks by a flat distance, so that only a few rows cross into JavaScript.
 const NEARBY = `
   SELECT ${PLACE_COLUMNS}, reach
   FROM ${PLACES_AROUND_BOX} CROSS JOIN localities ON localities.id = locality
   WHERE reach > 0 AND country IS ? AND us_state IS ?
-  ORDER BY ((lat - ?) * (lat - ?) + ? * (${HALF_TURN} - abs(${HALF_TURN} - abs(lon - ?))) * (${HALF_TURN} - abs(${HALF_TURN} - abs(lon - ?))))
-    / (1.0 * reach * reach)
+  ORDER BY ((lat - ?) * (lat - ?) + ? * ${EASTWARD} * ${EASTWARD}) / (1.0 * reach * reach)
   LIMIT 12`;
 
 interface Candidate {
@@ -37,12 +39,12 @@ function boxAround(lat: number, lon: number): Bounds {
  */
 function rank({ row, km, reachKm }: Candidate): number {
   const kind = PLACE_KINDS[row.kind];
-  if (km <= reachKm) return km / reachKm + (kind === 'park' ? 2 : kind === 'town' ? 1 : 0);
+  if (km <= reachKm) return km / reachKm + (PRECEDENCE[kind] ?? 0);
   return kind === 'town' && km <= RANGE_KM ? 3 + km / (reachKm + OUTSKIRTS_KM) : Infinity;
 }
 
 export async function reverse(gazetteer: Gazetteer, lat: number, lon: number): Promise<Place | null> {
-  if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) return null;
+  if (!isOnEarth(lat, lon)) return null;
   const { country, usState } = gazetteer.borders.locate(lat, lon);
   const [y, x] = [lat * UNITS_PER_DEGREE, lon * UNITS_PER_DEGREE];
   const narrowing = Math.cos((lat * Math.PI) / 180) ** 2;

@@ -57,12 +57,8 @@ async function spotAt(gazetteer: Gazetteer, { lat, lon }: Position): Promise<Pla
   };
 }
 
-export async function search(gazetteer: Gazetteer, text: string, limit: number): Promise<Place[]> {
-  if (text.length > MAX_QUERY_LENGTH || limit < 1) return [];
-  const position = parseCoordinates(text);
-  if (position) return [await spotAt(gazetteer, position)];
-
-  // Any number of closing words may be a qualifier: "santa fe", "santa fe nm", "santa fe new mexico".
+/** Any number of closing words may be a qualifier: "santa fe", "santa fe nm", "santa fe new mexico". */
+async function findByName(gazetteer: Gazetteer, text: string, limit: number): Promise<Place[]> {
   const words = foldWords(text);
   const matches: Match[] = [];
   for (let split = words.length; split >= Math.max(1, words.length - MAX_QUALIFIER_WORDS); split -= 1) {
@@ -71,4 +67,16 @@ export async function search(gazetteer: Gazetteer, text: string, limit: number):
   matches.sort((a, b) => b.score - a.score);
   const distinct = new Map(matches.map((row) => [row.id, row]));
   return [...distinct.values()].slice(0, limit).map(gazetteer.toPlace);
+}
+
+export async function search(gazetteer: Gazetteer, text: string, limit: number): Promise<Place[]> {
+  if (text.length > MAX_QUERY_LENGTH || limit < 1) return [];
+  const position = parseCoordinates(text);
+  if (position) return [await spotAt(gazetteer, position)];
+
+  const places = await findByName(gazetteer, text, limit);
+  // States are known by their English names only, and "Zermatt, Wallis" should still find Zermatt.
+  return places.length === 0 && text.includes(',')
+    ? findByName(gazetteer, text.split(',')[0], limit)
+    : places;
 }

@@ -12,7 +12,7 @@ import { TreeWriter } from './tree-writer';
 import { zoneLayers } from './zone-layers';
 
 /** A cell with more points than this is split, which trades file size for the speed of a lookup. */
-const MAX_POINTS = 32;
+const MAX_POINTS = 56;
 /** About 150 m. */
 const SMALLEST_CELL = 128;
 

@@ -3,6 +3,22 @@ import type { Outline } from '../sources/outlines';
 import { readCountryPatches } from './country-patches';
 import { toGrid, type Layer } from './layer';
 
+/** Zones that end at a state's line draw it more finely than the Census outlines do, and through the Great Lakes. */
+const ZONE_STATES: Record<string, string> = {
+  Phoenix: 'US-AZ',
+  Detroit: 'US-MI',
+  Menominee: 'US-MI',
+  Indiana: 'US-IN',
+};
+
+const STATES_BY_ZONE: Layer = {
+  rings: null,
+  paint(area) {
+    const usState = area.country === 'US' && area.timeZone && ZONE_STATES[area.timeZone.split('/')[1]];
+    return usState ? { ...area, usState } : area;
+  },
+};
+
 /** What is painted over the time zones, in order: corrected countries, US states, second continents. */
 export function overlays(states: Outline[]): Layer[] {
   const patches = readCountryPatches().map(({ replaces, country, timeZone, polygons }): Layer => ({
@@ -26,5 +42,5 @@ export function overlays(states: Outline[]): Layer[] {
     rings: toGrid([[ring]]),
     paint: (area) => (area.country && countries.includes(area.country) ? { ...area, continent } : area),
   }));
-  return [...patches, ...usStates, ...continents];
+  return [...patches, STATES_BY_ZONE, ...usStates, ...continents];
 }

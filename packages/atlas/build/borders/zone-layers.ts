@@ -5,7 +5,11 @@ import { clipLayers, toGrid, type Cell, type Layer } from './layer';
 import { simplifyTile } from './simplify-tile';
 
 /** In grid units, which are 1.2 m tall and up to 2.4 m wide. */
-const TOLERANCE = { throughTowns: 4, betweenCountries: 25, betweenZones: 60, atSea: 80 };
+const TOLERANCES = {
+  betweenCountries: { nearTowns: 4, elsewhere: 25 },
+  betweenZones: { nearTowns: 25, elsewhere: 120 },
+  atSea: { nearTowns: 25, elsewhere: 200 },
+};
 
 /** Zones overlap where land is disputed or two times are kept. These win, in this order. */
 const PREFERRED_ZONES = ['Asia/Tbilisi', 'Asia/Hebron', 'Asia/Kolkata', 'Asia/Thimphu', 'Asia/Shanghai'];
@@ -25,10 +29,11 @@ export function zoneLayers(
   const outlines = zones.outlinesIn(node);
   const countries = new Set(outlines.map(({ code }) => zones.countryOf(code)));
   const border = countries.size > 1 ? 'betweenCountries' : outlines.length > 1 ? 'betweenZones' : 'atSea';
+  const { nearTowns, elsewhere } = TOLERANCES[border];
   const rings = simplifyTile(
     outlines.map(({ polygons }) => toGrid(polygons)),
     tile,
-    (point) => TOLERANCE[countries.size > 1 && isSettled(point) ? 'throughTowns' : border],
+    (point) => (isSettled(point) ? nearTowns : elsewhere),
   );
 
   const layers = [

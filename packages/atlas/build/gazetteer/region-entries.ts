@@ -5,6 +5,7 @@ import type { Entry } from './entry';
 /** Below the greatest cities, so that "par" offers Paris before Paraguay, and "new york" the city before the state. */
 const COUNTRY_WEIGHT = 64;
 const STATE_WEIGHT = 54;
+const STATE_CODE_WEIGHT = 48;
 
 export function regionEntries(regions: BordersHeader['regions']): Entry[] {
   const countries = regions.country.map(([code, name, , lat, lon]): Entry => ({
@@ -28,6 +29,7 @@ export function regionEntries(regions: BordersHeader['regions']): Entry[] {
     usState: code,
     state: name,
     weight: STATE_WEIGHT,
+    codes: { values: [code.replace('US-', '')], weight: STATE_CODE_WEIGHT },
   }));
   return [...countries, ...states];
 }

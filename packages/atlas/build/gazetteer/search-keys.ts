@@ -33,6 +33,10 @@ function spellingsOf(words: string[]): string[][] {
   return [words, ...respelled];
 }
 
+function keepBest(keys: Map<string, number>, key: string, score: number): void {
+  if (key) keys.set(key, Math.max(Math.round(score), keys.get(key) ?? 0));
+}
+
 /** What finds an entry, with the score of each key. Keys hold no spaces, so "Coeur d Alene" finds Coeur d'Alene. */
 export function searchKeys({
   name,
@@ -43,19 +47,15 @@ export function searchKeys({
 }: Entry): Map<string, number> {
   const keys = new Map<string, number>();
   if (weight === undefined) return keys;
-  const add = (key: string, score: number): void => {
-    if (key) keys.set(key, Math.max(Math.round(score), keys.get(key) ?? 0));
-  };
-
   for (const words of [name, ...usualNames].map(foldWords)) {
-    for (const spelling of spellingsOf(words)) add(spelling.join(''), weight);
+    for (const spelling of spellingsOf(words)) keepBest(keys, spelling.join(''), weight);
     for (let at = 1; at < words.length; at += 1) {
       if (words[at].length < SHORTEST_LATER_WORD || FILLERS.has(words[at])) continue;
-      add(words.slice(at).join(''), weight - LATER_WORD_COST);
+      keepBest(keys, words.slice(at).join(''), weight - LATER_WORD_COST);
     }
   }
-  for (const other of otherNames) add(foldWords(other).join(''), weight - OTHER_NAME_COST);
-  codes?.values.forEach((code) => add(CODE_MARK + foldWords(code).join(''), codes.weight));
+  for (const other of otherNames) keepBest(keys, foldWords(other).join(''), weight - OTHER_NAME_COST);
+  codes?.values.forEach((code) => keepBest(keys, CODE_MARK + foldWords(code).join(''), codes.weight));
   return keys;
 }
 

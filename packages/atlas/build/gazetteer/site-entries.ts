@@ -1,16 +1,19 @@
 import type { Borders, PlaceKind } from '../../src/atlas';
-import { distanceKm, KM_PER_DEGREE, type Position } from '../../src/distance';
+import { distanceKm, type Position } from '../../src/distance';
+import { foldWords } from '../../src/fold';
+import { RANGE_KM } from '../../src/gazetteer-format';
 import { indexPositions } from '../position-index';
 import type { Airport } from '../sources/airports';
 import { readNotablePlaces, type NotablePlace } from '../sources/notable-places';
 import type { Entry } from './entry';
+import { nearestSpot } from './nearest-spot';
 
 const AIRPORTS = {
   large: { weight: 48, codeWeight: 56, reachKm: 2.2 },
   scheduled: { weight: 36, codeWeight: 43, reachKm: 1 },
   other: { weight: 28, codeWeight: 33, reachKm: 0.8 },
 };
-const NOTABLE_WEIGHT = 54;
+const NOTABLE_WEIGHT = 53;
 const USUAL_REACH_KM: Partial<Record<PlaceKind, number>> = {
   landmark: 0.25,
   park: 15,
@@ -23,11 +26,19 @@ const USUAL_REACH_KM: Partial<Record<PlaceKind, number>> = {
 const TOWN_MARGIN_KM = 4;
 /** Outside the US, a site is in the state that the towns this near to it agree on. */
 const STATE_WITNESSES = { count: 3, withinKm: 100 };
-const BORDER_PROBE_KM = 0.3;
+const BORDER_PROBE_KM = 0.6;
 
 /** Words that people leave out: "Heathrow", "Yosemite", "Fuji". */
 const GENERIC_WORDS =
   /^(Mount|Lake|Cerro|The) | (International |Regional )?Airport$| National (Park|Monument|Reserve)$/g;
+
+/** What is left of an airport's name without its city's, which should find the city first. */
+function nickname({ name, city }: Airport): string {
+  const cityWords = foldWords(city ?? '');
+  return foldWords(name.replace(GENERIC_WORDS, ''))
+    .filter((word) => !cityWords.includes(word))
+    .join(' ');
+}
 
 /** Airports and notable places. */
 export function siteEntries(airports: Airport[], towns: Entry[], locate: Borders['locate']): Entry[] {
@@ -37,12 +48,9 @@ export function siteEntries(airports: Airport[], towns: Entry[], locate: Borders
   function whereabouts({ lat, lon }: Position): Pick<Entry, 'lat' | 'lon' | 'country' | 'usState' | 'state'> {
     const { country, usState } = locate(lat, lon);
     if (usState) return { lat, lon, country, usState, state: usStateNames.get(usState) ?? null };
-    const witnesses = near(
-      { lat, lon },
-      STATE_WITNESSES.count,
-      STATE_WITNESSES.withinKm,
-      (town) => town.country === country,
-    );
+    const witnesses = near({ lat, lon }, 20, STATE_WITNESSES.withinKm)
+      .filter((town) => town.country === country)
+      .slice(0, STATE_WITNESSES.count);
     const states = new Set(witnesses.map((town) => town.state));
     return { lat, lon, country, usState, state: states.size === 1 ? witnesses[0].state : null };
   }
@@ -51,7 +59,7 @@ export function siteEntries(airports: Airport[], towns: Entry[], locate: Borders
     const { weight, codeWeight, reachKm } = AIRPORTS[airport.size];
     const { name, city, elevationM } = airport;
     const names = {
-      usualNames: [name.replace(GENERIC_WORDS, '')],
+      usualNames: [nickname(airport)],
       otherNames: city ? [`${city} Airport`] : [],
     };
     const codes = { values: airport.codes, weight: codeWeight };
@@ -69,15 +77,12 @@ export function siteEntries(airports: Airport[], towns: Entry[], locate: Borders
   }
 
   /** A summit or a waterfall on a border is the same place from either side, so each side gets a point of its own. */
-  function otherSides({ lat, lon, countries }: NotablePlace): Position[] {
-    const step = BORDER_PROBE_KM / KM_PER_DEGREE;
-    const probes = Array.from({ length: 16 }, (_, index) => ({
-      lat: lat + step * Math.sin((index * Math.PI) / 8),
-      lon: lon + (step * Math.cos((index * Math.PI) / 8)) / Math.cos((lat * Math.PI) / 180),
-    }));
-    return countries
-      .filter((country) => country !== locate(lat, lon).country)
-      .flatMap((country) => probes.find((probe) => locate(probe.lat, probe.lon).country === country) ?? []);
+  function sidesOf(place: NotablePlace): Position[] {
+    const sides = place.countries.flatMap(
+      (country) =>
+        nearestSpot(place, BORDER_PROBE_KM, ({ lat, lon }) => locate(lat, lon).country === country) ?? [],
+    );
+    return sides.length ? sides : [place];
   }
 
   function cityOf(place: NotablePlace, { lat, lon }: Position): string | null {
@@ -86,7 +91,7 @@ export function siteEntries(airports: Airport[], towns: Entry[], locate: Borders
       town.name === place.town &&
       town.country === country &&
       distanceKm(lat, lon, town.lat, town.lon) <= (town.reachKm ?? 0) + TOWN_MARGIN_KM;
-    const [town] = near(place, 1, 50, holdsPlace);
+    const town = near(place, Infinity, RANGE_KM).find(holdsPlace);
     return town ? (town.city ?? town.name) : null;
   }
 
@@ -102,10 +107,8 @@ export function siteEntries(airports: Airport[], towns: Entry[], locate: Borders
       ...whereabouts(point),
     });
     const usualNames = [name, ...place.otherNames].flatMap((each) => [each, each.replace(GENERIC_WORDS, '')]);
-    return [
-      { ...at(place), usualNames, weight: NOTABLE_WEIGHT, wellKnown: true },
-      ...otherSides(place).map(at),
-    ];
+    const [first, ...others] = sidesOf(place).map(at);
+    return [{ ...first, usualNames, weight: NOTABLE_WEIGHT, wellKnown: true }, ...others];
   }
 
   return [...airports.map(airportEntry), ...readNotablePlaces().flatMap(notableEntries)];

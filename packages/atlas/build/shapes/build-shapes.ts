@@ -3,9 +3,9 @@ import { topology } from 'topojson-server';
 import { presimplify, simplify } from 'topojson-simplify';
 import type * as TopoJSON from 'topojson-specification';
 import type { Borders, Detail, RegionLevel } from '../../src/atlas';
-import { dropSmallRings, type Polygon } from '../geometry';
+import { dropSmallRings, wind, type Polygon } from '../geometry';
 import type { Outline, SceneryOutlines } from '../sources/outlines';
-import { flatten } from './cut';
+import { flatten } from '../cut';
 import { drawScenery } from './draw-scenery';
 import { landPieces } from './land-pieces';
 
@@ -26,7 +26,10 @@ function createDraughtsman<Piece extends { polygon: Polygon }>(
   pieces: Piece[],
 ): (codeOf: (piece: Piece) => string, generalisation: Generalisation) => Outline[] {
   const objects = Object.fromEntries(
-    pieces.map(({ polygon }, index) => [index, { type: 'Polygon' as const, coordinates: polygon }]),
+    pieces.map(({ polygon }, index) => [
+      index,
+      { type: 'Polygon' as const, coordinates: wind(polygon, 'clockwise') },
+    ]),
   );
   const weighted = presimplify(topology(objects) as TopoJSON.Topology<TopoJSON.Objects>);
 

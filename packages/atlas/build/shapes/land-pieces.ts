@@ -3,7 +3,7 @@ import type { Area, Borders } from '../../src/atlas';
 import { CONTINENT_CUTS, mainContinentOf } from '../continents';
 import { box, extent, type Polygon } from '../geometry';
 import { readDrawnCountries } from '../sources/outlines';
-import { cut, flatten } from './cut';
+import { cut, flatten } from '../cut';
 
 /** Land of one country on one continent. */
 export interface LandPiece {

@@ -15,7 +15,7 @@ export interface NotablePlace {
   /** The town that it is in or near. Null in the wilderness. */
   town: string | null;
   elevationM: number | null;
-  /** How far from its point a person is still there, where that is not the usual for its kind. */
+  /** How far from its point a person is still there, if not the usual for its kind. With 0 it is only searched for. */
   reachKm: number | null;
 }
 

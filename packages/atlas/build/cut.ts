@@ -1,6 +1,6 @@
 import ClipperLib from 'clipper-lib';
-import { SHAPE_UNITS_PER_DEGREE as UNITS } from '../../src/shapes-format';
-import { box, type Polygon, type Ring } from '../geometry';
+import { SHAPE_UNITS_PER_DEGREE as UNITS } from '../src/shapes-format';
+import { box, simplifyLine, type Polygon, type Ring } from './geometry';
 
 function toPath(ring: Ring): ClipperLib.Path {
   return ring.map(([lon, lat]) => ({ X: Math.round(lon * UNITS), Y: Math.round(lat * UNITS) }));
@@ -56,4 +56,14 @@ export function flatten(polygon: Polygon): Polygon[] {
       'inside',
     ),
   );
+}
+
+/** The polygons with a margin of so many degrees around them, and without holes. */
+export function widen(polygons: Polygon[], degrees: number): Polygon[] {
+  const offset = new ClipperLib.ClipperOffset();
+  const shores = polygons.map(([outer]) => toPath(simplifyLine(outer, degrees / 6)));
+  offset.AddPaths(shores, ClipperLib.JoinType.jtSquare, ClipperLib.EndType.etClosedLine);
+  const tree = new ClipperLib.PolyTree();
+  offset.Execute(tree, degrees * UNITS);
+  return tree.Childs().map((outer) => [toRing([...outer.Contour(), outer.Contour()[0]])]);
 }
