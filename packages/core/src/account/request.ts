@@ -45,7 +45,7 @@ function encode(endpoint: Endpoint, body: unknown): { headers: Record<string, st
     return { headers: { 'Content-Type': 'image/jpeg' }, body: body as BodyInit };
   return {
     headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
-    body: gzipSync(strToU8(JSON.stringify(body)), { level: 3, mtime: 0 }),
+    body: gzipSync(strToU8(JSON.stringify(body)), { level: 1, mtime: 0 }),
   };
 }
 

@@ -14,10 +14,21 @@ export interface Batch {
   marks: (MarksTable & Queued)[];
 }
 
+const MEASURED = [
+  'lat_e7',
+  'lon_e7',
+  'taken_at',
+  'utc_offset_min',
+  'sequence',
+  'altitude_cm',
+  'uncorrected',
+].concat('accuracy_cm', 'vertical_accuracy_cm', 'speed_cmps', 'flight');
+const ENTERED = ['row', 'id', 'source', 'track', 'import_id', 'thresholds', 'deleted', 'stamp', 'queued_at'];
+
 /** A mark's stamp is its version. A fix's measurement can improve under the same stamp. */
-const FIX_VERSION = sql<string>`fixes.id || stamp || json_array(
-  lat_e7, lon_e7, taken_at, utc_offset_min, sequence, altitude_cm,
-  accuracy_cm, vertical_accuracy_cm, speed_cmps, flight, uncorrected)`;
+const FIX_VERSION = sql.raw(`fixes.id || stamp || json_array(${MEASURED.join()})`);
+/** One JSON text crosses from SQLite much faster than its values one by one. */
+const FIX_PAIRS = sql.raw([...MEASURED, ...ENTERED].map((name) => `'${name}', ${name}`).join());
 
 /** Marks go first, so that a note does not wait behind an import, and a restore meets home before the fixes. */
 export async function nextBatch(db: Database, limit: number): Promise<Batch> {
@@ -29,16 +40,11 @@ export async function nextBatch(db: Database, limit: number): Promise<Batch> {
     .limit(limit)
     .$narrowType<Queued>()
     .execute();
-  const fixes = await db
-    .selectFrom('fixes')
-    .selectAll()
-    .select(FIX_VERSION.as('version'))
-    .where('queued_at', 'is not', null)
-    .orderBy('row')
-    .limit(limit - marks.length)
-    .$narrowType<Queued>()
-    .execute();
-  return { marks, fixes };
+  const { rows } = await sql<{ fixes: string }>`
+    select json_group_array(json_object(${FIX_PAIRS}, 'version', ${FIX_VERSION})) as fixes from (
+      select * from fixes where queued_at is not null order by row limit ${limit - marks.length}
+    ) as fixes`.execute(db);
+  return { marks, fixes: JSON.parse(rows[0].fixes) as Batch['fixes'] };
 }
 
 export const factsOf = ({ fixes, marks }: Batch): Facts => ({
