@@ -19,7 +19,8 @@ const OUR_PLUGINS = [
 ];
 
 export function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
-  const settings = readBuildSettings(process.env);
+  const env: Record<string, string | undefined> = process.env;
+  const settings = readBuildSettings(env);
   const config: ExpoConfig = {
     name: 'Milestones',
     slug: 'milestones',
@@ -28,10 +29,10 @@ export function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
     platforms: ['ios', 'android'],
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
-    extra: { settings, eas: { projectId: process.env.EAS_PROJECT_ID } },
+    extra: { settings, eas: { projectId: env.EAS_PROJECT_ID } },
     ios: {
       bundleIdentifier: settings.appId,
-      appleTeamId: process.env.APPLE_TEAM_ID,
+      appleTeamId: env.APPLE_TEAM_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: {

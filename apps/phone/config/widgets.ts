@@ -38,12 +38,13 @@ function androidWidget(name: WidgetName): AndroidWidget {
     minHeight: '110dp',
     targetCellWidth: isSmall ? 2 : 4,
     targetCellHeight: 2,
+    previewImage: `./assets/widget-${name}.png`,
     resizeMode: 'horizontal|vertical',
     ...(name === 'record' && { widgetFeatures: 'reconfigurable' }),
   };
 }
 
-const fontFile = (font: string): string =>
+export const fontFile = (font: string): string =>
   require.resolve(`@expo-google-fonts/source-serif-4/${font.replace('SourceSerif4_', '')}/${font}.ttf`);
 
 export const widgetPlugins = (appId: string, projectRoot: string): NonNullable<ExpoConfig['plugins']> => [

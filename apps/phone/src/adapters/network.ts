@@ -1,8 +1,9 @@
 import type { Network } from '@milestones/core/ports/network';
-import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
 
 // While the system does not know, a request is worth trying.
-const isConnected = (state: NetInfoState): boolean => state.isConnected !== false || state.type === 'unknown';
+const isConnected = (state: NetInfoState): boolean =>
+  state.isConnected !== false || state.type === NetInfoStateType.unknown;
 
 export function createNetwork(): Network {
   // Left alone, NetInfo would test the connection against one of Google's servers.

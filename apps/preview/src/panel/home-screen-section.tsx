@@ -16,7 +16,7 @@ import { Widget } from './widget';
 interface Props {
   widgets: WidgetsStandIn;
   scheme: Scheme;
-  onOpen(link: string): void;
+  onOpen: (link: string) => void;
 }
 
 const KIND_TITLES = byKind((kind) => KINDS[kind].title);

@@ -12,7 +12,7 @@
   background: linear-gradient(160deg, #1d3d55, #33284a 60%, #05090d);
 }
 
-.home-screen .widget {
+button.widget {
   display: flex;
   flex-direction: column;
   gap: 0;

@@ -10,7 +10,7 @@ interface Props {
   size: Size;
   scheme: Scheme;
   testId: string;
-  onOpen(link: string): void;
+  onOpen: (link: string) => void;
 }
 
 const TYPEFACES: Record<Words['face'], CSSProperties> = {

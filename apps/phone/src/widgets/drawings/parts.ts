@@ -31,6 +31,9 @@ export const MUTED = inkOf((colors) => colors.muted);
 
 export const kindInk = (kind: Kind): Ink => inkOf((colors) => colors.kind[kind]);
 
+/** Translucent, so that it stays apart from its ink where iOS recolours the whole widget. */
+export const washOf = ({ light, dark }: Ink): Ink => ({ light: `${light}24`, dark: `${dark}2E` });
+
 export const row = (style: BoxStyle, children: Drawing[] = []): Box => ({ type: 'row', ...style, children });
 
 export const column = (style: BoxStyle, children: Drawing[] = []): Box => ({
@@ -58,15 +61,11 @@ export const icon = (kind: Kind, size: number): Icon => ({
 export const heading = (kind: Kind, title: string): Box =>
   row({ gap: 4 }, [icon(kind, 12), text('label', 10, title, kindInk(kind))]);
 
-/** The graduated border of a chart: a bar of blocks, by default every other one filled. */
-export const neatline = (
-  ink: Ink,
-  blocks: number,
-  isFilled = (block: number): boolean => block % 2 === 0,
-): Box =>
+/** The graduated border of a chart: a bar with every other block filled. */
+export const neatline = (ink: Ink, blocks: number): Box =>
   row(
     { width: 'fill', height: 5, outline: ink },
-    Array.from({ length: blocks }, (_, block) => row(isFilled(block) ? { ...FILL, background: ink } : FILL)),
+    Array.from({ length: blocks }, (_, block) => row(block % 2 === 0 ? { ...FILL, background: ink } : FILL)),
   );
 
 export const face = (link: string, content: Box): Face => ({

@@ -11,23 +11,24 @@ import {
   face,
   heading,
   icon,
-  inkOf,
   kindInk,
   neatline,
   row,
   text,
+  washOf,
 } from './parts';
 
 // "Farthest from home" is too wide for a small widget.
 const titleOf = (kind: Kind, size: Size): string =>
   size === 'small' ? KINDS[kind].title.split(' ')[0] : KINDS[kind].title;
 
-function facts(record: WidgetRecord | null, size: Size): Drawing[] {
+function facts(kind: Kind, record: WidgetRecord | null, size: Size): Drawing[] {
   if (!record) {
-    return [
-      text('figure', 21, NOT_SET, MUTED),
-      { ...text('caption', 12, 'Travel, or add a place where you have been.', MUTED), lines: 2 },
-    ];
+    const needsHome = KINDS[kind].measures === 'distance';
+    const nextStep = needsHome
+      ? 'Set your home, then travel from it.'
+      : 'Travel, or add a place where you have been.';
+    return [text('figure', 21, NOT_SET, MUTED), { ...text('caption', 12, nextStep, MUTED), lines: 2 }];
   }
   return [
     text('figure', size === 'small' ? 26 : 32, record.value),
@@ -43,7 +44,7 @@ const card = (kind: Kind, record: WidgetRecord | null, size: Size): Box =>
       neatline(kindInk(kind), size === 'small' ? 9 : 13),
     ]),
     column(FILL),
-    column({ width: 'fill', gap: 1 }, facts(record, size)),
+    column({ width: 'fill', gap: 1 }, facts(kind, record, size)),
   ]);
 
 const postcard = (kind: Kind, record: WidgetRecord, photo: Drawing): Box =>
@@ -57,11 +58,8 @@ const postcard = (kind: Kind, record: WidgetRecord, photo: Drawing): Box =>
     ]),
   ]);
 
-// The tint is translucent, so that the icon still shows where iOS recolours the whole widget.
 const emblem = (kind: Kind): Box =>
-  column({ ...FILL, centered: true, background: inkOf((colors) => `${colors.kind[kind]}1F`) }, [
-    icon(kind, 52),
-  ]);
+  column({ ...FILL, centered: true, background: washOf(kindInk(kind)) }, [icon(kind, 52)]);
 
 export function drawRecord(kind: Kind, record: WidgetRecord | null, size: Size): Face {
   const link = record?.link ?? links.records();

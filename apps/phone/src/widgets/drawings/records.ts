@@ -22,7 +22,7 @@ import {
 const RULE = row({ width: 'fill', height: 1, background: inkOf((colors) => colors.rule) });
 
 const cell = (kind: Kind, record: WidgetRecord | null): Box =>
-  column(FILL, [
+  column({ width: 'fill' }, [
     heading(kind, KINDS[kind].shortTitle),
     ...(record
       ? [text('figure', 18, record.value), text('place', 12, record.place, MUTED)]
@@ -47,7 +47,7 @@ function grid(records: WidgetSnapshot['records']): Box {
       ALL_KINDS.filter((_, index) => index % 2 === half).map((kind) => cell(kind, records[kind])),
     ),
   );
-  return column({ ...FILL, padding: [13, 16], gap: 7 }, [upper, RULE, lower]);
+  return column({ ...FILL, padding: [6, 16] }, [upper, RULE, lower]);
 }
 
 const list = (records: WidgetSnapshot['records']): Box =>

@@ -2,10 +2,10 @@ import { links } from '@milestones/core/links';
 import type { WidgetCount, WidgetSnapshot } from '@milestones/core/ports/widgets';
 import type { Size } from '../catalog';
 import type { Box, Face } from './drawing';
-import { FILL, INK, MUTED, column, face, inkOf, neatline, row, text } from './parts';
+import { FILL, INK, MUTED, column, face, inkOf, row, text, washOf } from './parts';
 
 const ACCENT = inkOf((colors) => colors.accent);
-const MOST_BLOCKS = 25;
+const MOST_BLOCKS = 20;
 
 interface Tally extends WidgetCount {
   noun: string;
@@ -15,13 +15,18 @@ interface Tally extends WidgetCount {
 function gauge({ visited, total }: Tally): Box {
   const blocks = Math.min(total, MOST_BLOCKS);
   const filled = Math.max(Math.sign(visited), Math.floor((visited * blocks) / total));
-  return neatline(ACCENT, blocks, (block) => block < filled);
+  return row(
+    { width: 'fill', height: 5, gap: 1.5 },
+    Array.from({ length: blocks }, (_, block) =>
+      row({ ...FILL, background: block < filled ? ACCENT : washOf(ACCENT) }),
+    ),
+  );
 }
 
 const line = (tally: Tally): Box =>
   column({ width: 'fill', gap: 1 }, [
     row({ gap: 5 }, [
-      text('figure', 22, String(tally.visited), tally.visited > 0 ? INK : MUTED),
+      text('figure', 20, String(tally.visited), tally.visited > 0 ? INK : MUTED),
       text('place', 14, tally.noun),
     ]),
     gauge(tally),
@@ -52,7 +57,7 @@ export function drawRegions(
       text('label', 10, 'Regions visited', ACCENT),
       column(FILL),
       size === 'small'
-        ? column({ width: 'fill', gap: 2 }, tallies.map(line))
+        ? column({ width: 'fill', gap: 4 }, tallies.map(line))
         : row({ width: 'fill', gap: 14 }, tallies.map(pillar)),
     ]),
   );
