@@ -28,9 +28,11 @@ export interface LocationStandIn extends Location {
   travel(readings: readonly Reading[]): Promise<boolean>;
   /** Is somewhere else now, on a new track, so that no speed rule sets the fix aside. */
   jumpTo(place: Whereabouts): Promise<boolean>;
+  /** Has no position until it is next moved. */
+  loseSignal(): void;
 }
 
-const GOOD_FIX = { accuracyM: 10, verticalAccuracyM: 5 };
+export const GOOD_FIX = { accuracyM: 10, verticalAccuracyM: 5 };
 
 const approximate = (reading: Reading): Reading => ({
   time: reading.time,
@@ -114,6 +116,7 @@ export function createLocation(
       state.jumps += 1;
       return location.travel([{ ...place, time: clock.now() }]);
     },
+    loseSignal: () => void (state.position = null),
   };
   return location;
 }

@@ -4,8 +4,7 @@ import type {
   Notifications,
   WallTime,
 } from '@milestones/core/ports/notifications';
-import { MINUTE_MS } from '@milestones/core/time/local-time';
-import { zoneOffsetMin } from '@milestones/core/time/zones';
+import { instantOf } from '@milestones/core/time/wall-time';
 import { proxy } from 'valtio/vanilla';
 import type { ClockStandIn } from './clock';
 import type { SystemStandIn } from './system';
@@ -29,12 +28,6 @@ export interface NotificationsStandIn extends Notifications {
   ask: () => Promise<boolean>;
   /** Takes a shown notice away and opens its link. */
   tap(id: string): void;
-}
-
-function instantOf({ year, month, day, hour }: WallTime, timeZone: string): number {
-  const wallTime = Date.UTC(year, month - 1, day, hour);
-  const guess = wallTime - zoneOffsetMin(timeZone, wallTime) * MINUTE_MS;
-  return wallTime - zoneOffsetMin(timeZone, guess) * MINUTE_MS;
 }
 
 /** By default permission is granted. */
