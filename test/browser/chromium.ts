@@ -1,0 +1,22 @@
+import type { LaunchOptions } from '@playwright/test';
+import { Launcher } from 'chrome-launcher';
+import { existsSync } from 'node:fs';
+
+const MISSING = 'Chromium was not found. Install it or Google Chrome, or set CHROME_PATH to its program.';
+
+function installedChromium(): string | undefined {
+  try {
+    return Launcher.getFirstInstallation();
+  } catch {
+    // On Linux it throws where there is none.
+    return undefined;
+  }
+}
+
+/** CHROME_PATH, or else Chromium or Chrome from PATH or its usual places. Throws one line without one. */
+export function chromiumOptions(): LaunchOptions {
+  const executablePath = process.env.CHROME_PATH || installedChromium();
+  if (!executablePath || !existsSync(executablePath)) throw new Error(MISSING);
+  // Without a graphics card, emulating one costs several times the work of drawing in software.
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
