@@ -1,5 +1,6 @@
 import type { ReadableFile } from '@milestones/core/ports/files';
-import { open, stat } from 'node:fs/promises';
+import { closeSync, openSync, readSync } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 
 export async function fileOnDisk(path: string): Promise<ReadableFile> {
@@ -8,12 +9,11 @@ export async function fileOnDisk(path: string): Promise<ReadableFile> {
     name: basename(path),
     size,
     async read(offset, length) {
-      const handle = await open(path);
+      const [descriptor, bytes] = [openSync(path, 'r'), new Uint8Array(length)];
       try {
-        const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset);
-        return buffer.subarray(0, bytesRead);
+        return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
       } finally {
-        await handle.close();
+        closeSync(descriptor);
       }
     },
   };

@@ -1,6 +1,6 @@
 import type { ReadableFile } from '../ports/files';
 
-const READ_BYTES = 1024 * 1024;
+const READ_BYTES = 256 * 1024;
 /** Little enough for a phone to parse between two frames. */
 const CHUNK_BYTES = 16 * 1024;
 

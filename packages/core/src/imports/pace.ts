@@ -11,11 +11,17 @@ export type Pace = () => Promise<void>;
  */
 export function createPace(clock: Clock, signal?: AbortSignal): Pace {
   let resumedAt = clock.now();
+  // Shared, so that tasks which overlap do not take a slice each.
+  let pause: Promise<void> | null = null;
+
+  async function rest(): Promise<void> {
+    await new Promise<void>((resolve) => clock.after(0, resolve));
+    resumedAt = clock.now();
+    pause = null;
+  }
+
   return async () => {
-    if (Math.abs(clock.now() - resumedAt) >= SLICE_MS) {
-      await new Promise<void>((resolve) => clock.after(0, resolve));
-      resumedAt = clock.now();
-    }
+    if (Math.abs(clock.now() - resumedAt) >= SLICE_MS) await (pause ??= rest());
     if (signal?.aborted) throw new Error('Cancelled');
   };
 }

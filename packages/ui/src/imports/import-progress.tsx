@@ -25,15 +25,14 @@ export function ImportProgress({
   const format = useFormat();
   const [start] = useState(() => ({ at: clock.now(), done }));
   const fraction = total > 0 ? done / total : 0;
+  const amount = unit
+    ? `${format.number(done)} of ${format.number(total)} ${unit}`
+    : `${Math.floor(fraction * 100)}%`;
   return (
     <EmptyState title={step} message="Keep the app open. Nothing in your history has changed yet.">
       <ProgressBar fraction={fraction} label={step} />
       <Stack row wrap gap="sm" style={styles.figures}>
-        <Text variant="caption">
-          {unit
-            ? `${format.number(done)} of ${format.number(total)} ${unit}`
-            : `${Math.floor(fraction * 100)}%`}
-        </Text>
+        <Text variant="caption">{total > 0 && amount}</Text>
         <Text variant="caption" tone="muted">
           {timeLeft(clock.now() - start.at, done - start.done, total - done)}
         </Text>

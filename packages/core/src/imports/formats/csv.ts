@@ -1,6 +1,6 @@
 import { InputError } from '../../input-error';
-import { findHeader, openTable } from '../parsers/table';
-import { deviceIn, findColumns, readingIn, timeIn, type Columns } from '../values/columns';
+import { findHeader, openTable, type Header } from '../parsers/table';
+import { deviceIn, findColumns, readingIn, timeIn } from '../values/columns';
 import { metresIn } from '../values/numbers';
 import { dateOrderOf, type DateOrder } from '../values/times';
 import type { Parser, Sink, TextFormat } from './format';
@@ -19,18 +19,19 @@ function isHeader(cells: string[]): boolean {
 const isSummary = (cells: string[]): boolean => cells.some((cell) => /^\s*(total|sum|average)/i.test(cell));
 
 /** Rows wait until some date in the table shows whether the day or the month comes first. */
-function rowReader(columns: Columns, sink: Sink): { read(cells: string[], row: number): void; end(): void } {
+function rowReader(header: Header, sink: Sink): { read(cells: string[], row: number): void; end(): void } {
+  let columns = findColumns(header.cells);
   let order: DateOrder | undefined;
-  let waiting: string[][] = [];
+  const waiting: string[][] = [];
   let doubt = '';
 
-  function add(cells: string[]): void {
+  function add(cells: string[], row?: number): void {
     const reading = readingIn(cells, columns, order);
     const isData = reading.time !== null || !(Number.isNaN(reading.lat) || isSummary(cells));
     if (isData) sink.add(reading, deviceIn(cells, columns));
     // A row of units may follow the header.
-    else if (!/\d/.test(cells.join()))
-      columns.unitsM = columns.unitsM.map((unit, at) => metresIn(cells[at] ?? '') ?? unit);
+    else if (row === header.line + 1)
+      columns = findColumns(header.cells.map((name, at) => `${name} (${cells[at]})`));
   }
 
   function end(): void {
@@ -47,11 +48,9 @@ function rowReader(columns: Columns, sink: Sink): { read(cells: string[], row: n
       if (order && order !== shown)
         throw new InputError(`${doubt} has its day and month the other way round.`);
       order = shown;
-      const rows = waiting;
-      waiting = [];
-      rows.forEach(add);
+      for (const earlier of waiting.splice(0)) add(earlier);
     }
-    if (order || (shown === null && waiting.length === 0)) add(cells);
+    if (order || (shown === null && waiting.length === 0)) add(cells, row);
     else if (waiting.push(cells) > MOST_WAITING) end();
   }
 
@@ -62,7 +61,7 @@ function rowReader(columns: Columns, sink: Sink): { read(cells: string[], row: n
 export const csv: TextFormat = (head, sink): Parser | null => {
   const header = findHeader(head, isHeader);
   if (!header) return null;
-  const rows = rowReader(findColumns(header.cells), sink);
+  const rows = rowReader(header, sink);
   const table = openTable(header, rows.read);
   return {
     write: table.write,

@@ -39,7 +39,7 @@ export type Json = { readonly [key: string]: Json | undefined };
 export interface JsonFormat {
   name: string;
   /** @param list The key of the list that holds the entry, where it has one. */
-  recognises(entry: Json, list: string | undefined): boolean;
+  recognises(entry: Json, list: string | null): boolean;
   /** @param index Counts the entries of the file. */
   read(entry: Json, sink: Sink, index: number): void;
 }

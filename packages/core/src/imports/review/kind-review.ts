@@ -51,13 +51,14 @@ export async function reviewKind(kind: Kind, facts: KindFacts, { home, pace }: J
 
   function judgeDay(day: number): void {
     const best = events[events.length - 1]?.candidate.value ?? -Infinity;
-    const reach = reaches.get(day) ?? NaN;
-    if (!stored.has(day) && !(reach >= best - TOLERANCE)) return;
-    let all = fixes.on(day);
-    if (stored.has(day)) {
-      const remeasured = new Set(all.map(({ id }) => id));
-      all = all.concat(stored.get(day)?.filter(({ id }) => !remeasured.has(id)) ?? []).sort(byTime);
-    }
+    const contends = (reaches.get(day) ?? NaN) >= best - TOLERANCE;
+    const all = contends
+      ? fixes
+          .on(day)
+          .concat(stored.get(day) ?? [])
+          .sort(byTime)
+      : stored.get(day);
+    if (!all) return;
     const stays = [...facts.stays, ...skipped.map(({ stay }) => stay)];
     for (const event of judge(kind, all, { home, stays }, best)) events.push(entryOf(event));
   }

@@ -5,6 +5,7 @@ import { thresholdsOfText } from '../../storage/fix-rows';
 import { readMarks } from '../../storage/marks';
 import { utcDay } from '../../time/local-time';
 import { addTo, asCounted, byTime, counts, draftTrack, inOrder, type Job } from '../job';
+import { eachPaced } from '../pace';
 import { unpackAll, unpacker, type PackedDay } from '../staging/packed-day';
 import { idOf } from '../staging/tidy-day';
 import { vetDays } from '../staging/vet-days';
@@ -16,6 +17,8 @@ export interface NewFixes {
   days: number[];
   /** In the order of replay. */
   on(day: number): CountedFix[];
+  /** Stored fixes by id, under their better measurements. Null where one will not count. */
+  remeasured: Map<string, CountedFix | null>;
 }
 
 /** Applies the user's marks, which outlast an undone import and so may be there before their fix. Null does not count. */
@@ -51,12 +54,17 @@ export async function newFixesOf({ tracks, better }: Additions, job: Job): Promi
       addTo(parts, day, unpacking(packed, counted, track, job));
     }
   }
-  for (const { fix, held } of better) {
+  const remeasured: NewFixes['remeasured'] = new Map();
+  await eachPaced(better.length, job.pace, (at) => {
+    const { fix, held } = better[at];
     const edited = edit(fix, vetAlone(fix.altitudeM, fix.flight) || held.vetted);
-    if (edited)
-      addAlone({ ...asCounted(edited, held.track, job), thresholds: thresholdsOfText(held.thresholds) });
-  }
+    remeasured.set(
+      idOf(fix),
+      edited && { ...asCounted(edited, held.track, job), thresholds: thresholdsOfText(held.thresholds) },
+    );
+  });
   return {
+    remeasured,
     days: inOrder(parts.keys()),
     on: (day) => (parts.get(day) ?? []).flatMap((part) => part()).sort(byTime),
   };

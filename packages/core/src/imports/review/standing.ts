@@ -2,6 +2,7 @@ import { FOREVER, scanCounted } from '../../fixes/counted';
 import { eventId } from '../../ids';
 import { readContenders } from '../../records/contenders';
 import { readStays } from '../../records/dismissed-stays';
+import { byKind } from '../../records/kinds';
 import { followStay, type Stay } from '../../records/stay';
 import { readMarks } from '../../storage/marks';
 import { byTime, type Job } from '../job';
@@ -48,5 +49,8 @@ export async function standingWith(fixes: NewFixes, before: Standing, job: Job):
   const moved = stays.some(
     ({ from, to }, at) => from !== before.stays[at].from || to !== before.stays[at].to,
   );
-  return moved ? { stays, contenders: await readContenders(job, stays) } : before;
+  if (!moved && fixes.remeasured.size === 0) return before;
+  const others = await readContenders(job, stays, new Set(fixes.remeasured.keys()));
+  const remeasured = [...fixes.remeasured.values()].filter((fix) => fix !== null);
+  return { stays, contenders: byKind((kind) => others[kind].concat(remeasured).sort(byTime)) };
 }

@@ -52,6 +52,33 @@ export function pack(day: PackedDay, fix: Measurement): void {
   day.count++;
 }
 
+// Not a literal, which V8 takes to allocating as long-lived: the dead ones then pile up by tens of megabytes.
+class UnpackedFix implements Measurement {
+  lat;
+  lon;
+  takenAt;
+  utcOffsetMin;
+  sequence;
+  altitudeM;
+  accuracyM;
+  verticalAccuracyM;
+  speedMps;
+  flight;
+
+  constructor(values: Float64Array) {
+    this.lat = values[0] / 1e7;
+    this.lon = values[1] / 1e7;
+    this.takenAt = values[2];
+    this.utcOffsetMin = values[7] >> 1;
+    this.sequence = values[8];
+    this.altitudeM = fromHundredths(values[3]);
+    this.accuracyM = fromHundredths(values[4]);
+    this.verticalAccuracyM = fromHundredths(values[5]);
+    this.speedMps = fromHundredths(values[6]);
+    this.flight = (values[7] & 1) === 1;
+  }
+}
+
 /** Each call gives the next of the day's `count` fixes, in the order packed. */
 export function unpacker({ bytes }: PackedDay): () => Measurement {
   const values = new Float64Array(FIELDS);
@@ -62,18 +89,7 @@ export function unpacker({ bytes }: PackedDay): () => Measurement {
       for (let scale = 128; bytes[at++] > 127; scale *= 128) packed += (bytes[at] & 127) * scale;
       values[field] += packed & 1 ? (packed + 1) / -2 : packed / 2;
     }
-    return {
-      lat: values[0] / 1e7,
-      lon: values[1] / 1e7,
-      takenAt: values[2],
-      utcOffsetMin: values[7] >> 1,
-      sequence: values[8],
-      altitudeM: fromHundredths(values[3]),
-      accuracyM: fromHundredths(values[4]),
-      verticalAccuracyM: fromHundredths(values[5]),
-      speedMps: fromHundredths(values[6]),
-      flight: (values[7] & 1) === 1,
-    };
+    return new UnpackedFix(values);
   };
 }
 

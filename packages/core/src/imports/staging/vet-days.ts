@@ -1,7 +1,9 @@
 import type { Measurement, Source } from '@milestones/protocol/fix';
 import type { Airports } from '../../fixes/flights';
+import type { Track } from '../../fixes/track';
 import { answersToSpeedRules, CONTEXT, vetAlone, vetTrack } from '../../fixes/vet';
 import { DAY_MS } from '../../time/local-time';
+import type { Pace } from '../pace';
 
 /** One track's fixes of one UTC day. */
 export interface VettedDay {
@@ -11,32 +13,58 @@ export interface VettedDay {
   after: Measurement[];
 }
 
-export type Vet = (before: Measurement[], fixes: Measurement[], after: Measurement[]) => Uint8Array;
+export type Vet = (before: Measurement[], fixes: Measurement[], after: Measurement[]) => Promise<Uint8Array>;
 
-export function vetterOf(source: Source, airports: Airports): Vet {
-  if (!answersToSpeedRules(source)) {
-    return (_before, fixes) => new Uint8Array(fixes.map((fix) => vetAlone(fix.altitudeM, fix.flight)));
+/** A day of a fix every second would hold up a phone's screen, so it is vetted in pieces of at least this size. */
+const PIECE = { fixes: 4000, ms: CONTEXT.ms };
+
+const trackOf = (fixes: Measurement[]): Track => ({
+  takenAt: fixes.map((fix) => fix.takenAt),
+  lat: fixes.map((fix) => fix.lat),
+  lon: fixes.map((fix) => fix.lon),
+  altitudeM: fixes.map((fix) => fix.altitudeM ?? NaN),
+  speedMps: fixes.map((fix) => fix.speedMps ?? NaN),
+  flight: fixes.map((fix) => (fix.flight ? 1 : 0)),
+});
+
+/** The index of the first fix at or after a time. */
+export function placeOfTime(fixes: readonly Measurement[], time: number): number {
+  let [low, high] = [0, fixes.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (fixes[middle].takenAt < time) low = middle + 1;
+    else high = middle;
   }
-  return (before, fixes, after) => {
+  return low;
+}
+
+export function vetterOf(source: Source, airports: Airports, pace: Pace): Vet {
+  return async (before, fixes, after) => {
+    if (!answersToSpeedRules(source))
+      return new Uint8Array(fixes.map((fix) => vetAlone(fix.altitudeM, fix.flight)));
     const all = before.concat(fixes, after);
-    const track = {
-      takenAt: all.map((fix) => fix.takenAt),
-      lat: all.map((fix) => fix.lat),
-      lon: all.map((fix) => fix.lon),
-      altitudeM: all.map((fix) => fix.altitudeM ?? NaN),
-      speedMps: all.map((fix) => fix.speedMps ?? NaN),
-      flight: all.map((fix) => (fix.flight ? 1 : 0)),
-    };
-    return vetTrack(track, airports).slice(before.length, before.length + fixes.length);
+    const last = before.length + fixes.length;
+    const verdicts = new Uint8Array(fixes.length);
+    for (let start = before.length, end; start < last; start = end) {
+      end = Math.min(last, Math.max(start + PIECE.fixes, placeOfTime(all, all[start].takenAt + PIECE.ms)));
+      const from =
+        start === before.length
+          ? 0
+          : Math.max(0, placeOfTime(all, all[start].takenAt - CONTEXT.ms) - CONTEXT.fixes);
+      const to = end === last ? all.length : placeOfTime(all, all[end].takenAt + CONTEXT.ms) + CONTEXT.fixes;
+      verdicts.set(
+        vetTrack(trackOf(all.slice(from, to)), airports).subarray(start - from, end - from),
+        start - before.length,
+      );
+      await pace();
+    }
+    return verdicts;
   };
 }
 
 /** Those of a track's earlier fixes that the verdicts of a day depend on. */
-export function contextBefore(earlier: Measurement[], day: number): Measurement[] {
-  let first = earlier.length;
-  while (first > 0 && earlier[first - 1].takenAt >= day * DAY_MS - CONTEXT.ms) first--;
-  return earlier.slice(Math.max(0, first - CONTEXT.fixes));
-}
+export const contextBefore = (earlier: Measurement[], day: number): Measurement[] =>
+  earlier.slice(Math.max(0, placeOfTime(earlier, day * DAY_MS - CONTEXT.ms) - CONTEXT.fixes));
 
 /** Each call gives the next of a track's days. Only the days around it are in memory. */
 export function vetDays(
@@ -61,6 +89,6 @@ export function vetDays(
     }
     const before = contextBefore(earlier, day);
     earlier = index < days.length ? before.concat(fixes) : [];
-    return { fixes, verdicts: vet(before, fixes, after), after };
+    return { fixes, verdicts: await vet(before, fixes, after), after };
   };
 }

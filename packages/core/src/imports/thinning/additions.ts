@@ -1,5 +1,7 @@
 import type { Measurement } from '@milestones/protocol/fix';
 import { isBetterMeasurement } from '@milestones/protocol/merge-fix';
+import { GROUNDED } from '../../fixes/track';
+import { vetAlone } from '../../fixes/vet';
 import { anyOf, inChunks, ROWS_AT_ONCE } from '../../storage/bulk';
 import { fixOfRow, type FixRow } from '../../storage/fix-rows';
 import type { Job } from '../job';
@@ -41,23 +43,28 @@ export function createSieve({ db, pace }: Job, trackCount: number): Sieve {
     const rows = new Map<string, FixRow>();
     for (const ids of inChunks([...best.keys()])) {
       const found = await db.selectFrom('fixes').selectAll().where('id', 'in', anyOf(ids)).execute();
-      for (const row of found) if (!row.deleted) rows.set(row.id, row);
+      for (const row of found) rows.set(row.id, row);
       await pace();
     }
     for (const { track, day, kept, ids } of waiting.splice(0)) {
       // After a deletion or a move of home other fixes would be kept for their records, but the day is not new.
-      const imported = kept.every(({ reasons }, at) => !(reasons & FOR_OUTLINE) || rows.has(ids[at]));
+      const imported = kept.every(
+        ({ reasons }, at) => !(reasons & FOR_OUTLINE) || rows.get(ids[at])?.deleted === 0,
+      );
       const packed = emptyDay();
       await eachPaced(kept.length, pace, (at) => {
         const { fix } = kept[at];
         const row = rows.get(ids[at]);
         if (best.get(ids[at]) !== fix) return;
-        if (!row && !imported) pack(packed, fix);
-        if (row && isBetterMeasurement(fix, fixOfRow(row))) {
-          additions.better.push({
-            fix,
-            held: { track: row.track, thresholds: row.thresholds, vetted: row.vetted },
-          });
+        // Even the tombstone of an undone import keeps its measurement, where that is the better one.
+        const held = row && fixOfRow(row);
+        const measured = !held || isBetterMeasurement(fix, held) ? fix : held;
+        if (!row || row.deleted) {
+          if (!imported) pack(packed, measured);
+        } else if (measured === fix) {
+          // A verdict that the old measurement gave by itself goes with it.
+          const vetted = held && vetAlone(held.altitudeM, held.flight) === row.vetted ? GROUNDED : row.vetted;
+          additions.better.push({ fix, held: { track: row.track, thresholds: row.thresholds, vetted } });
         }
       });
       if (packed.count > 0) tracks[track].set(day, packed);

@@ -2,7 +2,7 @@ import type { Measurement } from '@milestones/protocol/fix';
 import { AIRBORNE } from '../../fixes/track';
 import { CONTEXT } from '../../fixes/vet';
 import { MINUTE_MS } from '../../time/local-time';
-import type { Vet, VettedDay } from '../staging/vet-days';
+import { placeOfTime, type Vet, type VettedDay } from '../staging/vet-days';
 import { FOR_HISTORY, type Outline } from './outline';
 
 /** How far around a misjudged fix its neighbours are put back, at each try. */
@@ -18,7 +18,11 @@ export interface Kept {
  * losing the wait that shows a layover, say) the neighbours that prove it are kept too.
  * @param before The track's fixes that were kept of the days before.
  */
-export function keepWithEvidence(day: VettedDay & Outline, before: Measurement[], vet: Vet): Kept[] {
+export async function keepWithEvidence(
+  day: VettedDay & Outline,
+  before: Measurement[],
+  vet: Vet,
+): Promise<Kept[]> {
   const { fixes, verdicts, keep, after } = day;
   const stored = (at: number): Measurement =>
     verdicts[at] === AIRBORNE ? { ...fixes[at], flight: true } : fixes[at];
@@ -27,20 +31,18 @@ export function keepWithEvidence(day: VettedDay & Outline, before: Measurement[]
     const places: number[] = [];
     for (let at = 0; at < keep.length; at++) if (keep[at]) places.push(at);
     const kept = places.map(stored);
-    const again = vet(before, kept, after);
+    const again = await vet(before, kept, after);
     const misjudged = places.filter((at, index) => again[index] !== verdicts[at]);
     if (misjudged.length === 0 || round === REACHES.length) {
       return kept.map((fix, index) => ({ fix, reasons: keep[places[index]] }));
     }
 
     const reach = REACHES[round];
-    let [first, last, keptTo] = [0, 0, 0];
+    let next = 0;
     for (const at of misjudged) {
-      while (fixes[first].takenAt < fixes[at].takenAt - reach.ms) first++;
-      while (fixes[last + 1]?.takenAt <= fixes[at].takenAt + reach.ms) last++;
-      const end = Math.min(fixes.length, last + reach.fixes + 1);
-      for (keptTo = Math.max(keptTo, first - reach.fixes); keptTo < end; keptTo++)
-        keep[keptTo] |= FOR_HISTORY;
+      const start = placeOfTime(fixes, fixes[at].takenAt - reach.ms) - reach.fixes;
+      const end = Math.min(fixes.length, placeOfTime(fixes, fixes[at].takenAt + reach.ms + 1) + reach.fixes);
+      for (next = Math.max(next, start); next < end; next++) keep[next] |= FOR_HISTORY;
     }
   }
 }

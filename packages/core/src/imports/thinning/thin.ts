@@ -35,12 +35,14 @@ function keepFew(job: Job, standing: Standing): Choose {
     const outlined: OutlinedDay[] = [];
     for (const part of parts) outlined.push({ ...part, ...(await outlineOf(part, job)) });
     await keepRecords(day, outlined);
-    return outlined.map((part) => {
+    const keptDays: KeptDay[] = [];
+    for (const part of outlined) {
       const before = contextBefore(earlier[part.track] ?? [], day);
-      const kept = keepWithEvidence(part, before, job.vet);
+      const kept = await keepWithEvidence(part, before, job.vet);
       earlier[part.track] = contextBefore(before.concat(kept.map(({ fix }) => fix)), day + 1);
-      return { track: part.track, day, kept };
-    });
+      keptDays.push({ track: part.track, day, kept });
+    }
+    return keptDays;
   };
 }
 

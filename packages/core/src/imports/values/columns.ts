@@ -24,8 +24,8 @@ type Field = keyof typeof NAMES;
 export interface Columns extends Record<Field, number> {
   e7: boolean;
   utc: boolean;
-  /** Metres in one unit of each column. */
-  unitsM: number[];
+  altitudeUnitM: number;
+  accuracyUnitM: number;
 }
 
 const NOISE = /^(gps|position|location|utc|gmt|deg|degrees|decimal|wgs84|in|m|metres|meters|ft|feet)$/;
@@ -51,7 +51,8 @@ export function findColumns(names: readonly string[]): Columns {
     ...(at as Record<Field, number>),
     e7: /e7$/.test(bare[at.lat] ?? ''),
     utc: /utc|gmt/i.test(`${names[at.time]} ${names[at.date]}`),
-    unitsM: names.map((name) => metresIn(name) ?? 1),
+    altitudeUnitM: metresIn(names[at.altitude] ?? '') ?? 1,
+    accuracyUnitM: metresIn(names[at.accuracy] ?? '') ?? 1,
   };
 }
 
@@ -68,23 +69,27 @@ export function timeIn(cells: readonly unknown[], columns: Columns): unknown {
     : `${date} ${clock}`;
 }
 
+// Engines are slow to find that an array has nothing at −1.
+const cellAt = (cells: readonly unknown[], at: number): unknown => (at < 0 ? null : cells[at]);
+
+function degreesOf(cell: unknown, hemisphere: unknown, e7: boolean): number {
+  const degrees = e7 ? readE7(cell) : readDegrees(cell);
+  return typeof hemisphere === 'string' && /^\s*[SW]/i.test(hemisphere) ? -Math.abs(degrees) : degrees;
+}
+
 export function readingIn(cells: readonly unknown[], columns: Columns, order?: DateOrder): Reading {
-  const latitude = cells[columns.lat];
+  const { e7, altitudeUnitM } = columns;
+  const latitude = cellAt(cells, columns.lat);
   const grouping = typeof latitude === 'string' && latitude.includes(',') ? '.' : ',';
-  const length = (at: number): number => (at < 0 ? NaN : readLength(cells[at], columns.unitsM[at], grouping));
-  const degrees = (at: number, hemisphere: number): number => {
-    const value = columns.e7 ? readE7(cells[at]) : readDegrees(cells[at]);
-    return hemisphere >= 0 && /^\s*[SW]/i.test(String(cells[hemisphere])) ? -Math.abs(value) : value;
-  };
   const { time, zoneless } = readTime(timeIn(cells, columns), order);
   return {
-    lat: degrees(columns.lat, columns.latHemisphere),
-    lon: degrees(columns.lon, columns.lonHemisphere),
+    lat: degreesOf(latitude, cellAt(cells, columns.latHemisphere), e7),
+    lon: degreesOf(cellAt(cells, columns.lon), cellAt(cells, columns.lonHemisphere), e7),
     time,
     zoneless: zoneless && !columns.utc,
-    altitudeM: length(columns.altitude),
-    accuracyM: length(columns.accuracy),
-    verticalAccuracyM: length(columns.verticalAccuracy),
+    altitudeM: readLength(cellAt(cells, columns.altitude), altitudeUnitM, grouping),
+    accuracyM: readLength(cellAt(cells, columns.accuracy), columns.accuracyUnitM, grouping),
+    verticalAccuracyM: readLength(cellAt(cells, columns.verticalAccuracy), columns.accuracyUnitM, grouping),
   };
 }
 

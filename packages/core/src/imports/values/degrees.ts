@@ -1,18 +1,11 @@
 import type { Position } from '@milestones/atlas/distance';
-import { plainText, readNumber } from './numbers';
-
-const SPELLED = /^([NSEW]?) ?(-?)([\d.]+)(?:[°o:d ]+([\d.]+)(?:['′: ]+([\d.]+))?)?[°o'′" ]*([NSEW]?)$/i;
+import { parseAngle } from '@milestones/atlas/parse-coordinates';
+import { readNumber } from './numbers';
 
 /** Decimal degrees, or degrees, minutes and seconds, with a sign or a hemisphere. NaN for anything else. */
 export function readDegrees(value: unknown): number {
   const decimal = readNumber(value);
-  if (!Number.isNaN(decimal) || typeof value !== 'string' || value.length > 40) return decimal;
-  const match = SPELLED.exec(plainText(value).replace(',', '.'));
-  if (!match) return NaN;
-  const [, before, minus, degrees, minutes = 0, seconds = 0, after] = match;
-  if (Number(minutes) >= 60 || Number(seconds) > 60) return NaN;
-  const sign = minus || /[SW]/i.test(before + after) ? -1 : 1;
-  return sign * (Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600);
+  return Number.isNaN(decimal) && typeof value === 'string' ? (parseAngle(value) ?? NaN) : decimal;
 }
 
 /** Degrees times ten million. Some Google exports wrote the negative ones as unsigned 32-bit numbers. */
