@@ -28,7 +28,6 @@ export function SetHomeScreen(): ReactElement {
   async function finish(): Promise<void> {
     if (onboarded) return navigation.goBack();
     await settings.update({ onboarded: true });
-    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'OfferImport' }] });
   }
 
   async function keep(home: Home, options: WriteOptions): Promise<void> {

@@ -48,6 +48,14 @@ export function Navigator({ launchLink }: { launchLink: string | null }): ReactE
     return { routes: to.name === 'Tabs' ? [to] : [{ name: 'Tabs' }, to] };
   });
 
+  // Set-up ends, and after a wipe begins again, by the setting alone.
+  useEffect(() => {
+    const first = navigation.getRootState()?.routes[0].name;
+    if (onboarded === (first === 'Tabs')) return;
+    const names = onboarded ? ['Tabs', ...(first === 'SetHome' ? ['OfferImport'] : [])] : ['Onboarding'];
+    navigation.resetRoot({ routes: names.map((name) => ({ name })) });
+  }, [navigation, onboarded]);
+
   useEffect(() => {
     if (!onboarded) return;
     return ports.system.onLink((link) => {

@@ -21,7 +21,6 @@ export function OnboardingScreen(): ReactElement {
     if (!(await settings.get()).home) return navigation.replace('SetHome');
     // Signing in brought the home back, and the history with it.
     await settings.update({ onboarded: true });
-    navigation.replace('Tabs');
   }
 
   const skip = useAction(advance);

@@ -34,7 +34,6 @@ function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
     try {
       const { cloud } = await sync.deleteAllData();
       await settings.update({ onboarded: false });
-      navigation.reset({ routes: [{ name: 'Onboarding' }] });
       toast.show(cloud ? 'All data deleted, here and in the cloud' : 'All data deleted from this device');
     } catch (error) {
       // Whether the data is gone matters too much for a message that fades.
