@@ -18,12 +18,14 @@ export function createRegionCatalog(rows: BordersHeader['regions']): RegionCatal
     }));
     return { list, byCode: new Map(list.map((region) => [region.code, region])) };
   }
-  const levels = { us_state: read('us_state'), country: read('country'), continent: read('continent') };
+
+  const levels: Partial<Record<RegionLevel, Level>> = {};
+  const open = (level: RegionLevel): Level => (levels[level] ??= read(level));
 
   return {
-    list: (level) => levels[level].list,
+    list: (level) => open(level).list,
     get(level, code): Region {
-      const region = levels[level].byCode.get(code);
+      const region = open(level).byCode.get(code);
       if (!region) throw new Error(`The atlas has no ${level} with the code ${code}.`);
       return region;
     },

@@ -21,6 +21,8 @@ function isPartOf(town: Town, city: Town, reaches: number): boolean {
   if (town.feature === 'PPLX')
     return sameDivisions || (reaches < 0.6 && town.divisions[0] === city.divisions[0]);
   if (city.population < GREAT_CITY || town.feature === 'PPLC' || town.feature === 'PPLA') return false;
+  // A town known in more languages is the city, and its larger neighbour only an administrative area.
+  if (town.otherNames.length > city.otherNames.length) return false;
   // In the US a county holds many separate towns. Only New York, which spans counties, has no county code.
   if (city.country === 'US' && city.divisions[1]) return false;
   return sameDivisions && reaches < 0.75;

@@ -3,7 +3,7 @@ import { topology } from 'topojson-server';
 import { presimplify, simplify } from 'topojson-simplify';
 import type * as TopoJSON from 'topojson-specification';
 import type { Borders, Detail, RegionLevel } from '../../src/atlas';
-import { dropSmallRings, wind, type Polygon } from '../geometry';
+import { dropSmallRings, wind, type Polygon, type Ring } from '../geometry';
 import type { Outline, SceneryOutlines } from '../sources/outlines';
 import { flatten } from '../cut';
 import { drawScenery } from './draw-scenery';
@@ -20,6 +20,11 @@ interface Generalisation {
 
 const WORLD = { coarse: { bend: 0.025, island: 0.04 }, fine: { bend: 0.00012, island: 0.00005 } };
 const STATES = { coarse: { bend: 0.005, island: 0.02 }, fine: { bend: 0.00001, island: 0.00005 } };
+
+/** Joining leaves a ring open where the source doubles back on itself. */
+function close(ring: Ring): Ring {
+  return String(ring[0]) === String(ring.at(-1)) ? ring : [...ring, ring[0]];
+}
 
 /** Thins the pieces along shared lines, so that neighbours still meet, and joins those with the same code. */
 function createDraughtsman<Piece extends { polygon: Polygon }>(
@@ -39,7 +44,8 @@ function createDraughtsman<Piece extends { polygon: Polygon }>(
       const parts = pieces.flatMap((piece, index) =>
         codeOf(piece) === code ? (thinned.objects[index] as TopoJSON.Polygon) : [],
       );
-      const polygons = dropSmallRings(merge(thinned, parts).coordinates, island);
+      const joined = merge(thinned, parts).coordinates.map((polygon) => polygon.map(close));
+      const polygons = dropSmallRings(joined, island);
       return polygons.length ? { code, polygons } : [];
     });
   };
