@@ -48,11 +48,11 @@ export async function redeemCode(context: Context, email: string, code: string):
       .where('code_hash', '=', context.digest('code', email, code))
       .returning('tries')
       .executeTakeFirst());
-  if (!redeemed) {
-    const message = allowed
-      ? 'That code is not right. Check the newest message.'
-      : 'That code no longer works. Ask for a new one.';
-    throw new ProblemError({ code: 'wrong_code', message });
-  }
-  await refund(context, 'failuresByEmail', email);
+  // Only a guess that could have been right counts against the address.
+  if (redeemed || !allowed) await refund(context, 'failuresByEmail', email);
+  if (redeemed) return;
+  const message = allowed
+    ? 'That code is not right. Check the newest message.'
+    : 'That code no longer works. Ask for a new one.';
+  throw new ProblemError({ code: 'wrong_code', message });
 }

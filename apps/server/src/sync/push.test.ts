@@ -105,7 +105,7 @@ test('a bad row is refused alone, with its reason', async () => {
     'fixes 2 row',
     'marks 0 value',
     'marks 1 value',
-    'marks 3 entity',
+    'marks 3 The server does not know this kind of change',
   ]);
   expect(await pull()).toMatchObject({ fixes: [fixOf(2)], marks: [noteOf(3, 'Fine')] });
 });

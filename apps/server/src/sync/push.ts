@@ -24,6 +24,12 @@ const ROW_LENGTH = 500;
 const weigh = ({ fixes, marks }: Facts): number =>
   marks.reduce((sum, mark) => sum + Math.ceil(JSON.stringify(mark.value).length / ROW_LENGTH), fixes.length);
 
+/** An entity or field that matches none of ours most likely comes from a newer app. */
+const reasonFor = (error: z.ZodError): string =>
+  error.issues[0].code === 'invalid_union'
+    ? 'The server does not know this kind of change'
+    : explain(error, 'row');
+
 function checkRows(body: UncheckedPush): Facts & Pick<Receipt, 'refused'> {
   if (body.fixes.length + body.marks.length > API_LIMITS.pushRows) {
     throw new ProblemError({
@@ -36,7 +42,7 @@ function checkRows(body: UncheckedPush): Facts & Pick<Receipt, 'refused'> {
     body[list].flatMap((row, index) => {
       const parsed = schema.safeParse(row);
       if (parsed.success) return [parsed.data];
-      refused.push({ list, index, reason: explain(parsed.error, 'row') });
+      refused.push({ list, index, reason: reasonFor(parsed.error) });
       return [];
     });
   return { fixes: accepted('fixes', fixSchema), marks: accepted('marks', markSchema), refused };

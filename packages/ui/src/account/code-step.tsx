@@ -40,7 +40,15 @@ export function CodeStep({ request: { account, leaving }, onChangeEmail, onSigne
   const submit = (): void => (leaving && code ? setAsking(true) : signIn.run());
 
   return (
-    <Screen title="Sign in" footer={<Button label="Sign in" busy={signIn.busy} onPress={submit} />}>
+    <Screen
+      title="Sign in"
+      footer={
+        <>
+          {signIn.errorOf('server') && <Banner tone="danger" message={signIn.errorOf('server')} />}
+          <Button label="Sign in" busy={signIn.busy} onPress={submit} />
+        </>
+      }
+    >
       <Stack gap="sm">
         <Text role="heading" aria-level={2} variant="heading">
           Check your mail
@@ -61,7 +69,6 @@ export function CodeStep({ request: { account, leaving }, onChangeEmail, onSigne
         error={signIn.errorOf('code')}
         hint={`It has ${API_LIMITS.codeDigits} digits, and works for ${API_LIMITS.codeMinutes} minutes.`}
       />
-      {signIn.errorOf('server') && <Banner tone="danger" message={signIn.errorOf('server')} />}
       <Stack>
         <Button label="Send a new code" variant="quiet" busy={resend.busy} onPress={resend.run} />
         <Button label="Use another address" variant="quiet" onPress={onChangeEmail} />

@@ -34,8 +34,8 @@ export function EmailStep({ typed, onType, onSent }: Props): ReactElement {
       title="Sign in"
       footer={
         <>
+          {send.errorOf('server') && <Banner tone="danger" message={send.errorOf('server')} />}
           <Button label="Send code" busy={send.busy} onPress={send.run} />
-          <Button label="Skip" variant="quiet" onPress={() => navigation.goBack()} />
         </>
       }
     >
@@ -71,8 +71,12 @@ export function EmailStep({ typed, onType, onSent }: Props): ReactElement {
           hint="Whoever runs this server can read your history."
         />
       )}
-      {send.errorOf('server') && <Banner tone="danger" message={send.errorOf('server')} />}
-      {!ownServer && <Button label="Use my own server" variant="quiet" onPress={() => setOwnServer(true)} />}
+      <Stack>
+        {!ownServer && (
+          <Button label="Use my own server" variant="quiet" onPress={() => setOwnServer(true)} />
+        )}
+        <Button label="Skip" variant="quiet" onPress={() => navigation.goBack()} />
+      </Stack>
     </Screen>
   );
 }
