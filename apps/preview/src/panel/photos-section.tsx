@@ -50,7 +50,7 @@ export function PhotosSection({ library, clock }: { library: BrowserPhotoLibrary
         </div>
         <div className="row">
           <FileButton label="Add photos" accept="image/*,.heic,.heif" multiple onFiles={add} />
-          <button onClick={() => task.run(addSamples)}>Add sample photos</button>
+          <button onClick={() => task.run(addSamples)}>Add samples</button>
           <button disabled={photos.length === 0} onClick={() => task.run(empty)}>
             Empty
           </button>

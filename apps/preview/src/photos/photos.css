@@ -44,3 +44,8 @@
   width: 22px;
   min-height: 22px;
 }
+
+/* The viewer asks for a light status bar, which a browser has no way to hear. */
+body:has([data-testid='photo-viewer']) .status-bar {
+  color: #ffffff;
+}

@@ -5,6 +5,7 @@ import type { PickedPhoto } from '../ports/photo-library';
 import type { RecordEvent } from '../records/records';
 import { sweepThumbnails } from './cleanup';
 import { photoRefsOf, type PhotoRef } from './cover';
+import { findOriginal } from './originals';
 import { addPhotoRef, attachedPhotoId, digest, removePhotoRef } from './photo-refs';
 import { withPhotoTables } from './photo-tables';
 import type { AttachResult, PhotoPorts, Photos } from './photos';
@@ -49,8 +50,11 @@ export function createAttachments(
       .executeTakeFirst();
     if (twin && twin.picture !== byPicture) id = byPicture;
 
-    const isSource = (ref: PhotoRef): boolean => ref.eventId === null && ref.takenAt === capture.takenAt;
-    if (held.some((ref) => ref.id === id || isSource(ref))) return false;
+    if (held.some((ref) => ref.id === id)) return false;
+    const source = held.find((ref) => ref.eventId === null);
+    if (source && (await findOriginal(write.db, photoLibrary, source))?.assetId === picked.assetId)
+      return false;
+
     // Later than the others even within one millisecond, so that photos keep the order they were picked in.
     const addedAt = Math.max(clock.now(), ...held.map((ref) => ref.addedAt + 1));
     await addPhotoRef(

@@ -5,13 +5,13 @@ import { deviceState } from '../storage/device-state';
 import type { Database } from '../storage/schema';
 import { forgetAssets } from './photo-tables';
 
-const sweptRemovals = deviceState('photos.sweptRemovals', '0');
+const sweptRemovals = deviceState('photos.sweptRemovals', '');
 
-/** Changes whenever a reference is removed, and costs far less than listing the thumbnails after every fix. */
+/** Changes whenever references are removed or erased, and costs far less than listing the thumbnails after every fix. */
 async function summariseRemovals(db: Database): Promise<string> {
   const { rows } = await sql<{ summary: string }>`
-    select count(*) || coalesce(':' || max(stamp), '') as summary from marks
-    where entity = 'photo_refs' and field = 'photo' and value is null`.execute(db);
+    select coalesce(sum(value is null) || ':' || max(iif(value is null, stamp, '')), '') as summary
+    from marks where entity = 'photo_refs' and field = 'photo'`.execute(db);
   return rows[0].summary;
 }
 
@@ -39,9 +39,13 @@ export function sweepThumbnails(ledger: Ledger, thumbnails: Thumbnails): Promise
 /** Drops what the device keeps about photos once the facts behind it are gone. Returns a function that stops. */
 export function startPhotoCleanup(ledger: Ledger, thumbnails: Thumbnails): () => void {
   const { db } = ledger;
+  // The first change of any kind is checked, in case the app was killed before it could tidy up.
+  let checked = false;
   return ledger.subscribe(async ({ facts, erased }) => {
+    if (checked && !facts) return;
+    checked = true;
     if (erased) await forgetAssets(db);
-    if (erased || (facts && (await summariseRemovals(db)) !== (await sweptRemovals.get(db)))) {
+    if (erased || (await summariseRemovals(db)) !== (await sweptRemovals.get(db))) {
       await sweepThumbnails(ledger, thumbnails);
     }
   });

@@ -4,7 +4,6 @@ import { MINUTE_MS } from '../time/local-time';
 
 const WANTED = [
   'DateTimeOriginal',
-  'SubSecTimeOriginal',
   'OffsetTimeOriginal',
   'OffsetTime',
   'GPSDateStamp',
@@ -21,7 +20,7 @@ const WANTED = [
 type Tag = { value: unknown } | undefined;
 type Tags = Partial<Record<(typeof WANTED)[number], Tag>>;
 
-const text = (tag: Tag): string => String(tag?.value ?? '').trim();
+const text = (tag: Tag): string => [tag?.value].join().trim();
 
 const fraction = (value: unknown): number => (Array.isArray(value) ? value[0] / value[1] : Number(value));
 
@@ -57,8 +56,7 @@ function offsetMs(written: string): number | null {
 function captureTime(tags: Tags): Pick<Reading, 'time' | 'zoneless'> {
   const written = text(tags.DateTimeOriginal);
   const [, hour, minute, second] = /^.{11}(\d\d)\D(\d\d)\D?(\d?\d?)/.exec(written)?.map(Number) ?? [];
-  const milliseconds = Number(text(tags.SubSecTimeOriginal).padEnd(3, '0').slice(0, 3)) || 0;
-  const wallTime = startOfDay(written) + ((hour * 60 + minute) * 60 + second) * 1000 + milliseconds;
+  const wallTime = startOfDay(written) + ((hour * 60 + minute) * 60 + second) * 1000;
   if (Number.isFinite(wallTime)) {
     // `OffsetTime` belongs to the last edit, which may have been made back at home.
     const offset = offsetMs(text(tags.OffsetTimeOriginal)) ?? offsetMs(text(tags.OffsetTime));

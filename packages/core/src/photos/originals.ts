@@ -4,8 +4,7 @@ import type { Database } from '../storage/schema';
 import type { PhotoRef } from './cover';
 import { withPhotoTables } from './photo-tables';
 
-// Libraries differ in whether they keep fractions of a second, and in how they round a position.
-const SAME_TIME_MS = 999;
+/** Libraries and files differ in how they round a position. */
 const SAME_PLACE_KM = 0.02;
 
 async function knownAssets(db: Database, ref: PhotoRef): Promise<string[]> {
@@ -20,7 +19,9 @@ async function knownAssets(db: Database, ref: PhotoRef): Promise<string[]> {
 
 async function searchLibrary(library: PhotoLibrary, { takenAt, lat, lon }: PhotoRef): Promise<string | null> {
   if (takenAt === null) return null;
-  const assets = await library.takenBetween(takenAt - SAME_TIME_MS, takenAt + SAME_TIME_MS);
+  // Only some libraries keep fractions of a second.
+  const second = Math.floor(takenAt / 1000) * 1000;
+  const assets = await library.takenBetween(second, second + 999);
   const gap = (time: number | null): number => Math.abs((time ?? takenAt) - takenAt);
   for (const { id } of assets.sort((a, b) => gap(a.takenAt) - gap(b.takenAt))) {
     // Android's picker hides a photo's position, so an attachment may have only its time to go by.

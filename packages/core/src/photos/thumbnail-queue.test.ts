@@ -82,6 +82,12 @@ test('a photo that the user takes off its record stays off', async () => {
   ]);
 });
 
+test('attaching the photo that a record came from does not double it', async () => {
+  await importAll([stop(0)]);
+  phone.photoLibrary.choose = async () => phone.photoLibrary.state.photos;
+  expect(await phone.app.photos.attach(await north())).toMatchObject({ added: 0, alreadyThere: 1 });
+});
+
 test('one that fails holds up no other, and is tried again at the next opening', async () => {
   jest.spyOn(phone.photoLibrary, 'thumbnail').mockRejectedValueOnce(new Error('The network is offline.'));
   await importAll([stop(0), stop(1)]);

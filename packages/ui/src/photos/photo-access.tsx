@@ -42,7 +42,7 @@ export function ScanInvitation({ access, onScan }: { access: PhotoAccess; onScan
       {access === 'limited' && <LimitedAccessNote />}
       <EmptyState
         icon={Images}
-        title="Your photos know where you’ve been"
+        title="Find your past travels"
         message="A scan reads the place and time of each photo, on this device, and downloads nothing. You review the records and regions before any is added."
       >
         <Button label="Scan photos" onPress={onScan} />

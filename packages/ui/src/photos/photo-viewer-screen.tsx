@@ -43,6 +43,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
     <SchemeContext value="dark">
       <StatusBar barStyle="light-content" />
       <View
+        testID="photo-viewer"
         style={[
           styles.screen,
           {
