@@ -73,6 +73,10 @@ export default defineConfig(
     },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      // `async` is what turns a throw into a rejection, where a port wraps a synchronous library.
+      '@typescript-eslint/require-await': 'off',
+      // Our objects are closures, and none uses `this`.
+      '@typescript-eslint/unbound-method': 'off',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-relative-packages': 'error',

@@ -13,10 +13,12 @@ export const ALL_TIME: Stretch = { from: -FOREVER, to: FOREVER };
 
 // Going over a few untouched days costs less than starting on another stretch.
 const JOINED_GAP_MS = 3 * DAY_MS;
+// An import scattered over years is gone over in one sweep, rather than in hundreds of round trips.
+const SCATTERED = { stretches: 100, gapMs: 60 * DAY_MS };
 
-function extend(stretches: Stretch[], from: number, to: number): void {
+function extend(stretches: Stretch[], from: number, to: number, gapMs = JOINED_GAP_MS): void {
   const last = stretches[stretches.length - 1];
-  if (last && from <= last.to + JOINED_GAP_MS && to >= last.from - JOINED_GAP_MS) {
+  if (last && from <= last.to + gapMs && to >= last.from - gapMs) {
     last.from = Math.min(last.from, from);
     last.to = Math.max(last.to, to);
   } else {
@@ -27,7 +29,8 @@ function extend(stretches: Stretch[], from: number, to: number): void {
 /** In order, and apart from each other. */
 export function joined(stretches: readonly Stretch[]): Stretch[] {
   const result: Stretch[] = [];
-  for (const { from, to } of [...stretches].sort((a, b) => a.from - b.from)) extend(result, from, to);
+  const gapMs = stretches.length > SCATTERED.stretches ? SCATTERED.gapMs : JOINED_GAP_MS;
+  for (const { from, to } of [...stretches].sort((a, b) => a.from - b.from)) extend(result, from, to, gapMs);
   return result;
 }
 
