@@ -23,7 +23,7 @@ async function locate(): Promise<void> {
     return;
   }
   // npm runs a script in the project's folder, but the path was typed in the user's.
-  const table = await readFile(resolve(process.env.INIT_CWD ?? '.', positionals[0]));
+  const table = await readFile(resolve(String(process.env.INIT_CWD ?? '.'), positionals[0]));
   for (const { lat, lon } of readPositions(positionals[0], table)) {
     console.log(JSON.stringify({ ...borders.locate(lat, lon), place: await places.reverse(lat, lon) }));
   }

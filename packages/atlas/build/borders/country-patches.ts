@@ -18,7 +18,7 @@ const ANTARCTICA = '010';
 
 const NORTHERN_VIETNAM = '24,101.5 21,101.5 19,103.5 18,105.2 15.5,106.5 15.5,110 24,110';
 /** The side of Kosovo that faces Montenegro, Albania and North Macedonia. */
-const OUTER_KOSOVO = '42.8,19.9 42.8,20.4 42.3,21.5 42.24,21.56 41.8,21.56 41.8,19.9';
+const OUTER_KOSOVO = '42.83,19.9 42.83,20.4 42.3,21.5 42.24,21.56 41.8,21.56 41.8,19.9';
 
 function outline(outlines: Outline[], code: string): Polygon[] {
   return outlines.filter((each) => each.code === code).flatMap((each) => each.polygons);
