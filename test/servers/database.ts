@@ -12,16 +12,17 @@ export interface TestDatabase {
 }
 
 const MISSING_DATABASE = '3D000';
+const environment: Record<string, string | undefined> = process.env;
 
 /** A socket where there is one: over TCP, Debian asks for a password that an ordinary user has not set. */
 function localUrl(): string {
-  const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+  const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = environment;
   const socket = ['/var/run/postgresql', '/tmp'].find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
   const query = new URLSearchParams({ host: PGHOST ?? socket ?? 'localhost', port: PGPORT, user: PGUSER });
   return `postgresql:///milestones?${query.toString()}`;
 }
 
-const configuredUrl = (): string => process.env.DATABASE_URL || localUrl();
+const configuredUrl = (): string => environment.DATABASE_URL || localUrl();
 
 // `URL` rejects an address with a user but no host, which PostgreSQL allows.
 const urlOf = (name: string): string => configuredUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);

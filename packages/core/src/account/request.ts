@@ -101,7 +101,7 @@ export function createRequest({ network, clock }: { network: Network; clock: Clo
 
   return async (target, name, input) => {
     const endpoint: Endpoint = ENDPOINTS[name];
-    const [response, body] = await send(target, endpoint, input as Parts);
+    const [response, body] = await send(target, endpoint, input);
     if (!response.ok) throw failureOf(response.status, body);
     const reply = endpoint.reply.safeParse(body);
     if (!reply.success) throw new ProblemError(NOT_UNDERSTOOD);

@@ -53,9 +53,9 @@ export type HistoryChoice = 'merge' | 'replace';
  */
 export interface Sync {
   /** The same object until something changes. */
-  state(): SyncState;
+  state: () => SyncState;
   /** Returns a function that unsubscribes. */
-  subscribe(listener: () => void): () => void;
+  subscribe: (listener: () => void) => () => void;
   /** The server last used, or else the one that the app was built with. */
   serverUrl(): string | null;
   requestCode(input: AccountInput): Promise<CodeRequest>;

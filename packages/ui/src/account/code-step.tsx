@@ -14,8 +14,8 @@ import { SwitchAccountSheet } from './switch-account-sheet';
 
 interface Props {
   request: CodeRequest;
-  onChangeEmail(): void;
-  onSignedIn(): void;
+  onChangeEmail: () => void;
+  onSignedIn: () => void;
 }
 
 export function CodeStep({ request: { account, leaving }, onChangeEmail, onSignedIn }: Props): ReactElement {

@@ -13,8 +13,8 @@ import { serverName } from './server-name';
 
 interface Props {
   typed: Required<AccountInput>;
-  onType(typed: Required<AccountInput>): void;
-  onSent(request: CodeRequest): void;
+  onType: (typed: Required<AccountInput>) => void;
+  onSent: (request: CodeRequest) => void;
 }
 
 export function EmailStep({ typed, onType, onSent }: Props): ReactElement {

@@ -10,7 +10,7 @@ import { useApp } from '../state/app';
 import { useFormat } from '../state/format';
 import { useRead } from '../state/read';
 
-export function RefusedSheet({ count, onClose }: { count: number; onClose(): void }): ReactElement {
+export function RefusedSheet({ count, onClose }: { count: number; onClose: () => void }): ReactElement {
   const { sync } = useApp();
   const format = useFormat();
   const refused = useRead(['refused', count], () => sync.refusedRows());

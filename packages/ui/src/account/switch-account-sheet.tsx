@@ -8,8 +8,8 @@ import { serverName } from './server-name';
 interface Props {
   from: Account;
   to: Account;
-  onChoose(choice: HistoryChoice): void;
-  onClose(): void;
+  onChoose: (choice: HistoryChoice) => void;
+  onClose: () => void;
 }
 
 export function SwitchAccountSheet({ from, to, onChoose, onClose }: Props): ReactElement {

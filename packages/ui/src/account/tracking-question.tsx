@@ -6,7 +6,7 @@ import { Text } from '../components/text';
 import { useAction } from '../state/action';
 import { useApp } from '../state/app';
 
-export function TrackingQuestion({ onAnswered }: { onAnswered?(): void }): ReactElement {
+export function TrackingQuestion({ onAnswered }: { onAnswered?: () => void }): ReactElement {
   const { sync } = useApp();
   const answer = useAction(async (track: boolean) => {
     await sync.answerTracking(track);
