@@ -17,11 +17,11 @@ import { readTowns } from './sources/towns';
 export function buildFiles(): Record<string, Uint8Array | string> {
   const states = readUsStates();
   const towns = readTowns();
-  const airports = readAirports();
-  const tree = buildBorderTree(states, towns, airports);
+  const tree = buildBorderTree(states, towns);
   const locate = createLocator(tree.words, tree.areas);
   const shapes = packShapes(buildShapes(states, locate));
 
+  const airports = readAirports();
   const regions = listRegions(tree.areas, locate, towns);
   const settlements = townEntries(towns, locate);
   const gazetteer = writeGazetteer([

@@ -1,7 +1,6 @@
 import type { Area } from '../../src/atlas';
 import { TILE_SIZE, WORLD_SIZE } from '../../src/borders-format';
 import type { Position } from '../../src/distance';
-import type { Airport } from '../sources/airports';
 import type { Outline } from '../sources/outlines';
 import { readTimeZones, type ZoneNode } from '../sources/time-zones';
 import { answersOf, decide, pointCount, type Decision } from './decision';
@@ -26,7 +25,7 @@ function lacksState(area: Area): boolean {
   return area.country === 'US' && !area.usState;
 }
 
-export function buildBorderTree(states: Outline[], towns: Position[], airports: Airport[]): BorderTree {
+export function buildBorderTree(states: Outline[], towns: Position[]): BorderTree {
   const isSettled = settledGround(towns);
   const zones = readTimeZones();
   const nearestState = createNearestState(states);
@@ -74,6 +73,6 @@ export function buildBorderTree(states: Outline[], towns: Position[], airports: 
     );
   }
 
-  descendToTiles(zones.root, overlays(states, airports), { x: 0, y: 0, size: WORLD_SIZE });
+  descendToTiles(zones.root, overlays(states), { x: 0, y: 0, size: WORLD_SIZE });
   return { words: Int32Array.from(writer.words), areas: writer.areas };
 }

@@ -1,6 +1,5 @@
 import { CONTINENT_CUTS, mainContinentOf } from '../continents';
-import { box } from '../geometry';
-import type { Airport } from '../sources/airports';
+import { ringThrough } from '../geometry';
 import type { Outline } from '../sources/outlines';
 import { readCountryPatches } from './country-patches';
 import { toGrid, type Layer } from './layer';
@@ -21,8 +20,11 @@ const STATES_BY_ZONE: Layer = {
   },
 };
 
-/** From the middle of a large airport, this far is still its own ground. */
-const AIRFIELD_DEGREES = 0.007;
+/** The Census outline gives DC only seven corners, and with them Reagan National Airport, which is in Virginia. */
+const POTOMAC_SHORE: Outline = {
+  code: 'US-VA',
+  polygons: [[ringThrough('38.866,-77.05 38.866,-77.038 38.85,-77.031 38.84,-77.034 38.838,-77.05')]],
+};
 
 function stateLayer({ code, polygons }: Outline): Layer {
   return {
@@ -32,7 +34,7 @@ function stateLayer({ code, polygons }: Outline): Layer {
 }
 
 /** What is painted over the time zones, in order: corrected countries, US states, second continents. */
-export function overlays(states: Outline[], airports: Airport[]): Layer[] {
+export function overlays(states: Outline[]): Layer[] {
   const patches = readCountryPatches().map(({ replaces, country, timeZone, polygons }): Layer => ({
     rings: toGrid(polygons),
     paint: (area) =>
@@ -45,20 +47,10 @@ export function overlays(states: Outline[], airports: Airport[]): Layer[] {
           }
         : area,
   }));
-  // Airports are often built out into a river, where a generalised line cuts them off.
-  const airfields = airports.flatMap(({ lat, lon, usState, size }) => {
-    const grounds = box(
-      lon - AIRFIELD_DEGREES,
-      lat - AIRFIELD_DEGREES,
-      lon + AIRFIELD_DEGREES,
-      lat + AIRFIELD_DEGREES,
-    );
-    return usState && size === 'large' ? stateLayer({ code: usState, polygons: [[grounds]] }) : [];
-  });
   const usStates = states.map((state): Layer => ({ ...stateLayer(state), mosaic: 'states' }));
   const continents = CONTINENT_CUTS.map(({ countries, continent, ring }): Layer => ({
     rings: toGrid([[ring]]),
     paint: (area) => (area.country && countries.includes(area.country) ? { ...area, continent } : area),
   }));
-  return [...patches, STATES_BY_ZONE, ...airfields, ...usStates, ...continents];
+  return [...patches, STATES_BY_ZONE, stateLayer(POTOMAC_SHORE), ...usStates, ...continents];
 }

@@ -8,7 +8,6 @@ export interface Airport {
   lon: number;
   elevationM: number | null;
   country: string;
-  usState: string | null;
   city: string | null;
   /** IATA and ICAO. */
   codes: string[];
@@ -27,7 +26,6 @@ export function readAirports(): Airport[] {
       lon: Number(row.longitude_deg),
       elevationM: row.elevation_ft ? Math.round(Number(row.elevation_ft) * METRES_PER_FOOT) : null,
       country: row.iso_country,
-      usState: row.iso_country === 'US' ? row.iso_region : null,
       // The source adds the suburb, as in "Paris (Roissy-en-France, Val-d'Oise)".
       city: row.municipality.split(/[(,]/)[0].trim() || null,
       codes: [row.iata_code, row.gps_code].filter(Boolean),
