@@ -15,7 +15,7 @@ test('opens the gazetteer on first use, once, and again after a failure', async 
   expect(openGazetteer).toHaveBeenCalledTimes(2);
 });
 
-test('the borders carry the version that names the gazetteer’s copy', async () => {
+test('the borders carry the version of the whole build', async () => {
   expect((await openAtlas(createNodeStorage())).borders.version).toBe(version);
 });
 
