@@ -1,3 +1,4 @@
+import type { Bounds } from '@milestones/atlas/atlas';
 import { KM_PER_DEGREE, type Position } from '@milestones/atlas/distance';
 import type { MultiPolygon } from 'geojson';
 import {
@@ -16,6 +17,7 @@ import { SchemeContext, useColors } from '../theme/theme';
 import { centreOf, degreesWide } from './bounds';
 import { Measured } from './measured';
 import { nativeBounds } from './native-bounds';
+import { overlayShapes } from './overlay-shapes';
 import { Pin } from './pin';
 import { dotShows, type MapDot, type MapLine } from './scene';
 import { frameKey } from './steady-frame';
@@ -77,17 +79,22 @@ function Dot({ radius, color, rim }: MapDot): ReactElement {
   );
 }
 
-type PlatformMapProps = MapViewProps & Pick<NativeMapProps, 'size' | 'opening'> & { map: NativeMap };
+type PlatformMapProps = MapViewProps & { map: NativeMap; size: Size; bounds: Bounds };
 
-function PlatformMap({ map, scene, label, size, opening, onPress }: PlatformMapProps): ReactElement {
+function PlatformMap({ map, scene, label, size, bounds, onPress }: PlatformMapProps): ReactElement {
   const { level = 'country', fills, selected, lines = [], dots = [], pins = [] } = scene;
   const colors = useColors();
+  const opening = { ...centreOf(bounds), latSpan: bounds.north - bounds.south, lonSpan: degreesWide(bounds) };
   const [view, onRest] = useState(opening);
   const kmPerPoint = (view.latSpan * KM_PER_DEGREE) / size.height;
-  const { data: shapes } = useRead(['shapes', level], (app) => app.shapes.load(level, 'coarse'), {
-    follows: 'nothing',
-    enabled: fills !== undefined,
-  });
+  const { data: shapes } = useRead(
+    ['overlay shapes', level, bounds],
+    (app) => overlayShapes(app.shapes, level, bounds),
+    {
+      follows: 'nothing',
+      enabled: fills !== undefined,
+    },
+  );
   const areas = useMemo(
     () =>
       (shapes ?? [])
@@ -117,10 +124,10 @@ export function MapView(props: MapViewProps): ReactElement {
   const { frame } = props.scene;
   const bounds = map && nativeBounds(frame);
   if (!map || !bounds) return <VectorMap {...props} />;
-  const opening = { ...centreOf(bounds), latSpan: bounds.north - bounds.south, lonSpan: degreesWide(bounds) };
+
   return (
     <Measured style={props.style} testID={props.testID}>
-      {(size) => <PlatformMap key={frameKey(frame)} {...props} {...{ map, size, opening }} />}
+      {(size) => <PlatformMap key={frameKey(frame)} {...props} {...{ map, size, bounds }} />}
     </Measured>
   );
 }

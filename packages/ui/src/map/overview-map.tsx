@@ -2,7 +2,6 @@ import type { Position } from '@milestones/atlas/distance';
 import type { Kind } from '@milestones/core/records/kinds';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useColors } from '../theme/theme';
 import { homePin, kindPin, type Extreme } from './kind-pins';
 import { StillMap } from './still-map';
 
@@ -15,7 +14,6 @@ interface Props {
 
 /** Home and the extremes, over the box of latitude and longitude that the traveller has spanned. */
 export function OverviewMap({ extremes, home, onPressKind, style }: Props): ReactElement {
-  const colors = useColors();
   const pins = [
     ...(home ? [homePin(home)] : []),
     ...extremes.map((extreme) => ({
@@ -44,7 +42,7 @@ export function OverviewMap({ extremes, home, onPressKind, style }: Props): Reac
           points: pins.map(({ position }) => position),
           spanKm: 300,
         },
-        tint: hasArea ? { bounds, color: colors.accent } : undefined,
+        reach: hasArea ? bounds : undefined,
         pins,
       }}
     />

@@ -6,7 +6,7 @@ import { smallRegions } from './small-regions';
 
 /** A dot for each region of a level that is too small to see from afar, the filled ones last and so on top. */
 export function useRegionDots(level: RegionLevel, fills: ReadonlyMap<string, string>): MapDot[] {
-  const { map, inverse } = useColors();
+  const { map } = useColors();
   const { data = [] } = useRead(
     ['small regions', level],
     async ({ atlas, shapes }) => smallRegions(atlas.regions.list(level), await shapes.load(level, 'coarse')),
@@ -16,8 +16,8 @@ export function useRegionDots(level: RegionLevel, fills: ReadonlyMap<string, str
     .map(({ region, widthKm }) => {
       const color = fills.get(region.code);
       const look = color
-        ? { color, rim: inverse, radius: 5.5 }
-        : { color: map.land, rim: map.coast, radius: 2.75 };
+        ? { color, rim: map.visitedBorder, radius: 4.5 }
+        : { color: map.land, rim: map.coast, radius: 2.5 };
       return { id: region.code, position: region, standsForKm: widthKm, ...look };
     })
     .sort((a, b) => a.radius - b.radius);

@@ -10,6 +10,8 @@ export interface MapFrame {
   points: readonly Position[];
   /** The least that the shorter side of the map spans, however close together the points are. */
   spanKm?: number;
+  /** Points of the screen to leave around them: enough for a pin, unless given. */
+  room?: number;
 }
 
 /** Every region of a level. */
@@ -57,8 +59,8 @@ export interface MapScene {
   fills?: ReadonlyMap<string, string>;
   /** The code of the region to outline. */
   selected?: string | null;
-  /** A box of latitude and longitude to tint, on our own map. */
-  tint?: { bounds: Bounds; color: string };
+  /** A box of latitude and longitude to outline on our own map, with all beyond it faded. */
+  reach?: Bounds;
   lines?: readonly MapLine[];
   dots?: readonly MapDot[];
   pins?: readonly MapPin[];

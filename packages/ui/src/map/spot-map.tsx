@@ -2,6 +2,7 @@ import type { Position } from '@milestones/atlas/distance';
 import { KINDS, type Kind } from '@milestones/core/records/kinds';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useApp } from '../state/app';
 import { useColors } from '../theme/theme';
 import { homePin } from './kind-pins';
 import { alongGreatCircles, meridianThrough, parallelThrough } from './lines';
@@ -18,11 +19,12 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A place and its surroundings. A record of latitude or longitude shows the line that would have to be crossed to beat it. */
+/** A place and its surroundings. A record of latitude or longitude shows the line to cross to beat it. */
 export function SpotMap({ position, kind, label, home, style }: Props): ReactElement {
   const colors = useColors();
   const color = kind ? colors.kind[kind] : colors.accent;
   const measures = kind && KINDS[kind].measures;
+  const inAState = useApp().atlas.borders.locate(position.lat, position.lon).usState !== null;
   const way = alongGreatCircles(home ? [home, position] : [position]);
 
   const lines: MapLine[] = home ? [{ id: 'home', points: way, color, width: 2 }] : [];
@@ -39,7 +41,12 @@ export function SpotMap({ position, kind, label, home, style }: Props): ReactEle
       testID="spot-map"
       label={home ? `Map of ${label} and the way home` : `Map of ${label}`}
       style={style}
-      scene={{ frame: { projection: 'globe', points: way, spanKm: 320 }, lines, pins }}
+      scene={{
+        frame: { projection: 'globe', points: way, spanKm: 320 },
+        level: inAState && !home ? 'us_state' : 'country',
+        lines,
+        pins,
+      }}
     />
   );
 }

@@ -7,6 +7,7 @@ import { frameKey } from './steady-frame';
 import type { Point, Size } from './vector/camera';
 import { Drawing } from './vector/drawing';
 import { listenToDesk, mapGestures } from './vector/gestures';
+import { SCALE_BAR, ScaleBar } from './vector/scale-bar';
 import { createSteering, MARGIN } from './vector/steering';
 import { limitsOf, openingViewport, positionAt, withMargin } from './vector/viewport';
 import { ZOOM_BUTTONS, ZoomButtons } from './vector/zoom-buttons';
@@ -68,7 +69,10 @@ function MovingMap({ scene, label, onPress, size }: MapViewProps & { size: Size 
         { scale },
       ],
       pinScale: Animated.divide<number>(drawn.scale, live.scale),
-      covered: { left: right - ZOOM_BUTTONS.width, top: bottom - ZOOM_BUTTONS.height, right, bottom },
+      covered: [
+        { left: right - ZOOM_BUTTONS.width, top: bottom - ZOOM_BUTTONS.height, right, bottom },
+        { left: MARGIN, top: bottom - SCALE_BAR.height, right: MARGIN + SCALE_BAR.width, bottom },
+      ],
     };
   }, [opening, drawn, live, size]);
 
@@ -93,6 +97,7 @@ function MovingMap({ scene, label, onPress, size }: MapViewProps & { size: Size 
           </View>
         </GestureDetector>
       </GestureHandlerRootView>
+      {scene.frame.projection === 'globe' && <ScaleBar kmPerPoint={1 / drawn.scale} />}
       <ZoomButtons onZoom={steering.step} />
     </View>
   );

@@ -23,7 +23,7 @@ function Silhouette({ region, visited }: Props): ReactElement {
     ['silhouette', region.level, region.code],
     async (app) => {
       const shapes = await app.shapes.load(region.level, 'coarse');
-      const { plane, camera } = openingViewport({ ...regionFrame(region, shapes), spanKm: 0 }, SIZE, 2);
+      const { plane, camera } = openingViewport({ ...regionFrame(region, shapes), spanKm: 0, room: 2 }, SIZE);
       const parts = shapes.flatMap((shape) => (shape.code === region.code ? partsOf(shape.geometry) : []));
       return trace(parts.flatMap(plane.outlines), camera, SIZE, { closed: true, detail: 0.4 });
     },

@@ -1,5 +1,6 @@
 import type { Region, Shape } from '@milestones/atlas/atlas';
 import type { MapFrame } from '../map/scene';
+import { useRead } from '../state/read';
 
 /** Enough of an outline to tell how far it reaches. */
 const SAMPLES = 80;
@@ -13,5 +14,14 @@ export function regionFrame(region: Region, shapes: readonly Shape[]): MapFrame 
   const outline = polygons.flatMap(([ring]) => (ring.length >= longest * MINOR ? ring : []));
   const every = Math.ceil(outline.length / SAMPLES);
   const points = outline.filter((_, index) => index % every === 0).map(([lon, lat]) => ({ lat, lon }));
-  return { projection: 'globe', points: [region, ...points], spanKm: 250 };
+  return { projection: 'globe', points: [region, ...points], spanKm: 250, room: 14 };
+}
+
+export function useRegionFrame(region: Region | null): MapFrame | null {
+  const { data } = useRead(
+    ['region frame', region?.level, region?.code],
+    async ({ shapes }) => region && regionFrame(region, await shapes.load(region.level, 'coarse')),
+    { follows: 'nothing', enabled: region !== null },
+  );
+  return data ?? null;
 }

@@ -1,12 +1,12 @@
 import type { Region } from '@milestones/atlas/atlas';
-import { InputError } from '@milestones/core/input-error';
 import type { LocalDate } from '@milestones/core/time/local-time';
 import MapIcon from 'lucide-react-native/icons/map';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/button';
-import { DateField } from '../components/date-field';
+import { Card } from '../components/card';
+import { DateField, requireDate } from '../components/date-field';
 import { Loaded } from '../components/loaded';
 import { Sheet } from '../components/sheet';
 import { Stack } from '../components/stack';
@@ -16,6 +16,7 @@ import { useApp } from '../state/app';
 import { useToast } from '../state/overlays';
 import { useRead } from '../state/read';
 import { RegionEmblem } from './region-emblem';
+import { RegionPicture } from './region-picture';
 import { VisitDetails } from './visit-details';
 
 interface Props {
@@ -48,8 +49,7 @@ export function RegionSheet({ region, onClose, onShow }: Props): ReactElement | 
     toast.show(`Visit to ${name} deleted`, undo);
   });
   const add = useAction(async () => {
-    if (!date) throw new InputError('Enter the date that you were there.', 'date');
-    await regions.addByHand(level, code, date);
+    await regions.addByHand(level, code, requireDate(date, 'date'));
     onClose();
     toast.show(`${name} added`);
   }, ['date']);
@@ -82,6 +82,9 @@ export function RegionSheet({ region, onClose, onShow }: Props): ReactElement | 
               <VisitDetails visit={visit} days={days} />
             ) : (
               <>
+                <Card flush>
+                  <RegionPicture region={region} />
+                </Card>
                 <DateField
                   label="Date of your visit"
                   value={date}

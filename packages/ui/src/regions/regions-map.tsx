@@ -10,12 +10,11 @@ import { useRegionDots } from '../map/region-dots';
 import { wholeFrame } from '../map/scene';
 import { useApp } from '../state/app';
 import { useLayout } from '../state/layout';
-import { useRead } from '../state/read';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { createStyles, useColors } from '../theme/theme';
 import { PLURALS } from './levels';
 import { pickRegion } from './pick-region';
-import { regionFrame } from './region-frame';
+import { useRegionFrame } from './region-frame';
 
 interface Props {
   level: RegionLevel;
@@ -38,11 +37,7 @@ export const RegionsMap = memo(function RegionsMap(props: Props): ReactElement {
     [visits, colors],
   );
   const dots = useRegionDots(level, fills);
-  const { data: closeFrame } = useRead(
-    ['region frame', level, focus?.code],
-    async ({ shapes }) => focus && regionFrame(focus, await shapes.load(level, 'coarse')),
-    { follows: 'nothing', enabled: focus !== null },
-  );
+  const closeFrame = useRegionFrame(focus);
 
   function press(position: Position, kmPerPoint: number): void {
     const code = pickRegion(atlas.borders, level, dots, { position, kmPerPoint });
@@ -62,7 +57,7 @@ export const RegionsMap = memo(function RegionsMap(props: Props): ReactElement {
           selected: (selected ?? focus)?.code,
         }}
         onPress={press}
-        style={{ height: Math.round(Math.min(width * 0.52 + 48, height * 0.6)) }}
+        style={{ height: Math.round(Math.min(width * 0.52 + 80, height * 0.6)) }}
       />
       {focus && (
         <Touchable onPress={() => onFocus(null)} style={styles.back}>

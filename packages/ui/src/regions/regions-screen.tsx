@@ -6,17 +6,18 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/button';
 import { EmptyState } from '../components/empty-state';
+import { FirstSteps } from '../components/first-steps';
 import { Loaded } from '../components/loaded';
 import { PeriodPicker } from '../components/period-picker';
 import { Screen } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { Segmented } from '../components/segmented';
 import { Stack } from '../components/stack';
+import { Text } from '../components/text';
 import type { ScreenProps } from '../navigation/routes';
 import { useApp } from '../state/app';
 import { useRead } from '../state/read';
 import { SPACE } from '../theme/metrics';
-import { FirstSteps } from './first-steps';
 import { LEVELS, PLURALS, readLink } from './levels';
 import { ListHeading } from './list-heading';
 import { listRegions, type ListItem, type Order } from './region-list';
@@ -114,7 +115,12 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
                   <Stack gap="lg" style={[styles.padded, styles.tally]}>
                     <RegionsTally {...shown} />
                     {shown.nowhere && !shown.period ? (
-                      <FirstSteps />
+                      <>
+                        <Text tone="muted" centered>
+                          The map fills in as you travel. Tap anywhere you have already been.
+                        </Text>
+                        <FirstSteps />
+                      </>
                     ) : (
                       <PeriodPicker value={period} onChange={setPeriod} />
                     )}

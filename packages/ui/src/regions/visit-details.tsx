@@ -1,19 +1,19 @@
 import type { RegionDays, Visit } from '@milestones/core/regions/regions';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Row } from '../components/row';
 import { Section } from '../components/section';
 import { Stack } from '../components/stack';
 import { Text } from '../components/text';
-import { MiniMap } from '../map/mini-map';
 import { useNav } from '../navigation/routes';
 import { SpotPhoto } from '../photos/spot-photo';
 import { SOURCES } from '../records/sources';
-import { useApp } from '../state/app';
 import { useFormat } from '../state/format';
 import { useLayout } from '../state/layout';
+import { usePlace } from '../state/place';
 import { createStyles } from '../theme/theme';
 import { DAYS_NOTE } from './levels';
+import { PICTURE, RegionPicture } from './region-picture';
 
 function DaysByYear({ total, years }: RegionDays): ReactElement {
   const styles = useStyles();
@@ -54,14 +54,14 @@ export function VisitDetails({
   const styles = useStyles();
   const format = useFormat();
   const navigation = useNav();
-  const place = format.place(spot, useApp().atlas.regions);
+  const place = usePlace(spot);
   return (
     <>
       <Section title="First visit">
         <SpotPhoto
           fixId={spot.fixId}
-          style={styles.picture}
-          fallback={<MiniMap position={spot} style={StyleSheet.absoluteFill} />}
+          style={PICTURE}
+          fallback={<RegionPicture region={region} spot={spot} />}
         />
         <Row
           title={region.level === 'continent' ? place.line : place.title}
@@ -77,7 +77,6 @@ export function VisitDetails({
 }
 
 const useStyles = createStyles((colors) => ({
-  picture: { aspectRatio: 2.2 },
   bar: { height: 8, minWidth: 2, backgroundColor: colors.map.visited },
   figures: { fontVariant: ['tabular-nums'], textAlign: 'right' },
 }));

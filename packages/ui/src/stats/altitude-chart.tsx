@@ -73,7 +73,7 @@ function Peaks({ peaks, range, now }: PeaksProps): ReactElement {
         onOpen={open}
       />
       <Text variant="caption" tone="muted">
-        Each bar is the highest point of one day.
+        The highest point of each day that has an altitude.
       </Text>
     </>
   );

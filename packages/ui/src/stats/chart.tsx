@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Circle, G, Path, Svg, Text } from 'react-native-svg';
 import { Measured } from '../map/measured';
@@ -22,8 +22,7 @@ export interface ChartProps {
 }
 
 const FONT_SIZE = 11;
-/** A browser would otherwise set a drawing's text in its serif face. */
-const fontFamily = Platform.select({ web: 'system-ui, sans-serif' });
+
 const ON_MARK = 22;
 
 const styles = StyleSheet.create({ chart: { height: 150 }, untouched: { pointerEvents: 'none' } });
@@ -87,7 +86,7 @@ function SizedChart({
               d={`M${box.left},${box.bottom}H${box.right}${timeTicks.map(({ x }) => `M${x},${box.bottom}v4`).join('')}`}
               stroke={colors.outline}
             />
-            <G fill={colors.muted} fontSize={fontSize} fontFamily={fontFamily}>
+            <G fill={colors.muted} fontSize={fontSize} fontFamily="System">
               {valueTicks.map(({ value, y }) => (
                 <Text
                   key={value}

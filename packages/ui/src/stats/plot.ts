@@ -1,7 +1,7 @@
 import { DAY_MS } from '@milestones/core/time/local-time';
 import { scaleLinear, scaleUtc } from 'd3-scale';
 import { area, curveStepAfter, line } from 'd3-shape';
-import type { Box } from '../map/vector/camera';
+import { clamp, type Box } from '../map/vector/camera';
 
 /** `value` is in the units that the axis shows. */
 export interface Sample {
@@ -46,6 +46,7 @@ export interface Plot {
 
 const LEAST_TIME_SPAN = 8 * DAY_MS;
 const DOT_GAP = 9;
+const BAR_PITCH = 3;
 /** With more steps than this, dots all the way up each rise would only blur it. */
 const FEW_STEPS = 24;
 
@@ -69,7 +70,11 @@ function valueDomain({
   return [Math.max(limits[0], fromZero && low < 0 ? low - spare : from), Math.min(limits[1], to)];
 }
 
-export const valueTicksOf = (series: Series): number[] => scaleLinear(valueDomain(series), [0, 1]).ticks(4);
+export function valueTicksOf(series: Series): number[] {
+  const scale = scaleLinear(valueDomain(series), [0, 1]);
+  const ticks = scale.ticks(4);
+  return ticks.length > 6 ? scale.ticks(3) : ticks;
+}
 
 function timeDomain({ samples, from = Infinity, to }: Series): [number, number] {
   const end = Math.max(to, samples[samples.length - 1].time);
@@ -101,11 +106,13 @@ function spaced(marks: readonly Mark[]): Mark[] {
 export function plot(series: Series, box: Box, timeLabelWidth: number): Plot {
   const time = scaleUtc(timeDomain(series), [box.left, box.right]);
   const value = scaleLinear(valueDomain(series), [box.bottom, box.top]);
-  const all = series.samples.map((sample, index) => ({
-    index,
-    x: time(sample.time),
-    y: value(sample.value),
-  }));
+  const dayWidth = time(DAY_MS) - time(0);
+  // Bars thinner than this would shimmer, so several days share one.
+  const pitch = series.shape === 'bars' && dayWidth < BAR_PITCH ? BAR_PITCH : 0;
+  const all = series.samples.map((sample, index) => {
+    const x = time(sample.time);
+    return { index, x: pitch ? x + ((box.right - x) % pitch) : x, y: value(sample.value) };
+  });
 
   const room = Math.max(1, Math.floor((box.right - box.left) / timeLabelWidth));
   const times = time.ticks(Math.min(room, 8));
@@ -119,7 +126,7 @@ export function plot(series: Series, box: Box, timeLabelWidth: number): Plot {
     .filter(({ x }, index, ticks) => !ticks[index + 1] || ticks[index + 1].x - x > timeLabelWidth * 0.75);
   const frame = {
     at: (index: number): Mark => all[index],
-    barWidth: Math.min(12, Math.max(1, (time(DAY_MS) - time(0)) * 0.7)),
+    barWidth: clamp(dayWidth * 0.7, 2, 12),
     valueTicks: valueTicksOf(series).map((tick) => ({ value: tick, y: value(tick) })),
     timeTicks,
   };

@@ -3,11 +3,10 @@ import { countRegions } from '@milestones/core/regions/regions';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../components/button';
 import { EmptyState } from '../components/empty-state';
+import { FirstSteps } from '../components/first-steps';
 import { Loaded } from '../components/loaded';
 import { Screen } from '../components/screen';
-import { useNav } from '../navigation/routes';
 import { useRead } from '../state/read';
 import { SPACE } from '../theme/metrics';
 import { AltitudeChart } from './altitude-chart';
@@ -23,7 +22,6 @@ function Afterwards({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function StatsScreen(): ReactElement {
-  const navigation = useNav();
   const read = useRead(['stats'], async ({ records, regions, ports }) => {
     const [current, visits, kinds] = await Promise.all([
       records.current(),
@@ -43,12 +41,7 @@ export function StatsScreen(): ReactElement {
         {({ now, current, firsts, kinds }) =>
           kinds.length === 0 ? (
             <EmptyState icon={ChartLine} title="Travel or import photos to see charts">
-              <Button label="Import from photos" onPress={() => navigation.navigate('ImportPhotos')} />
-              <Button
-                label="Add a place"
-                variant="secondary"
-                onPress={() => navigation.navigate('AddPlace')}
-              />
+              <FirstSteps />
             </EmptyState>
           ) : (
             <View style={styles.cards}>

@@ -15,6 +15,8 @@ export interface Colors {
   rule: string;
   /** The outline of a control, which unlike a rule has to be seen. */
   outline: string;
+  /** The graduated border, which at night would glare in `ink`. */
+  neatline: string;
   accent: string;
   accentWash: string;
   danger: string;
@@ -37,6 +39,8 @@ export interface Colors {
     river: string;
     graticule: string;
     visited: string;
+    /** Borders between visited regions. */
+    visitedBorder: string;
     /** Visited, but not in the period that the map is about. */
     earlier: string;
     selected: string;
@@ -55,6 +59,7 @@ export const COLORS: Readonly<Record<Scheme, Colors>> = {
     inverse: '#FFFFFF',
     rule: '#CFDBE1',
     outline: '#788C98',
+    neatline: '#10232F',
     accent: '#A3166A',
     accentWash: '#FBEAF3',
     danger: '#B42318',
@@ -81,8 +86,9 @@ export const COLORS: Readonly<Record<Scheme, Colors>> = {
       border: '#B3A57C',
       river: '#8FC1DA',
       graticule: '#B9D3DF',
-      visited: '#CB5C9B',
-      earlier: '#EBBDBF',
+      visited: '#E486B4',
+      visitedBorder: '#A8417B',
+      earlier: '#F2CBC4',
       selected: '#10232F',
       route: '#A3166A',
       label: '#33464F',
@@ -97,6 +103,7 @@ export const COLORS: Readonly<Record<Scheme, Colors>> = {
     inverse: '#07131C',
     rule: '#263E4D',
     outline: '#62798A',
+    neatline: '#7F97A5',
     accent: '#F58AC6',
     accentWash: '#351A30',
     danger: '#FF9C8F',
@@ -123,8 +130,9 @@ export const COLORS: Readonly<Record<Scheme, Colors>> = {
       border: '#6A6A55',
       river: '#35617D',
       graticule: '#1B3546',
-      visited: '#C4609A',
-      earlier: '#6B4857',
+      visited: '#A8487F',
+      visitedBorder: '#E791C0',
+      earlier: '#5E4149',
       selected: '#E9F0F2',
       route: '#F58AC6',
       label: '#D3DCDC',

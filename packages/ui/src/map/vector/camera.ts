@@ -84,7 +84,7 @@ function confineAxis(offset: number, from: number, to: number, length: number): 
   return to - from <= length ? (length - from - to) / 2 : clamp(offset, length - to, -from);
 }
 
-function confine({ scale, x, y }: Camera, { extent, size }: Limits): Camera {
+export function confine({ scale, x, y }: Camera, { extent, size }: Pick<Limits, 'extent' | 'size'>): Camera {
   return {
     scale,
     x: confineAxis(x, extent.left * scale, extent.right * scale, size.width),

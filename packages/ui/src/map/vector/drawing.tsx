@@ -21,8 +21,8 @@ interface Props {
   plain?: boolean;
   /** How much of the viewport, on every side, is out of sight. */
   margin?: number;
-  /** Where the buttons lie, which lettering avoids. */
-  covered?: Box;
+  /** Where the controls lie, which lettering avoids. */
+  covered?: Box[];
   /** Keeps pins at their size while the drawing is stretched. */
   pinScale?: Animated.AnimatedDivision<number>;
 }
@@ -43,7 +43,10 @@ const styles = StyleSheet.create({
 export const Drawing = memo(function Drawing(props: Props): ReactElement {
   const { scene, viewport, plain, margin = 0, covered, pinScale = 1 } = props;
   const level = scene.level ?? 'country';
-  const geography = useGeography(level, plain ? Infinity : 1 / viewport.camera.scale);
+  const geography = useGeography(
+    scene.frame.projection === 'usa' ? 'states alone' : level,
+    plain ? Infinity : 1 / viewport.camera.scale,
+  );
   const ground = useMemo(() => drawGround(viewport, geography), [viewport, geography]);
 
   const inView = (scene.pins ?? []).flatMap((pin) => {

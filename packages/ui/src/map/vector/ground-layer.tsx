@@ -15,9 +15,11 @@ export function GroundLayer({ ground, viewport, fills, selected }: Props): React
   const { map } = useColors();
   // Lines that suit a close view would clog a small map of the world.
   const weight = clamp(1.4 + 0.38 * Math.log10(viewport.camera.scale), 0.6, 1.3);
+  // A fill that stands out from afar would, close to, drown the rivers and names on it.
+  const fillOpacity = clamp(1.6 - 0.85 * weight, 0.5, 1);
   const outlined = ground.regions.find(({ code }) => code === selected);
   return (
-    <G fill="none" fillRule="evenodd" strokeLinejoin="round">
+    <G fill="none" strokeLinejoin="round">
       {ground.horizon ? (
         <Path d={ground.horizon} fill={map.sea} />
       ) : (
@@ -26,16 +28,32 @@ export function GroundLayer({ ground, viewport, fills, selected }: Props): React
       <Path d={ground.shallows} stroke={map.shallows} strokeWidth={7 * weight} />
       {/* The land covers this stroke everywhere but on the seaward side of a coast. */}
       <Path d={ground.land} stroke={map.coast} strokeWidth={1.5 * weight} strokeLinejoin="bevel" />
-      <G strokeWidth={0.7 * weight} strokeLinejoin="bevel">
+      <G strokeWidth={0.75 * weight * Math.min(1, weight * 1.2)} strokeLinejoin="bevel">
         <Path testID="land" d={ground.land} fill={map.land} stroke={map.border} />
         {ground.regions.map(
           ({ code, path }) =>
             fills?.has(code) && (
-              <Path key={code} testID={`filled-${code}`} d={path} fill={fills.get(code)} stroke={map.land} />
+              <Path
+                key={code}
+                testID={`filled-${code}`}
+                d={path}
+                fill={fills.get(code)}
+                fillOpacity={fillOpacity}
+                stroke={map.visitedBorder}
+              />
+            ),
+        )}
+        {ground.regions.map(
+          ({ code, path, seamed }) =>
+            seamed && (
+              <G key={code}>
+                <Path d={path} fill={map.land} />
+                {fills?.has(code) && <Path d={path} fill={fills.get(code)} fillOpacity={fillOpacity} />}
+              </G>
             ),
         )}
         <Path d={ground.rivers} stroke={map.river} strokeWidth={0.8 * weight} />
-        <Path d={ground.stateLines} stroke={map.border} strokeWidth={0.5 * weight} />
+        <Path d={ground.stateLines} stroke={map.label} strokeOpacity={0.3} strokeWidth={0.6 * weight} />
         <Path d={ground.lakes} fill={map.shallows} stroke={map.river} strokeWidth={0.4 * weight} />
       </G>
       <Path d={ground.graticule} stroke={map.coast} strokeOpacity={0.22} strokeWidth={0.5} />

@@ -4,7 +4,7 @@ import { geoGraticule } from 'd3-geo';
 import type { MultiLineString, MultiPolygon } from 'geojson';
 import { degreesWide, touches } from '../bounds';
 import { partsOf } from './parts';
-import type { Outline } from './plane';
+import { worldPlane, type Outline } from './plane';
 import { trace } from './trace';
 import { visibleBounds, type Viewport } from './viewport';
 
@@ -18,7 +18,8 @@ export interface Ground {
   /** Empty where the sea fills the view. */
   horizon: string;
   graticule: string;
-  regions: { code: string; path: string; outlines: Outline[] }[];
+  /** A `seamed` one is cut at ±180° in the middle of the map, and wants filling again to hide the cut. */
+  regions: { code: string; path: string; outlines: Outline[]; seamed: boolean }[];
   land: string;
   /** The land in fewer points, for the wide stroke that lies under it. */
   shallows: string;
@@ -60,11 +61,17 @@ export function drawGround(viewport: Viewport, { shapes, scenery }: Geography): 
       ? trace(outlinesOf(scenery[name]), camera, size, { closed: false, detail: 1.2 })
       : '';
 
+  const seamShows = plane !== worldPlane() && view.west + degreesWide(view) >= 180;
   const regions = shapes
     .filter((shape) => touches(view, shape.bounds))
     .map((shape) => {
       const outlines = outlinesOf(shape.geometry);
-      return { code: shape.code, outlines, path: area(outlines) };
+      return {
+        code: shape.code,
+        outlines,
+        path: area(outlines),
+        seamed: seamShows && shape.bounds.east === 180,
+      };
     })
     .filter(({ path }) => path);
 

@@ -1,13 +1,15 @@
-import type { Place, RegionLevel } from '@milestones/atlas/atlas';
+import type { Place, Region, RegionLevel } from '@milestones/atlas/atlas';
 import type { ReactElement } from 'react';
 import { Circle, G, Text, type TextProps } from 'react-native-svg';
 import { useApp } from '../../state/app';
 import { useRead } from '../../state/read';
 import { useColors } from '../../theme/theme';
 import { FONTS } from '../../theme/type';
-import { toScreen, type Box } from './camera';
+import { overlap, toScreen, visibleBox, type Box } from './camera';
+import { clearingsOf } from './clearings';
 import type { Ground } from './ground';
-import { clearingOf, LETTERING, placeLabels, widthOf, type LabelRole, type Name } from './labels';
+import { LETTERING, placeLabels, widthOf, type LabelRole, type Name } from './labels';
+import type { Outline } from './plane';
 import { pointOf, visibleBounds, withMargin, type Viewport } from './viewport';
 
 interface Props {
@@ -27,7 +29,7 @@ const FACES: Record<LabelRole, TextProps> = {
 };
 
 /** Kilometres to the point below which each is named. */
-const NAMED_BELOW = { towns: 7, regions: 30 };
+const NAMED_BELOW = { towns: 5, regions: 36, statesInFull: 5 };
 /** Square points of map to each town that is asked for. Many turn out to be suburbs, and get no label. */
 const AREA_PER_TOWN = 2500;
 
@@ -46,28 +48,39 @@ function useTowns(viewport: Viewport, enabled: boolean): Place[] {
   return (enabled && data) || [];
 }
 
+/** Nothing where the name would not fit on the region's own land. */
+function nameOf(region: Region, outlines: readonly Outline[], seen: Viewport, margin: number): Name[] {
+  const { scale } = seen.camera;
+  const view = visibleBox(seen.camera, seen.size);
+  const shorten = region.level === 'us_state' && 1 / scale > NAMED_BELOW.statesInFull;
+  const name = { role: 'region', text: shorten ? region.code.slice(-2) : region.name.toUpperCase() } as const;
+  const needed = (widthOf(name) - 4) / scale;
+  const [point, ...elsewhere] = outlines
+    .filter((ring) => ring.right - ring.left > needed && overlap(ring, view))
+    .sort((a, b) => b.points.length - a.points.length)
+    .flatMap((ring) => clearingsOf(ring, view, (LETTERING.region.fontSize * 0.8) / scale))
+    .filter(({ width }) => width > needed)
+    .map(({ middle }) => toScreen(withMargin(seen, margin).camera, middle));
+  return point ? [{ ...name, point, elsewhere }] : [];
+}
+
 export function LabelsLayer({ viewport, margin, ground, level, captions, obstacles }: Props): ReactElement {
   const { regions } = useApp().atlas;
   const colors = useColors();
   const { camera, size } = viewport;
-  const towns = useTowns(
-    withMargin(viewport, -margin),
-    level === 'country' && 1 / camera.scale < NAMED_BELOW.towns,
-  );
+  const seen = withMargin(viewport, -margin);
+  const towns = useTowns(seen, 1 / camera.scale < NAMED_BELOW.towns);
 
   const townNames = towns.flatMap((town): Name[] => {
     const point = pointOf(viewport, town);
     return point ? [{ role: 'town', text: town.name, point }] : [];
   });
-  const regionNames = (1 / camera.scale < NAMED_BELOW.regions ? ground.regions : []).flatMap(
-    ({ code, outlines }): Name[] => {
-      const name = { role: 'region', text: regions.get(level, code).name.toUpperCase() } as const;
-      const areaOf = (box: Box): number => (box.right - box.left) * (box.bottom - box.top);
-      const mainland = outlines.reduce((a, b) => (areaOf(b) > areaOf(a) ? b : a));
-      const { middle, width } = clearingOf(mainland);
-      return width * camera.scale > widthOf(name) ? [{ ...name, point: toScreen(camera, middle) }] : [];
-    },
-  );
+  const outlinesOf = new Map(ground.regions.map(({ code, outlines }) => [code, outlines]));
+  const named = [...regions.list(level), ...(level === 'us_state' ? regions.list('country') : [])];
+  const regionNames = (1 / camera.scale < NAMED_BELOW.regions ? named : []).flatMap((region) => {
+    const outlines = outlinesOf.get(region.code);
+    return outlines ? nameOf(region, outlines, seen, margin) : [];
+  });
 
   const edge = margin + 4;
   const frame = { left: edge, top: edge, right: size.width - edge, bottom: size.height - edge };
@@ -80,16 +93,19 @@ export function LabelsLayer({ viewport, margin, ground, level, captions, obstacl
         return (
           <G key={index} fill={role === 'caption' ? colors.ink : colors.map.label}>
             {role === 'town' && <Circle cx={point[0]} cy={point[1]} r={1.8} />}
-            <Text
-              {...setting}
-              fill="none"
-              stroke={colors.map.land}
-              strokeOpacity={0.75}
-              strokeWidth={2.5}
-              strokeLinejoin="round"
-            >
-              {text}
-            </Text>
+            {/* A region's name lies on open land, but the others may cross a coast. */}
+            {role !== 'region' && (
+              <Text
+                {...setting}
+                fill="none"
+                stroke={colors.surface}
+                strokeOpacity={0.55}
+                strokeWidth={2.5}
+                strokeLinejoin="round"
+              >
+                {text}
+              </Text>
+            )}
             <Text {...setting} testID={`${role}-label`}>
               {text}
             </Text>

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { boxAround, overlap, squareAt } from './camera';
-import { boxOf, clearingOf, placeLabels } from './labels';
+import { clearingsOf } from './clearings';
+import { boxOf, placeLabels } from './labels';
 
 const frame = { left: 0, top: 0, right: 360, bottom: 260 };
 
@@ -25,11 +26,12 @@ test('no label covers another, or the pin', () => {
   );
 });
 
-test('a country shaped like a horseshoe is named on its own land', () => {
+test('a country shaped like a horseshoe is named on its own land, and in view', () => {
   const points = [0, 0, 30, 0, 30, 90, 90, 90, 90, 0, 100, 0, 100, 100, 0, 100];
   const box = boxAround([
     [0, 0],
     [100, 100],
   ]);
-  expect(clearingOf({ points, ...box })).toEqual({ middle: [15, 50], width: 30 });
+  expect(clearingsOf({ points, ...box }, frame, 8)[0]).toMatchObject({ middle: [15, 50], width: 30 });
+  expect(clearingsOf({ points, ...box }, { ...frame, left: 50, bottom: 40 }, 8)[0].middle).toEqual([95, 20]);
 });

@@ -1,31 +1,34 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
+import { useColors } from '../../theme/theme';
 import { lonLat } from '../bounds';
 import { ringAround } from '../lines';
 import { dotShows, type MapScene } from '../scene';
 import { clamp } from './camera';
 import { pointOf, type Viewport } from './viewport';
 
-/** What a scene lays over the ground: its tint, lines and dots. */
+/** What a scene lays over the ground: its reach, lines and dots. */
 export function MarksLayer({ scene, viewport }: { scene: MapScene; viewport: Viewport }): ReactElement {
-  const { tint, lines, dots } = scene;
+  const colors = useColors();
+  const { lines, dots } = scene;
   const { plane, camera, size } = viewport;
   const curve = plane.curves(camera, size);
+  const reach = scene.reach && curve({ type: 'Polygon', coordinates: [ringAround(scene.reach).map(lonLat)] });
   // On the whole world, dots at full size would cover the Caribbean.
   const dotScale = clamp(1.5 + 0.5 * Math.log10(camera.scale), 0.5, 1);
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-      {tint && (
-        <Path
-          testID="tint"
-          d={curve({ type: 'Polygon', coordinates: [ringAround(tint.bounds).map(lonLat)] })}
-          fill={tint.color}
-          fillOpacity={0.07}
-          stroke={tint.color}
-          strokeOpacity={0.7}
-          strokeWidth={1}
-        />
-      )}
+      {reach ? (
+        <>
+          <Path
+            d={`M0,0H${size.width}V${size.height}H0Z${reach}`}
+            fill={colors.surface}
+            fillOpacity={0.5}
+            fillRule="evenodd"
+          />
+          <Path testID="reach" d={reach} stroke={colors.accent} strokeWidth={1.25} />
+        </>
+      ) : null}
       {lines?.map(({ id, points, color, width, dashed }) => (
         <Path
           key={id}

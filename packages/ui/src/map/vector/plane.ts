@@ -1,4 +1,5 @@
-import { EARTH_RADIUS_KM, type Position } from '@milestones/atlas/distance';
+import type { Bounds } from '@milestones/atlas/atlas';
+import { distanceKm, EARTH_RADIUS_KM, KM_PER_DEGREE, type Position } from '@milestones/atlas/distance';
 import {
   geoAlbersUsa,
   geoNaturalEarth1,
@@ -8,7 +9,7 @@ import {
   type GeoPermissibleObjects,
   type GeoProjection,
 } from 'd3-geo';
-import { lonLat } from '../bounds';
+import { lonLat, touches } from '../bounds';
 import type { Box, Camera, Point, Size } from './camera';
 import type { Part } from './parts';
 
@@ -60,9 +61,13 @@ function flatten(object: GeoPermissibleObjects, projection: GeoProjection): Outl
   return outlines;
 }
 
-function createPlane(create: () => GeoProjection, extent: Box): Plane {
+/** `isClear` says of a shape's bounds that it cannot reach the edge of the plane. */
+function createPlane(create: () => GeoProjection, extent: Box, isClear?: (bounds: Bounds) => boolean): Plane {
   // Shapes have points enough of their own, so resampling them would only cost time.
-  const projection = create().scale(EARTH_RADIUS_KM).translate([0, 0]).precision(0);
+  const flat = (): GeoProjection => create().scale(EARTH_RADIUS_KM).translate([0, 0]).precision(0);
+  const projection = flat();
+  // Looking for where to cut a shape takes longer than projecting it.
+  const uncut = isClear ? flat().preclip((stream) => stream) : projection;
   const projected = new WeakMap<Part, Outline[]>();
 
   function project(position: Position): Point | null {
@@ -81,7 +86,10 @@ function createPlane(create: () => GeoProjection, extent: Box): Plane {
     },
     outlines(part) {
       let outlines = projected.get(part);
-      if (!outlines) projected.set(part, (outlines = flatten(part.geometry, projection)));
+      if (!outlines) {
+        outlines = flatten(part.geometry, isClear?.(part.bounds) ? uncut : projection);
+        projected.set(part, outlines);
+      }
       return outlines;
     },
     curves({ scale, x, y }, { width, height }) {
@@ -121,22 +129,29 @@ const radii = (left: number, top: number, right: number, bottom: number): Box =>
 /** The whole world in the Natural Earth projection. */
 export function worldPlane(middleLon = 0): Plane {
   const lon = Math.round(middleLon);
+  const edge = lon > 0 ? lon - 180 : lon + 180;
+  const isClear = (bounds: Bounds): boolean =>
+    lon === 0 || !touches({ south: -90, west: edge, north: 90, east: edge }, bounds);
   return kept(`world ${lon}`, () =>
-    createPlane(() => geoNaturalEarth1().rotate([-lon, 0]), radii(-2.736, -1.423, 2.736, 1.423)),
+    createPlane(() => geoNaturalEarth1().rotate([-lon, 0]), radii(-2.736, -1.423, 2.736, 1.423), isClear),
   );
 }
 
 /** The Earth seen from above a place: true shapes there, at a pole or on the antimeridian as anywhere. */
 export function globePlane(centre: Position): Plane {
   const [lon, lat] = lonLat(centre).map(Math.round);
+  const isClear = ({ south, west, north, east }: Bounds): boolean =>
+    [south, north].every((y) =>
+      [west, (west + east) / 2, east].every((x) => distanceKm(lat, lon, y, x) < 85 * KM_PER_DEGREE),
+    ) && east - west <= 180;
   return kept(`globe ${lon} ${lat}`, () =>
-    createPlane(() => geoOrthographic().rotate([-lon, -lat]), radii(-1, -1, 1, 1)),
+    createPlane(() => geoOrthographic().rotate([-lon, -lat]), radii(-1, -1, 1, 1), isClear),
   );
 }
 
-/** The United States with Alaska and Hawaii as insets, across which no curve could run. */
+/** The United States with Alaska and Hawaii as insets, across which no curve could run. Florida is kept clear of the zoom buttons. */
 export const usaPlane = (): Plane =>
   kept('usa', () => ({
-    ...createPlane(geoAlbersUsa, radii(-0.385, -0.226, 0.362, 0.233)),
+    ...createPlane(geoAlbersUsa, radii(-0.385, -0.226, 0.362, 0.285)),
     curves: () => () => '',
   }));

@@ -1,27 +1,38 @@
-import type { RegionLevel } from '@milestones/atlas/atlas';
+import type { Detail, RegionLevel, Shapes } from '@milestones/atlas/atlas';
 import { useDeferredValue } from 'react';
 import { useRead } from '../../state/read';
 import type { Geography } from './ground';
 
 /** Closer than this many kilometres to the point, the corners of the coarse shapes show. */
-const FINE_BELOW = 5;
+const FINE_BELOW = 6.5;
 const NOT_YET: Geography = { shapes: [], scenery: null };
 
-function useDetail(level: RegionLevel, detail: 'coarse' | 'fine', enabled: boolean): Geography | undefined {
-  const { data } = useRead(
-    ['geography', level, detail],
-    async ({ shapes }) => ({
-      shapes: await shapes.load(level, detail),
-      scenery: level === 'country' ? await shapes.scenery(detail) : null,
-    }),
-    { follows: 'nothing', enabled },
-  );
+/** With Alaska and Hawaii moved into insets, the states can have no neighbours or rivers around them. */
+type Sheet = RegionLevel | 'states alone';
+
+async function load(shapes: Shapes, sheet: Sheet, detail: Detail): Promise<Geography> {
+  if (sheet === 'states alone') return { shapes: await shapes.load('us_state', detail), scenery: null };
+  if (sheet === 'continent') return { shapes: await shapes.load(sheet, detail), scenery: null };
+  const countries = await shapes.load('country', detail);
+  const scenery = await shapes.scenery(detail);
+  if (sheet === 'country') return { shapes: countries, scenery };
+  return {
+    shapes: [...countries.filter(({ code }) => code !== 'US'), ...(await shapes.load(sheet, detail))],
+    scenery,
+  };
+}
+
+function useDetail(sheet: Sheet, detail: Detail, enabled: boolean): Geography | undefined {
+  const { data } = useRead(['geography', sheet, detail], (app) => load(app.shapes, sheet, detail), {
+    follows: 'nothing',
+    enabled,
+  });
   return enabled ? data : undefined;
 }
 
 /** A map first appears with the coarse shapes, so that the fine ones never hold up the screen around it. */
-export function useGeography(level: RegionLevel, kmPerPoint: number): Geography {
+export function useGeography(sheet: Sheet, kmPerPoint: number): Geography {
   const close = useDeferredValue(kmPerPoint < FINE_BELOW, false);
-  const coarse = useDetail(level, 'coarse', true);
-  return useDetail(level, 'fine', close) ?? coarse ?? NOT_YET;
+  const coarse = useDetail(sheet, 'coarse', true);
+  return useDetail(sheet, 'fine', close) ?? coarse ?? NOT_YET;
 }

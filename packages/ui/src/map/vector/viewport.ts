@@ -5,6 +5,7 @@ import { boundsAround, centreOf, degreesWide, lonLat, WHOLE_EARTH, widen } from 
 import type { MapFrame } from '../scene';
 import {
   boxAround,
+  confine,
   cornersOf,
   fit,
   toPlane,
@@ -44,14 +45,21 @@ function planeFor({ projection, points }: MapFrame): Plane {
   return centre ? globePlane(centre) : worldPlane(middle.lon);
 }
 
-/** Where a map of this size opens, with `room` around the points of its frame. */
-export function openingViewport(frame: MapFrame, size: Size, room = PIN_ROOM): Viewport {
+/** Where a map of this size opens. */
+export function openingViewport(frame: MapFrame, size: Size): Viewport {
+  const { spanKm = 0, room = PIN_ROOM } = frame;
   const plane = planeFor(frame);
   const points = frame.points.map(plane.project).filter((point) => point !== null);
-  const closest = Math.min(MAX_SCALE, Math.min(size.width, size.height) / (frame.spanKm ?? 0));
-  const camera =
-    points.length > 0 ? fit(boxAround(points), size, room, closest) : fit(plane.extent, size, EDGE_ROOM);
-  return { plane, camera, size };
+  const whole = fit(plane.extent, size, Math.min(room, EDGE_ROOM));
+  if (points.length === 0) return { plane, camera: whole, size };
+
+  const closest = Math.min(MAX_SCALE, Math.min(size.width, size.height) / spanKm);
+  const centred = fit(boxAround(points), size, room, closest);
+  // Rather than show blank paper beside the Earth, give up some of the room around the points.
+  const filled = centred.scale < whole.scale ? whole : confine(centred, { extent: plane.extent, size });
+  const seen = boxAround(points.map((point) => toScreen(filled, point)));
+  const spare = Math.min(seen.left, seen.top, size.width - seen.right, size.height - seen.bottom);
+  return { plane, camera: spare >= room * 0.4 ? filled : centred, size };
 }
 
 /** From the whole plane to the closest useful view, and always including the opening one. */
