@@ -21,7 +21,11 @@ const onPhone = (platform) => ({
     '\\.(bin|db)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     '\\.m?[jt]sx?$': [
       'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      {
+        presets: ['babel-preset-expo'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
     ],
   },
   transformIgnorePatterns: compiling([...esModules, ...nativeModules]),

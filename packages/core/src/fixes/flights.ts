@@ -81,7 +81,9 @@ function isLingering(track: Track, order: Int32Array, at: number, step: Step): b
   const other = steadyNeighbour(track, order, at, step);
   if (other < 0) return false;
   const [a, b] = [order[at], order[other]];
-  return kmBetween(track, a, b) < LINGERING_KM && kmhBetween(track, a, b) < TAKEOFF_KMH;
+  // The last fix of an approach is near the gate too, but well above it.
+  const level = !(track.altitudeM[a] - track.altitudeM[b] > ABOVE_THE_RUNWAY_M);
+  return level && kmBetween(track, a, b) < LINGERING_KM && kmhBetween(track, a, b) < TAKEOFF_KMH;
 }
 
 /** Whether a fix within a flight is its departure, its arrival or a layover. */

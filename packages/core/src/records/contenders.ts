@@ -9,11 +9,12 @@ import type { Stay } from './stay';
 /**
  * For each kind, the stored fixes that could hold a record whatever is added around them, in order. A fix can only
  * beat a record that every earlier fix has left standing, so `judge` over these and some new fixes gives the same
- * events as over all of them.
+ * events as over all of them. `without` names fixes that are about to be measured anew.
  */
 export async function readContenders(
   scope: Scope,
   stays: readonly Stay[],
+  without: ReadonlySet<string>,
 ): Promise<Record<Kind, CountedFix[]>> {
   const contenders = byKind((): CountedFix[] => []);
   const reached = byKind(() => -Infinity);
@@ -27,7 +28,8 @@ export async function readContenders(
         for (const fix of page) {
           const value = KINDS[kind].value(fix.lat, fix.lon, fix.altitudeM, scope.home);
           const reach = value - KINDS[kind].threshold(fix.thresholds);
-          if (!(reach > reached[kind]) || isDismissed(stays, kind, fix, value)) continue;
+          if (!(reach > reached[kind]) || without.has(fix.id) || isDismissed(stays, kind, fix, value))
+            continue;
           reached[kind] = reach;
           contenders[kind].push(fix);
         }

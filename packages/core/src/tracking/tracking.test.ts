@@ -144,6 +144,12 @@ describe('flights', () => {
     }
   });
 
+  test('with altitudes but no speeds, the last fix of the approach is no Highest', async () => {
+    const { deliver, values } = await open(HEL);
+    await deliver(at(HEL, T), ...flight(HEL, NRT, T, MINUTE_MS).map((fix) => ({ ...fix, speedMps: null })));
+    expect(await values('highest')).toEqual([30]);
+  });
+
   test('an airport flown over does not count', async () => {
     const { deliver, countries } = await open(HEL);
     const cruise = () => ({ kmh: 900, altitudeM: 11_000 });
