@@ -2,6 +2,7 @@ import { parseAltitude } from '@milestones/core/text/parse-number';
 import { UNITS } from '@milestones/core/text/units';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import type { FieldError } from '../state/action';
 import { inField } from '../state/failure';
 import { useSettings } from '../state/settings';
 import { Field } from './field';
@@ -28,10 +29,9 @@ export function useAltitudeInput(firstM: number | null): AltitudeInput {
   return { text, setText, changed, read };
 }
 
-interface Props {
+interface Props extends FieldError {
   input: AltitudeInput;
   hint: string;
-  error?: string;
 }
 
 export function AltitudeField({ input, ...messages }: Props): ReactElement {

@@ -3,17 +3,17 @@ import { parseDate } from '@milestones/core/text/parse-date';
 import type { LocalDate } from '@milestones/core/time/local-time';
 import { today } from '@milestones/core/time/zones';
 import { useState, type ReactElement } from 'react';
+import type { FieldError } from '../state/action';
 import { useApp } from '../state/app';
 import { explainFailure } from '../state/failure';
 import { useFormat } from '../state/format';
 import { Field } from './field';
 
-interface Props {
+interface Props extends FieldError {
   label: string;
   /** Null while the text is blank or is no date. */
   value: LocalDate | null;
   onChange: (date: LocalDate | null) => void;
-  error?: string | null;
 }
 
 export function requireDate(date: LocalDate | null, field: string): LocalDate {
@@ -22,7 +22,7 @@ export function requireDate(date: LocalDate | null, field: string): LocalDate {
 }
 
 /** Takes a date in any usual spelling, and says back how it read it. */
-export function DateField({ label, value, onChange, error }: Props): ReactElement {
+export function DateField({ label, value, onChange, error, onEdit }: Props): ReactElement {
   const format = useFormat();
   const now = today(useApp().ports.clock);
   const [typed, setTyped] = useState<{ text: string; date: LocalDate | null; problem?: string }>();
@@ -48,6 +48,7 @@ export function DateField({ label, value, onChange, error }: Props): ReactElemen
       label={label}
       value={text}
       onChangeText={type}
+      onEdit={onEdit}
       onFocus={() => setTyping(true)}
       onBlur={() => setTyping(false)}
       selectTextOnFocus
@@ -55,7 +56,7 @@ export function DateField({ label, value, onChange, error }: Props): ReactElemen
       autoComplete="off"
       keyboardType="numbers-and-punctuation"
       maxLength={60}
-      hint={value && text !== written ? `Read as ${written}` : 'Day, month and year'}
+      hint={value && text !== written ? `Read as ${written}` : 'In words or numbers'}
       error={typing && !error ? null : (current?.problem ?? error)}
     />
   );

@@ -1,16 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import type { FieldError } from '../state/action';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { createStyles, useColors } from '../theme/theme';
 import { TYPE } from '../theme/type';
 import { Text } from './text';
 
-interface Props extends Omit<TextInputProps, 'style'> {
+interface Props extends Omit<TextInputProps, 'style'>, FieldError {
   label: string;
   /** Shown underneath while there is no error. */
   hint?: string;
-  error?: string | null;
   unit?: string;
   icon?: LucideIcon;
   /** An icon button at the end of the box. */
@@ -19,7 +19,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 }
 
 export function Field(props: Props): ReactElement {
-  const { label, hint, error, unit, icon: Icon, trailing, onFocus, onBlur, ...input } = props;
+  const { label, hint, error, unit, icon: Icon, trailing, onEdit, onFocus, onBlur, ...input } = props;
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
@@ -37,6 +37,7 @@ export function Field(props: Props): ReactElement {
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           style={[styles.input, input.multiline && styles.multiline]}
+          onChange={onEdit}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -9,7 +9,7 @@ const styles = StyleSheet.create({
 /** The graduated border of a sea chart. `blocks` counts the filled ones. */
 export function Neatline({ color, blocks = 8 }: { color?: string; blocks?: number }): ReactElement {
   const colors = useColors();
-  const ink = color ?? colors.ink;
+  const ink = color ?? colors.neatline;
   return (
     <View aria-hidden style={[styles.bar, { borderColor: ink }]}>
       {Array.from({ length: blocks }, (_, block) => (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '../state/layout';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
 import { Text } from './text';
@@ -20,6 +21,8 @@ interface Props<T> {
 
 export function Segmented<T extends string>({ label, options, value, onChange }: Props<T>): ReactElement {
   const styles = useStyles();
+  // Large text needs each segment as wide as its own words, on as many lines as that takes.
+  const even = useLayout().fontScale <= 1.15;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -30,7 +33,7 @@ export function Segmented<T extends string>({ label, options, value, onChange }:
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, even && styles.even, chosen && styles.chosen]}
           >
             <Text variant="control" tone={chosen ? 'accent' : 'muted'} centered>
               {option.label}
@@ -52,5 +55,6 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.shoal,
   },
+  even: { flexBasis: 0, paddingHorizontal: SPACE.xs },
   chosen: { backgroundColor: colors.surface, borderColor: colors.accent },
 }));

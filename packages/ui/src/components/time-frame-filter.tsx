@@ -80,8 +80,8 @@ function RangeSheet({ value, onChange, onClose }: Props & { onClose: () => void 
   }, ['from', 'to']);
   return (
     <Sheet title="Custom range" onClose={onClose} footer={<Button label="Apply" onPress={apply.run} />}>
-      <DateField label="From" value={from} onChange={setFrom} error={apply.errorOf('from')} />
-      <DateField label="To" value={to} onChange={setTo} error={apply.errorOf('to')} />
+      <DateField label="From" value={from} onChange={setFrom} {...apply.field('from')} />
+      <DateField label="To" value={to} onChange={setTo} {...apply.field('to')} />
     </Sheet>
   );
 }

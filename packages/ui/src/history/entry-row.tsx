@@ -66,9 +66,8 @@ export function EntryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const event = entry.type === 'record' ? entry.event : undefined;
   const { label, headline } = wordsOf(entry, format);
   const particulars = [
-    spot.source !== 'manual' && format.time(spot),
     spot.placeName && format.coordinates(spot),
-    spot.altitudeM !== null && format.altitude(spot.altitudeM),
+    spot.altitudeM !== null && format.altitude(spot.altitudeM).replace(' ', '\u00a0'),
   ];
   return (
     <Touchable
@@ -85,13 +84,18 @@ export function EntryRow({ entry }: { entry: HistoryEntry }): ReactElement {
         <View style={wide && styles.headline}>
           <Text variant="label" color={event ? colors.kind[event.kind] : colors.accent}>
             {label}
+            {spot.source !== 'manual' && (
+              <Text variant="label" tone="muted" style={styles.time}>{` · ${format.time(spot)}`}</Text>
+            )}
           </Text>
           <Text variant="heading">{headline}</Text>
         </View>
         <View style={wide && styles.fill}>
-          <Text variant="place">{place.line}</Text>
+          <Text variant="place">
+            {entry.type === 'visit' && entry.visit.region.level !== 'continent' ? place.title : place.line}
+          </Text>
           <Text variant="caption" tone="muted">
-            {particulars.filter(Boolean).join(' · ')}
+            {particulars.filter(Boolean).join(' ·\u00a0')}
           </Text>
           {event?.note ? (
             <Text variant="caption" numberOfLines={2}>
@@ -114,9 +118,10 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 10,
     outlineOffset: -2,
   },
+  time: { fontWeight: '400' },
   fill: { flex: 1 },
   columns: { flexDirection: 'row', gap: SPACE.lg },
-  headline: { width: '34%' },
+  headline: { width: 250 },
   emblem: {
     width: EMBLEM,
     height: EMBLEM,

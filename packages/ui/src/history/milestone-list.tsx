@@ -1,7 +1,8 @@
 import type { HistoryFilter } from '@milestones/core/history/history';
 import type { LocalDate } from '@milestones/core/time/local-time';
-import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Loaded } from '../components/loaded';
 import { Text } from '../components/text';
@@ -42,6 +43,14 @@ export function MilestoneList({ filter, header, empty }: Props): ReactElement {
     [pages.data, unfolded.data],
   );
 
+  const list = useRef<FlashListRef<HistoryItem>>(null);
+  useScrollToTop(list);
+  // A link can change the filter while the list is scrolled far down.
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [filter.from, filter.to, filter.kind],
+  );
+
   const renderItem = useCallback(({ item }: { item: HistoryItem }): ReactElement => {
     switch (item.type) {
       case 'day':
@@ -68,6 +77,7 @@ export function MilestoneList({ filter, header, empty }: Props): ReactElement {
 
   return (
     <FlashList
+      ref={list}
       testID="history-list"
       data={items}
       renderItem={renderItem}

@@ -71,7 +71,7 @@ const useStyles = createStyles((colors) => ({
     paddingLeft: EMBLEM / 2 + SPACE.md - 1,
     paddingRight: SPACE.lg,
     borderLeftWidth: 1,
-    borderColor: colors.outline,
+    borderColor: colors.rule,
     outlineOffset: -2,
   },
   fold: { flexShrink: 1 },

@@ -2,10 +2,12 @@ import type { Place } from '@milestones/atlas/atlas';
 import type { Position } from '@milestones/atlas/distance';
 import { InputError } from '@milestones/core/input-error';
 import type { Home } from '@milestones/core/settings/settings';
+import House from 'lucide-react-native/icons/house';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { Banner } from '../components/banner';
 import { Button } from '../components/button';
+import { ChartPlate } from '../components/chart-plate';
 import { ChosenPlace } from '../search/chosen-place';
 import { PlaceSearch } from '../search/place-search';
 import { useAction } from '../state/action';
@@ -55,6 +57,7 @@ export function HomeChooser({ value, onChange }: Props): ReactElement {
         onPress={locate.run}
       />
       {problem && <Banner tone="caution" message={problem} />}
+      <ChartPlate icon={House} />
     </PlaceSearch>
   );
 }

@@ -37,7 +37,7 @@ export function PastHomeScreen({ route }: ScreenProps<'PastHome'>): ReactElement
     >
       <HomeChooser value={chosen} onChange={setChosen} />
       {chosen && (
-        <DateField label="Last day there" value={until} onChange={setUntil} error={save.errorOf('until')} />
+        <DateField label="Last day there" value={until} onChange={setUntil} {...save.field('until')} />
       )}
       {saved && (
         <Section>

@@ -74,12 +74,7 @@ export function SetHomeScreen(): ReactElement {
             />
           </Section>
           {moved && (
-            <DateField
-              label="Last day there"
-              value={until}
-              onChange={setUntil}
-              error={save.errorOf('until')}
-            />
+            <DateField label="Last day there" value={until} onChange={setUntil} {...save.field('until')} />
           )}
         </>
       )}

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ChartPlate } from '../components/chart-plate';
 import { Screen } from '../components/screen';
 import { Stack } from '../components/stack';
 import { Text } from '../components/text';
 import { SPACE } from '../theme/metrics';
-import { ChartPlate } from './chart-plate';
 
 interface Props {
   /** Takes the place of the compass rose's star. */

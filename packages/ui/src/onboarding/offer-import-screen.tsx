@@ -10,7 +10,7 @@ export function OfferImportScreen(): ReactElement {
     <IntroPage
       icon={Images}
       eyebrow="One last thing"
-      title="Start with where you’ve been"
+      title="Bring your past along"
       message="Your photo library can fill in the records and countries of every trip so far."
       promise="You review everything first. Google Timeline and GPS files can be imported from Settings."
     >

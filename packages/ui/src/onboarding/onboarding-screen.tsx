@@ -46,7 +46,7 @@ export function OnboardingScreen(): ReactElement {
   return (
     <IntroPage
       eyebrow="Milestones"
-      title="Chart the edges of your world"
+      title={'Chart the edges\nof your world'}
       message="Your farthest north, south, east and west, your highest point and every country you reach, logged as you travel."
       promise={account ? `Signed in as ${account.email}.` : 'It works offline, and needs no account.'}
     >

@@ -49,13 +49,13 @@ export function CorrectionSheet({ spot, onClose }: { spot: Spot; onClose: () => 
         onChangeText={setName}
         autoCapitalize="words"
         hint="Leave it blank for the name on the map"
-        error={save.errorOf('placeName')}
+        {...save.field('placeName')}
       />
-      <DateField label="Date" value={date} onChange={setDate} error={save.errorOf('date')} />
+      <DateField label="Date" value={date} onChange={setDate} {...save.field('date')} />
       <AltitudeField
         input={altitude}
         hint="Above sea level, or blank if not known"
-        error={save.errorOf('altitudeM')}
+        {...save.field('altitudeM')}
       />
     </FormSheet>
   );

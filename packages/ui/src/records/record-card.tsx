@@ -34,9 +34,11 @@ export function RecordCard({ extreme, onPress }: { extreme: Extreme; onPress: ()
   const place = usePlace(spot);
   const { home } = useSettings();
   const { wide, width } = useLayout();
+  const narrow = width < 375;
+  const { title, shortTitle, measures } = KINDS[kind];
   const picture = wide ? styles.tallPicture : styles.picture;
   // The farthest record's value is its distance from home already.
-  const offset = home && KINDS[kind].measures !== 'distance' ? format.offsetFromHome(kind, spot, home) : null;
+  const offset = home && measures !== 'distance' ? format.offsetFromHome(kind, spot, home) : null;
   return (
     <Touchable testID={`record-${kind}`} onPress={onPress} style={styles.card}>
       <View aria-hidden>
@@ -53,9 +55,9 @@ export function RecordCard({ extreme, onPress }: { extreme: Extreme; onPress: ()
       <Neatline color={color} blocks={5} />
       <View style={styles.words}>
         <Text variant="label" color={color}>
-          {KINDS[kind].title}
+          {narrow && title.includes(' ') ? shortTitle : title}
         </Text>
-        <Text variant="figure" style={width < 360 && styles.narrowFigure}>
+        <Text variant="figure" style={narrow && styles.narrowFigure}>
           {format.value(kind, value)}
         </Text>
         <Text variant="place" numberOfLines={2} style={styles.place}>

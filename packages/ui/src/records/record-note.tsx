@@ -61,7 +61,7 @@ function NoteSheet({ event, onClose }: { event: RecordEvent; onClose: () => void
             ? `${format.number(note.length)} of ${format.number(LIMITS.noteLength)} characters`
             : undefined
         }
-        error={save.errorOf('note')}
+        {...save.field('note')}
       />
     </FormSheet>
   );

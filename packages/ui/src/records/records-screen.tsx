@@ -49,6 +49,7 @@ export function RecordsScreen({ route, navigation }: ScreenProps<'Records'>): Re
     follows: 'facts',
     keepPrevious: true,
   });
+  const blank = shown.data?.period === null && shown.data.extremes.length === 0;
   return (
     <Screen
       title="Records"
@@ -57,7 +58,12 @@ export function RecordsScreen({ route, navigation }: ScreenProps<'Records'>): Re
       <TrackingBanners />
       <SyncPrompt />
       <CatchUpPrompt />
-      <PeriodPicker value={period} onChange={(next) => navigation.setParams({ period: next ?? undefined })} />
+      {!blank && (
+        <PeriodPicker
+          value={period}
+          onChange={(next) => navigation.setParams({ period: next ?? undefined })}
+        />
+      )}
       <Loaded read={shown}>{(data) => <Extremes {...data} />}</Loaded>
     </Screen>
   );

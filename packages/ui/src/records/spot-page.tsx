@@ -92,7 +92,7 @@ function Plate({ spot, figure }: Pick<Props, 'spot' | 'figure'>): ReactElement {
         </Text>
         <Stack row gap="sm">
           <Flag code={spot.country} width={21} />
-          <Text style={styles.shrink}>{place.detail}</Text>
+          <Text style={styles.shrink}>{place.detail || place.title}</Text>
         </Stack>
         <Text tone="muted" style={styles.when}>
           {/* A place added by hand has a date, but nobody gave its hour. */}

@@ -78,8 +78,8 @@ export function AddPlaceScreen(): ReactElement {
         detail={surroundings(place)}
         onChange={() => setPlace(null)}
       />
-      <DateField label="Date" value={date} onChange={setDate} error={save.errorOf('date')} />
-      <AltitudeField input={altitude} hint="Optional. Above sea level" error={save.errorOf('altitudeM')} />
+      <DateField label="Date" value={date} onChange={setDate} {...save.field('date')} />
+      <AltitudeField input={altitude} hint="Optional. Above sea level" {...save.field('altitudeM')} />
     </Screen>
   );
 }

@@ -1,3 +1,6 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import type { ReactElement } from 'react';
 import { Banner } from '../components/banner';
 import { Section } from '../components/section';
@@ -8,9 +11,14 @@ import { useRead } from '../state/read';
 import { useSettings } from '../state/settings';
 
 const SWITCHES = [
-  { setting: 'notifyRecords', title: 'New records and regions', detail: 'As they happen' },
-  { setting: 'notifyMonthly', title: 'Monthly summary', detail: 'On the morning of the 1st' },
-  { setting: 'notifyYearly', title: 'Yearly summary', detail: 'On New Year’s Day' },
+  { setting: 'notifyRecords', icon: BellRing, title: 'New records and regions', detail: 'As they happen' },
+  {
+    setting: 'notifyMonthly',
+    icon: CalendarDays,
+    title: 'Monthly summary',
+    detail: 'On the morning of the 1st',
+  },
+  { setting: 'notifyYearly', icon: CalendarHeart, title: 'Yearly summary', detail: 'On New Year’s Day' },
 ] as const;
 
 export function NotificationSection(): ReactElement {

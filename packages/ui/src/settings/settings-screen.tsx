@@ -1,7 +1,11 @@
 import type { SettingsValues, Units } from '@milestones/core/settings/settings';
 import Archive from 'lucide-react-native/icons/archive';
+import Bug from 'lucide-react-native/icons/bug';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import FileInput from 'lucide-react-native/icons/file-input';
+import House from 'lucide-react-native/icons/house';
 import Images from 'lucide-react-native/icons/images';
+import Info from 'lucide-react-native/icons/info';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { AccountSection } from '../account/account-section';
@@ -38,8 +42,13 @@ export function SettingsScreen(): ReactElement {
       <Stack row={wide} gap={wide ? 'xl' : 'lg'} style={wide && { alignItems: 'flex-start' }}>
         <Stack gap="lg" fill={wide}>
           <Section title="Where you live">
-            <Row title="Home" value={home?.label ?? 'Not set'} onPress={() => navigate('SetHome')} />
-            <Row title="Past homes" onPress={() => navigate('PastHomes')} />
+            <Row
+              icon={House}
+              title="Home"
+              value={home?.label ?? 'Not set'}
+              onPress={() => navigate('SetHome')}
+            />
+            <Row icon={DoorClosed} title="Past homes" onPress={() => navigate('PastHomes')} />
           </Section>
           <TrackingSection />
           <NotificationSection />
@@ -67,12 +76,13 @@ export function SettingsScreen(): ReactElement {
           </Section>
           <Section title="This app">
             <SwitchRow
+              icon={Bug}
               title="Send crash reports"
-              detail="They never hold a position, a place or a note"
+              detail="Never with a place or a note"
               value={crashReports}
               onChange={(on) => update.run({ crashReports: on })}
             />
-            <Row title="About" onPress={() => navigate('About')} />
+            <Row icon={Info} title="About" onPress={() => navigate('About')} />
           </Section>
           <DeleteAllData />
         </Stack>

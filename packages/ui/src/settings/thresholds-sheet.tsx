@@ -59,10 +59,10 @@ export function ThresholdsSheet({ onClose }: { onClose: () => void }): ReactElem
           maxLength={30}
           value={typed[field] ?? format.number(current[field], 4)}
           onChangeText={(text) => setTyped({ ...typed, [field]: text })}
-          error={save.errorOf(field)}
+          {...save.field(field)}
         />
       ))}
-      <AltitudeField input={altitude} hint="For highest" error={save.errorOf(ALTITUDE)} />
+      <AltitudeField input={altitude} hint="For highest" {...save.field(ALTITUDE)} />
     </FormSheet>
   );
 }

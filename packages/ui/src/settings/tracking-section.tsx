@@ -1,4 +1,8 @@
 import type { TrackingStatus } from '@milestones/core/tracking/tracking';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Plane from 'lucide-react-native/icons/plane';
+import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';
 import { Row } from '../components/row';
 import { Section } from '../components/section';
@@ -43,23 +47,26 @@ export function TrackingSection(): ReactElement {
   return (
     <Section title="Tracking">
       <SwitchRow
+        icon={Navigation}
         title="Track my location"
         detail={blocked ? 'Off until location is allowed' : MODES[status?.mode ?? 'off']}
         value={settings.trackingEnabled && !blocked}
         onChange={track.run}
       />
       <SwitchRow
+        icon={Plane}
         title="Count flights"
-        detail="Let positions in the air set records and visits"
+        detail="Set records and visits in the air"
         value={settings.countFlights}
         onChange={flights.run}
       />
       <Row
+        icon={Ruler}
         title="Thresholds"
         value={[...degrees, format.altitude(settings.thresholdAltM)].join(' · ')}
         onPress={() => setEditing(true)}
       />
-      <Row title="Positions set aside" onPress={() => navigate('SetAside')} />
+      <Row icon={MapPinOff} title="Positions set aside" onPress={() => navigate('SetAside')} />
       {editing && <ThresholdsSheet onClose={() => setEditing(false)} />}
       {recount.sheet}
     </Section>

@@ -4,12 +4,19 @@ import { useApp } from './app';
 import { explainFailure } from './failure';
 import { useToast } from './overlays';
 
+export interface FieldError {
+  error?: string | null;
+  onEdit?: () => void;
+}
+
 export interface Action<Args extends unknown[]> {
   /** Never rejects, and does nothing while the last run is still under way. */
   run: (...args: Args) => void;
   busy: boolean;
   /** The last run's message for one of `fields`. */
   errorOf: (field: string) => string | undefined;
+  /** Props for a field, which show that message until the user edits it. */
+  field: (field: string) => FieldError;
 }
 
 /**
@@ -42,11 +49,14 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
+  const errorOf = (field: string): string | undefined =>
+    refusal?.field === field ? refusal.message : undefined;
   return {
     run(...args) {
       if (!running.current) void attempt(args);
     },
     busy,
-    errorOf: (field) => (refusal?.field === field ? refusal.message : undefined),
+    errorOf,
+    field: (field) => ({ error: errorOf(field), onEdit: () => errorOf(field) && setRefusal(null) }),
   };
 }

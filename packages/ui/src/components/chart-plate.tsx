@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
-import { CompassRose } from '../components/compass-rose';
-import { Neatline } from '../components/neatline';
+import { CompassRose } from './compass-rose';
+import { Neatline } from './neatline';
 import { createStyles, useColors } from '../theme/theme';
 import { FONTS } from '../theme/type';
 
@@ -29,7 +29,6 @@ const SOUNDINGS = [
   [300, 132, 41],
   [356, 164, 36],
   [330, 226, 18],
-  [24, 262, 22],
   [98, 252, 47],
   [170, 312, 33],
   [236, 308, 12],
@@ -40,11 +39,11 @@ const SOUNDINGS = [
 export function ChartPlate({ icon }: { icon?: LucideIcon }): ReactElement {
   const styles = useStyles();
   const { map, muted } = useColors();
-  const [height, setHeight] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   return (
     <View aria-hidden style={styles.plate}>
       <Neatline />
-      <View style={styles.sheet} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <View style={styles.sheet} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
         <View style={StyleSheet.absoluteFill}>
           <Svg width="100%" height="100%" viewBox="0 0 400 400" preserveAspectRatio="xMidYMid slice">
             <Path d={COASTS} stroke={map.shallows} strokeWidth={52} strokeLinejoin="round" opacity={0.45} />
@@ -69,7 +68,7 @@ export function ChartPlate({ icon }: { icon?: LucideIcon }): ReactElement {
           </Svg>
         </View>
         <View style={[StyleSheet.absoluteFill, styles.rose]}>
-          <CompassRose size={Math.min(height * 0.8, 110 + height * 0.2)} icon={icon} />
+          <CompassRose size={Math.min(height * 0.8, Math.max(width, height) * 0.46)} icon={icon} />
         </View>
       </View>
       <Neatline />
@@ -85,7 +84,7 @@ const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
     borderLeftWidth: 1,
     borderRightWidth: 1,
-    borderColor: colors.ink,
+    borderColor: colors.neatline,
     backgroundColor: colors.map.sea,
   },
 }));
