@@ -1,12 +1,21 @@
 import { emit, native } from './test/native-modules';
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
-import { waitFor } from '@testing-library/react-native';
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
-import { AppState, Platform } from 'react-native';
+import { createElement } from 'react';
+import { AppRegistry, AppState, Platform } from 'react-native';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-maps', () => ({}));
 
 const request = jest.fn();
+const logError = jest.spyOn(console, 'error');
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
 function wake(body) {
   native.events = [];
@@ -34,6 +43,8 @@ beforeAll(() => {
   jest.requireActual('./index');
 });
 
+afterEach(() => expect(logError).not.toHaveBeenCalled());
+
 test('fixes that wake the app, with no screen mounted, reach the notifications and the widgets', async () => {
   await wake({ data: { locations: [fixAt(64.146, -21.94, 6)] } });
   expect(native.shown.size).toBe(0);
@@ -57,6 +68,19 @@ test('a wake that brings only an error ends quietly', async () => {
     error: { code: 0, message: 'The operation couldn’t be completed. (kCLErrorDomain error 0.)' },
   });
   expect(native.events).toEqual(['finish']);
+});
+
+test('the screens load only when the app comes forward', async () => {
+  // The screens' cache sets timers of minutes, which would keep the test's process alive.
+  jest.useFakeTimers({ advanceTimers: true });
+  const [, provideRoot] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
+  await renderAsync(createElement(provideRoot()));
+  expect(screen.toJSON()).toBeNull();
+
+  AppState.currentState = 'active';
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await screen.findByText('Get started', {}, { timeout: 30_000 })).toBeOnTheScreen();
 });
 
 test('the device’s id can be read while the phone is locked', () => {

@@ -51,6 +51,8 @@ function draw(name: string, content: object): void {
 const EXPO_MODULES = {
   ExpoSQLite: nativeSqlite,
   ExpoCrypto: { randomUUID },
+  ExpoMediaLibrary: { getPermissionsAsync: () => permission('undetermined') },
+  ExpoMediaLibraryNext: { Asset: class {}, Album: class {}, Query: class {} },
   ExponentConstants: {
     manifest: {
       version: '1.0.0',

@@ -5,7 +5,7 @@ import { drawWidget } from '@milestones/phone/widgets/draw-widget';
 import type { WidgetsStandIn } from '@milestones/test/stand-ins/widgets';
 import type { Scheme } from '@milestones/ui/theme/colors';
 import { FONT_FILES } from '@milestones/ui/theme/font-files';
-import { useFonts } from 'expo-font';
+import { Asset } from 'expo-asset';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from 'valtio';
 import './home-screen.css';
@@ -21,8 +21,12 @@ interface Props {
 
 const KIND_TITLES = byKind((kind) => KINDS[kind].title);
 
+// In a wide window the panel is in another document than the app, which loads its typefaces only for its own.
+const FONT_FACES = Object.entries(FONT_FILES)
+  .map(([family, file]) => `@font-face { font-family: ${family}; src: url("${Asset.fromModule(file).uri}") }`)
+  .join('\n');
+
 export function HomeScreenSection({ widgets, scheme, onOpen }: Props): ReactNode {
-  useFonts(FONT_FILES);
   const { snapshot, kind } = useSnapshot(widgets.state);
   const [sizing, setSizing] = useState<'compact' | 'roomy'>('compact');
   const placed = WIDGET_NAMES.map((name) => ({
@@ -37,6 +41,7 @@ export function HomeScreenSection({ widgets, scheme, onOpen }: Props): ReactNode
       title="Home screen"
       hint="The widgets, from the snapshot that the app last wrote. Tap one to open it."
     >
+      <style>{FONT_FACES}</style>
       <div className={`home-screen ${scheme}`}>
         {placed.map((placement) => (
           <Widget

@@ -2,7 +2,7 @@
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
-  gap: 14px;
+  gap: 18px 22px;
   margin-inline: -16px;
   padding: 18px 0;
   background: linear-gradient(160deg, #9cc4da, #d9c7dd 60%, #f1dfb8);
@@ -16,11 +16,18 @@ button.widget {
   display: flex;
   flex-direction: column;
   gap: 0;
-  max-width: 100%;
+  flex: none;
   padding: 0;
   overflow: hidden;
   border: 0;
   border-radius: 22px;
   text-align: start;
   white-space: normal;
+}
+
+@media (max-width: 379px) {
+  .home-screen {
+    zoom: 0.8;
+    margin-inline: -20px;
+  }
 }
