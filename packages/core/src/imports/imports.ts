@@ -108,13 +108,16 @@ export interface Preview {
   regions: RegionCandidate[];
 }
 
-export interface ImportResult {
+export interface Gains {
+  /** At most one of each kind: the one that holds the record. */
+  records: RecordCandidate[];
+  regions: RegionCandidate[];
+}
+
+export interface ImportResult extends Gains {
   /** Null where no fix was new, so that there is nothing to undo. */
   importId: string | null;
   report: Report;
-  /** The kinds whose record the import now holds. */
-  records: RecordCandidate[];
-  regions: RegionCandidate[];
 }
 
 /** An import that has been read and waits, in memory, for the user's word. Dropping it is all that Cancel takes. */

@@ -1,6 +1,4 @@
 import type { ImportResult, Report } from '@milestones/core/imports/imports';
-import { countRegions } from '@milestones/core/regions/regions';
-import type { Format } from '@milestones/core/text/format';
 import { listOf } from '@milestones/core/text/list';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
@@ -14,6 +12,7 @@ import { Stack } from '../components/stack';
 import { useNav } from '../navigation/routes';
 import { useFormat } from '../state/format';
 import { CandidateRow } from './candidate-row';
+import { describeGains } from './gains';
 import { LeftOut, ReportSection } from './report-section';
 import { SkippedNote } from './skipped-items';
 import { useUndoImport } from './use-undo-import';
@@ -26,19 +25,6 @@ interface Props {
 const MOST_FLAGS = 48;
 
 const styles = StyleSheet.create({ done: { flex: 1 }, flags: { justifyContent: 'center' } });
-
-function gains({ records, regions }: ImportResult, format: Format): string {
-  const { countries, territories, usStates, continents } = countRegions(regions);
-  const counts: Parameters<Format['count']>[] = [
-    [records.length, 'record'],
-    [countries, 'country', 'countries'],
-    [territories, 'territory', 'territories'],
-    [usStates, 'US state'],
-    [continents, 'continent'],
-  ];
-  const gained = counts.filter(([count]) => count > 0).map((count) => format.count(...count));
-  return gained.length > 0 ? `It brought you ${listOf(gained)}.` : 'It added to your history.';
-}
 
 function Buttons({ other }: { other: { label: string; onPress: () => void } | null }): ReactElement {
   const navigation = useNav();
@@ -61,7 +47,7 @@ export function ImportDone({
   onUndone,
 }: Props & { result: ImportResult; onUndone: () => void }): ReactElement {
   const { importId, report, records, regions } = result;
-  const format = useFormat();
+  const gains = describeGains(result, useFormat());
   const { undo, sheet } = useUndoImport(onUndone);
   const countries = regions
     .flatMap(({ region }) => (region.level === 'country' ? region : []))
@@ -71,7 +57,11 @@ export function ImportDone({
       title={title}
       footer={<Buttons other={importId ? { label: 'Undo import', onPress: () => undo(importId) } : null} />}
     >
-      <EmptyState icon={Check} title="Import complete" message={gains(result, format)}>
+      <EmptyState
+        icon={Check}
+        title="Import complete"
+        message={gains ? `It brought you ${gains}.` : 'It added to your history.'}
+      >
         {countries.length > 0 && (
           <Stack
             row

@@ -1,3 +1,4 @@
+import { gainsOf } from '@milestones/core/imports/gains';
 import type { Draft } from '@milestones/core/imports/imports';
 import { KINDS, type Kind } from '@milestones/core/records/kinds';
 import { FlashList } from '@shopify/flash-list';
@@ -15,6 +16,7 @@ import { useFormat } from '../state/format';
 import { SPACE } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
 import { CandidateRow } from './candidate-row';
+import { describeGains } from './gains';
 import { LeftOut, ReportSection } from './report-section';
 import { allTicked, reviewLines, type ReviewLine } from './review-lines';
 import { SkippedNote } from './skipped-items';
@@ -34,6 +36,8 @@ export function ImportReview({ title, draft, onImport, onCancel, children }: Pro
   const [preview, setPreview] = useState(() => draft.preview());
   const [openKind, setOpenKind] = useState<Kind | null>(null);
   const lines = reviewLines(preview, openKind, format);
+  // With everything ticked, so that the list does not move under a finger as the words change.
+  const [gains] = useState(() => describeGains(gainsOf(preview), format));
 
   function content(line: ReviewLine): ReactElement {
     switch (line.type) {
@@ -75,6 +79,11 @@ export function ImportReview({ title, draft, onImport, onCancel, children }: Pro
 
   const header = (
     <Stack gap="lg">
+      {gains ? (
+        <Text role="heading" aria-level={2} variant="heading">
+          Found {gains}
+        </Text>
+      ) : null}
       {children}
       <LeftOut report={draft.report} />
       {lines.length === 0 ? (

@@ -28,7 +28,7 @@ function ImportRow({ past, onUndo }: { past: PastImport; onUndo: (importId: stri
     <Row
       icon={source === 'photo' ? Images : FileInput}
       title={label}
-      detail={`${format.count(fixCount, source === 'photo' ? 'photo' : 'position')} · ${when}`}
+      detail={`${format.count(fixCount, source === 'photo' ? 'photo' : 'position')}\n${when}`}
       trailing={
         <Button
           label="Undo"

@@ -36,7 +36,7 @@ function SkippedRow({ item, ...row }: RowProps & { item: SkippedItem }): ReactEl
 function SkippedRecord({ item }: { item: Extract<SkippedItem, { kind: unknown }> }): ReactElement {
   const value = useFormat().value(item.kind, item.value);
   const detail = useWhereabouts(item);
-  return <SkippedRow item={item} title={KINDS[item.kind].title} detail={`${value} · ${detail}`} />;
+  return <SkippedRow item={item} title={KINDS[item.kind].title} value={value} detail={detail} />;
 }
 
 export function SkippedSection(): ReactElement | null {

@@ -3,7 +3,7 @@ import { useApp } from '../state/app';
 import { useFormat } from '../state/format';
 import { useRead } from '../state/read';
 
-/** "Tromsø, Norway · Aug 5, 2010", for a fix that is not in the history. Until its name is found, only the date. */
+/** The place over the date, for a fix that is not in the history. The first line is blank until its name is found. */
 export function useWhereabouts(fix: CandidateFix, part: 'title' | 'line' = 'line'): string {
   const { borders, regions } = useApp().atlas;
   const format = useFormat();
@@ -12,5 +12,5 @@ export function useWhereabouts(fix: CandidateFix, part: 'title' | 'line' = 'line
     follows: 'nothing',
   });
   const named = { ...borders.locate(lat, lon), lat, lon, placeName: place.data?.name ?? null, city: null };
-  return place.isPending ? format.date(fix) : `${format.place(named, regions)[part]} · ${format.date(fix)}`;
+  return `${place.isPending ? ' ' : format.place(named, regions)[part]}\n${format.date(fix)}`;
 }

@@ -108,7 +108,7 @@ const stored = zipSync({ 'a.gpx': strToU8(capeTown) }, { level: 0 });
 test.each([
   ['is empty', ''],
   ['is empty', ' \r\n'],
-  ['is not in a format that can be imported', 'Dear diary, today'],
+  ['starts with “```json”, and is not in a format', '```json\n{}\n```'],
   ['is not in a format that can be imported', '<html><body/></html>'],
   ['is not in a format that can be imported', '{"songs":[{"title":"a"}]}'],
   ['holds no locations', '{"locations":[]}'],
@@ -129,7 +129,7 @@ test.each([
   ['is cut off', packed.slice(0, -30)],
   ['is cut off', gzipSync(strToU8(singapore)).slice(0, -30)],
   ['stops being valid XML in line 3', capeTown.replace('</ele>', '</elf>')],
-  ['stops being valid JSON', lima.replace('"GPS"', 'GPS')],
+  ['“G” is not valid JSON', lima.replace('"GPS"', 'GPS')],
   ['a.gpx in track is damaged', changed(stored, Buffer.from(stored).indexOf('18.5'), 0x32)],
   ['is protected by a password', changed(packed, directoryOf(packed) + 8, 1)],
   ['is packed in an unusual way', changed(packed, directoryOf(packed) + 10, 14)],

@@ -41,5 +41,5 @@ export function openParser(firstBytes: Uint8Array, sink: Sink): Parser {
     const parser = open(head, sink);
     if (parser) return parser;
   }
-  throw faults.unknown();
+  throw faults.unknown(/^[ -~]{3,40}/.exec(head.trimStart())?.[0]);
 }

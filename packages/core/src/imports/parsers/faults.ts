@@ -16,7 +16,10 @@ const KNOWN =
 export const faults = {
   empty: (): InputError => new NoLocations('is empty. Export or download it again.'),
   noLocations: (): InputError => new NoLocations('holds no locations.'),
-  unknown: (): InputError => new UnknownFormat(`is not in a format that can be imported. Choose ${KNOWN}.`),
+  unknown: (start?: string): InputError =>
+    new UnknownFormat(
+      `${start ? `starts with “${start}”, and ` : ''}is not in a format that can be imported. Choose ${KNOWN}.`,
+    ),
   nothingInArchive: (): InputError => new UnknownFormat(`holds no file with locations. Choose ${KNOWN}.`),
   backup: (): InputError =>
     new InputError('is a backup of this app. To restore it, choose it by itself, unpacked.'),

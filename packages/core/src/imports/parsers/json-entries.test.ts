@@ -35,6 +35,6 @@ test('gives the same entries wherever the text is cut', () => {
 test('a broken entry among whole ones is not passed over', () => {
   const splitter = splitEntries(() => undefined);
   expect(() => splitter.write('[{"a":1},{"a":2},{"a":oops},{"a":4},{"a":5}]')).toThrow(
-    'valid JSON after character 16',
+    '“o” is not valid JSON where it stands, after character 16',
   );
 });

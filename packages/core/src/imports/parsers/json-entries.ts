@@ -89,9 +89,9 @@ export function splitEntries(take: TakeEntry): TextStream {
     try {
       stream.write(text);
     } catch (error) {
-      throw error instanceof InputError
-        ? error
-        : faults.damaged(`it stops being valid JSON after character ${position}`);
+      if (error instanceof InputError) throw error;
+      const [, found = '?'] = /"(.{1,20}?)"/.exec(String(error)) ?? [];
+      throw faults.damaged(`“${found}” is not valid JSON where it stands, after character ${position}`);
     }
     position += text.length;
     const entries = streamed.splice(0);

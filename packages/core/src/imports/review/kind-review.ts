@@ -74,9 +74,11 @@ export async function reviewKind(kind: Kind, facts: KindFacts, { home, pace }: J
 
   function skip({ fix, candidate }: Entry): void {
     const stay = stayAt(fix);
+    // Years without an altitude neither end a stay nor need unpacking.
+    const valued = { ...fixes, days: [...reaches.keys()] };
     for (const [end, step] of [['from', -1] as const, ['to', 1] as const]) {
       const edge = followStay(stay, end, home);
-      for (const other of walkFrom(fixes, fix.takenAt, step)) if (!edge.take(other)) break;
+      for (const other of walkFrom(valued, fix.takenAt, step)) if (!edge.take(other)) break;
       stay[end] = edge.at + step * SKIP_MARGIN_MS;
     }
     skipped.push({ fix, candidate: { ...candidate, ticked: false }, stay });
