@@ -4,8 +4,6 @@ import { WIDGETS } from '@milestones/phone/widgets/catalog';
 import { drawWidget } from '@milestones/phone/widgets/draw-widget';
 import type { WidgetsStandIn } from '@milestones/test/stand-ins/widgets';
 import type { Scheme } from '@milestones/ui/theme/colors';
-import { FONT_FILES } from '@milestones/ui/theme/font-files';
-import { Asset } from 'expo-asset';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from 'valtio';
 import './home-screen.css';
@@ -20,11 +18,6 @@ interface Props {
 }
 
 const KIND_TITLES = byKind((kind) => KINDS[kind].title);
-
-// In a wide window the panel is in another document than the app, which loads its typefaces only for its own.
-const FONT_FACES = Object.entries(FONT_FILES)
-  .map(([family, file]) => `@font-face { font-family: ${family}; src: url("${Asset.fromModule(file).uri}") }`)
-  .join('\n');
 
 export function HomeScreenSection({ widgets, scheme, onOpen }: Props): ReactNode {
   const { snapshot, kind } = useSnapshot(widgets.state);
@@ -41,7 +34,6 @@ export function HomeScreenSection({ widgets, scheme, onOpen }: Props): ReactNode
       title="Home screen"
       hint="The widgets, from the snapshot that the app last wrote. Tap one to open it."
     >
-      <style>{FONT_FACES}</style>
       <div className={`home-screen ${scheme}`}>
         {placed.map((placement) => (
           <Widget
