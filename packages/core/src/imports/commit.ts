@@ -7,17 +7,18 @@ import type { ImportSource } from './imports';
 import { createPace } from './pace';
 import type { Skips } from './review/review';
 import { writeSkips } from './skips';
-import { unpacker, type PackedDay } from './staging/packed-day';
+import { unpacker } from './staging/packed-fixes';
+import type { Piece } from './staging/pieces';
 import type { Additions } from './thinning/additions';
 
 /** Of the whole wait. The replay takes the rest. */
 const STORING_SHARE = 0.6;
 
-function* batchesOf(days: Iterable<PackedDay>): Generator<Measurement[]> {
+function* batchesOf(pieces: readonly Piece[]): Generator<Measurement[]> {
   const batch: Measurement[] = [];
-  for (const day of days) {
-    const next = unpacker(day);
-    for (let left = day.count; left > 0; left--)
+  for (const { packed } of pieces) {
+    const next = unpacker(packed);
+    for (let left = packed.count; left > 0; left--)
       if (batch.push(next()) === ROWS_AT_ONCE) yield batch.splice(0);
   }
   if (batch.length > 0) yield batch;
@@ -42,7 +43,7 @@ export async function commitImport(
           await pace();
         }
       }
-      for (const [track, days] of additions.tracks.entries()) await add(batchesOf(days.values()), track);
+      for (const [track, pieces] of additions.tracks.entries()) await add(batchesOf(pieces), track);
       await add(inChunks(additions.better.map(({ fix }) => fix)), additions.tracks.length);
       await writeSkips(write, skips, stamp);
       const summary = { source, label, importedAt: ports.clock.now(), fixCount };

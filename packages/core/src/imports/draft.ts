@@ -9,7 +9,7 @@ import { createPace } from './pace';
 import { openReview } from './review/review';
 import { readStanding } from './review/standing';
 import { createStage } from './staging/stage';
-import { vetterOf } from './staging/vet-days';
+import { vetterOf } from './staging/vet-pieces';
 import { thin } from './thinning/thin';
 
 /** Drawing progress more often than this would only slow the work. */

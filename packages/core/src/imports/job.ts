@@ -6,8 +6,8 @@ import { importTrack } from '../fixes/track-names';
 import type { Scope } from '../settings/account-settings';
 import { areaText } from '../storage/fix-rows';
 import type { Stage } from './imports';
-import { idOf } from './staging/tidy-day';
-import type { Vet } from './staging/vet-days';
+import { idOf } from './staging/tidy';
+import type { Vet } from './staging/vet-pieces';
 
 /** What the steps between reading and review share: the settings as they stood, and the way to the screen. */
 export interface Job extends Scope, Pick<Stage, 'pace' | 'progress'> {

@@ -6,6 +6,8 @@ export const IMPORT_LIMITS = {
   /** Of one file, unpacked. */
   fileBytes: 16 * GB,
   points: 30_000_000,
+  /** Of one track: more than 50 a second. */
+  pointsAnHour: 200_000,
   tracks: 100_000,
   /** Levels of JSON or XML. */
   nesting: 64,

@@ -6,9 +6,9 @@ import { readMarks } from '../../storage/marks';
 import { utcDay } from '../../time/local-time';
 import { addTo, asCounted, byTime, counts, draftTrack, inOrder, type Job } from '../job';
 import { eachPaced } from '../pace';
-import { unpackAll, unpacker, type PackedDay } from '../staging/packed-day';
-import { idOf } from '../staging/tidy-day';
-import { vetDays } from '../staging/vet-days';
+import { unpackAll, unpacker, type PackedFixes } from '../staging/packed-fixes';
+import { idOf } from '../staging/tidy';
+import { vetPieces } from '../staging/vet-pieces';
 import type { Additions } from '../thinning/additions';
 
 /** The import's fixes that will count, as the ledger will hold them. They stay packed until a day is asked for. */
@@ -41,17 +41,17 @@ export async function newFixesOf({ tracks, better }: Additions, job: Job): Promi
   const parts = new Map<number, (() => CountedFix[])[]>();
   const addAlone = (fix: CountedFix): void => addTo(parts, utcDay(fix.takenAt), () => [fix]);
 
-  for (const [index, days] of tracks.entries()) {
+  for (const [index, pieces] of tracks.entries()) {
     const track = draftTrack(index);
-    const next = vetDays([...days.keys()], (day) => unpackAll(days.get(day) as PackedDay, job.pace), job.vet);
-    for (const [day, packed] of days) {
+    const next = vetPieces([...pieces], (packed) => unpackAll(packed, job.pace), job.vet);
+    for (const { from, packed } of pieces) {
       const { fixes, verdicts } = await next();
       const counted = verdicts.map((verdict, at) => {
         const edited = edit(fixes[at], verdict);
         if (edited && edited !== fixes[at]) addAlone(asCounted(edited, track, job));
         return Number(edited === fixes[at]);
       });
-      addTo(parts, day, unpacking(packed, counted, track, job));
+      addTo(parts, utcDay(from), unpacking(packed, counted, track, job));
     }
   }
   const remeasured: NewFixes['remeasured'] = new Map();
@@ -70,7 +70,7 @@ export async function newFixesOf({ tracks, better }: Additions, job: Job): Promi
   };
 }
 
-function unpacking(packed: PackedDay, counted: Uint8Array, track: string, job: Job): () => CountedFix[] {
+function unpacking(packed: PackedFixes, counted: Uint8Array, track: string, job: Job): () => CountedFix[] {
   return () => {
     const next = unpacker(packed);
     const fixes: CountedFix[] = [];

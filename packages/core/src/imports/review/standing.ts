@@ -11,7 +11,7 @@ import { walkFrom, type NewFixes } from './new-fixes';
 
 export async function readStanding(job: Job): Promise<Standing> {
   const stays = await readStays(job);
-  return { stays, contenders: await readContenders(job, stays) };
+  return { stays, contenders: await readContenders(job, stays, new Set()) };
 }
 
 /** Follows one end of a stay through the stored fixes and the new ones together. */

@@ -4,11 +4,11 @@ import { utcDay } from '../../time/local-time';
 import type { ImportSource, Report, SetAsideReason, Stage } from '../imports';
 import { IMPORT_LIMITS } from '../limits';
 import { faults } from '../parsers/faults';
-import { emptyDay, pack, type PackedDay } from './packed-day';
+import { emptyPack, pack, type PackedFixes } from './packed-fixes';
 
 export interface StagedTrack {
   /** By UTC day. */
-  days: Map<number, PackedDay>;
+  days: Map<number, PackedFixes>;
   flights: { from: number; to: number }[];
 }
 
@@ -59,7 +59,7 @@ export function createStage({ source, borders, now, pace, progress }: Setting): 
       const { days } = trackOf(key);
       const date = utcDay(fix.takenAt);
       let day = days.get(date);
-      if (!day) days.set(date, (day = emptyDay()));
+      if (!day) days.set(date, (day = emptyPack()));
       pack(day, fix);
       return null;
     },

@@ -6,37 +6,37 @@ import { anyOf, inChunks, ROWS_AT_ONCE } from '../../storage/bulk';
 import { fixOfRow, type FixRow } from '../../storage/fix-rows';
 import type { Job } from '../job';
 import { eachPaced } from '../pace';
-import { emptyDay, pack, type PackedDay } from '../staging/packed-day';
-import { idOf } from '../staging/tidy-day';
+import { emptyPack, pack } from '../staging/packed-fixes';
+import type { Piece } from '../staging/pieces';
+import { idOf } from '../staging/tidy';
 import type { Kept } from './evidence';
 import { FOR_OUTLINE } from './outline';
 
 /** What an import would change. */
 export interface Additions {
-  /** For each track, its new fixes by UTC day, in order. */
-  tracks: Map<number, PackedDay>[];
+  /** For each track, its new fixes in order. */
+  tracks: Piece[][];
   count: number;
   /** Better measurements of fixes that are in the history. */
   better: { fix: Measurement; held: Pick<FixRow, 'track' | 'thresholds' | 'vetted'> }[];
 }
 
-export interface KeptDay {
+export interface KeptPiece extends Omit<Piece, 'packed'> {
   track: number;
-  day: number;
   kept: Kept[];
 }
 
 interface Sieve {
-  /** All tracks of one day at once, since they may hold the same fixes. */
-  take(parts: KeptDay[]): Promise<void>;
+  /** Pieces that overlap come together, since they may hold the same fixes. */
+  take(pieces: KeptPiece[]): Promise<void>;
   finish(): Promise<Additions>;
 }
 
 /** Sorts kept fixes into those that are new, those that improve on a stored one, and the rest. */
 export function createSieve({ db, pace }: Job, trackCount: number): Sieve {
-  const tracks = Array.from({ length: trackCount }, () => new Map<number, PackedDay>());
+  const tracks = Array.from({ length: trackCount }, (): Piece[] => []);
   const additions: Additions = { tracks, count: 0, better: [] };
-  const waiting: (KeptDay & { ids: string[] })[] = [];
+  const waiting: (KeptPiece & { ids: string[] })[] = [];
   const best = new Map<string, Measurement>();
 
   async function sift(): Promise<void> {
@@ -46,12 +46,12 @@ export function createSieve({ db, pace }: Job, trackCount: number): Sieve {
       for (const row of found) rows.set(row.id, row);
       await pace();
     }
-    for (const { track, day, kept, ids } of waiting.splice(0)) {
-      // After a deletion or a move of home other fixes would be kept for their records, but the day is not new.
+    for (const { track, from, to, kept, ids } of waiting.splice(0)) {
+      // After a deletion or a move of home other fixes would be kept for their records, but the piece is not new.
       const imported = kept.every(
         ({ reasons }, at) => !(reasons & FOR_OUTLINE) || rows.get(ids[at])?.deleted === 0,
       );
-      const packed = emptyDay();
+      const packed = emptyPack();
       await eachPaced(kept.length, pace, (at) => {
         const { fix } = kept[at];
         const row = rows.get(ids[at]);
@@ -67,22 +67,22 @@ export function createSieve({ db, pace }: Job, trackCount: number): Sieve {
           additions.better.push({ fix, held: { track: row.track, thresholds: row.thresholds, vetted } });
         }
       });
-      if (packed.count > 0) tracks[track].set(day, packed);
+      if (packed.count > 0) tracks[track].push({ from, to, packed });
       additions.count += packed.count;
     }
     best.clear();
   }
 
   return {
-    async take(parts): Promise<void> {
-      for (const part of parts) {
+    async take(pieces): Promise<void> {
+      for (const piece of pieces) {
         const ids: string[] = [];
-        await eachPaced(part.kept.length, pace, (at) => {
-          const { fix } = part.kept[at];
+        await eachPaced(piece.kept.length, pace, (at) => {
+          const { fix } = piece.kept[at];
           const twin = best.get((ids[at] = idOf(fix)));
           if (!twin || isBetterMeasurement(fix, twin)) best.set(ids[at], fix);
         });
-        waiting.push({ ...part, ids });
+        waiting.push({ ...piece, ids });
       }
       if (best.size >= ROWS_AT_ONCE / 2) await sift();
     },

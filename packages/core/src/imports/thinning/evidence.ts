@@ -2,7 +2,7 @@ import type { Measurement } from '@milestones/protocol/fix';
 import { AIRBORNE } from '../../fixes/track';
 import { CONTEXT } from '../../fixes/vet';
 import { MINUTE_MS } from '../../time/local-time';
-import { placeOfTime, type Vet, type VettedDay } from '../staging/vet-days';
+import { placeOfTime, type Vet, type VettedPiece } from '../staging/vet-pieces';
 import { FOR_HISTORY, type Outline } from './outline';
 
 /** How far around a misjudged fix its neighbours are put back, at each try. */
@@ -16,14 +16,10 @@ export interface Kept {
 /**
  * The fixes to keep. The ledger vets them again without the others, so wherever that would change a verdict (by
  * losing the wait that shows a layover, say) the neighbours that prove it are kept too.
- * @param before The track's fixes that were kept of the days before.
+ * @param before The track's fixes that were kept of the pieces before.
  */
-export async function keepWithEvidence(
-  day: VettedDay & Outline,
-  before: Measurement[],
-  vet: Vet,
-): Promise<Kept[]> {
-  const { fixes, verdicts, keep, after } = day;
+export function keepWithEvidence(piece: VettedPiece & Outline, before: Measurement[], vet: Vet): Kept[] {
+  const { fixes, verdicts, keep, after } = piece;
   const stored = (at: number): Measurement =>
     verdicts[at] === AIRBORNE ? { ...fixes[at], flight: true } : fixes[at];
 
@@ -31,7 +27,7 @@ export async function keepWithEvidence(
     const places: number[] = [];
     for (let at = 0; at < keep.length; at++) if (keep[at]) places.push(at);
     const kept = places.map(stored);
-    const again = await vet(before, kept, after);
+    const again = vet(before, kept, after);
     const misjudged = places.filter((at, index) => again[index] !== verdicts[at]);
     if (misjudged.length === 0 || round === REACHES.length) {
       return kept.map((fix, index) => ({ fix, reasons: keep[places[index]] }));

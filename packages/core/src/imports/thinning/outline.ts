@@ -4,7 +4,7 @@ import { AIRBORNE, GROUNDED, SPIKE } from '../../fixes/track';
 import { ALL_KINDS, KINDS } from '../../records/kinds';
 import { localDay } from '../../time/local-time';
 import { eachPaced, type Pace } from '../pace';
-import type { VettedDay } from '../staging/vet-days';
+import type { VettedPiece } from '../staging/vet-pieces';
 
 /** Why a fix is kept. An outline follows from the file alone, so a later import of it finds the same one. */
 export const FOR_HISTORY = 1;
@@ -22,7 +22,7 @@ export interface Outline {
 
 /** Keeps both ends of every run in one area, on one date, with one verdict; each date's extremes; and a fix a stride. */
 export async function outlineOf(
-  { fixes, verdicts }: VettedDay,
+  { fixes, verdicts }: VettedPiece,
   { borders, home, pace }: { borders: Borders; home: Position | null; pace: Pace },
 ): Promise<Outline> {
   const keep = new Uint8Array(fixes.length);

@@ -2,10 +2,8 @@ import type { CountedFix } from '../../fixes/counted';
 import { judge } from '../../records/judge';
 import { ALL_KINDS, beats, byKind, KINDS, type Kind } from '../../records/kinds';
 import type { Stay } from '../../records/stay';
-import { DAY_MS } from '../../time/local-time';
 import { asCounted, byTime, counts, draftTrack, type Job } from '../job';
-import { eachPaced } from '../pace';
-import type { VettedDay } from '../staging/vet-days';
+import { placeOfTime, type VettedPiece } from '../staging/vet-pieces';
 import { FOR_HISTORY, type Outline } from './outline';
 
 /** As much of the history as bears on which new fixes set a record. */
@@ -14,56 +12,82 @@ export interface Standing {
   contenders: Record<Kind, CountedFix[]>;
 }
 
-export interface OutlinedDay extends VettedDay, Outline {
+export interface OutlinedPiece extends VettedPiece, Outline {
   track: number;
 }
 
+/** Goes through the fixes of one piece, or of the history, that could beat a record. */
+interface Queue {
+  next(best: number): CountedFix | undefined;
+  /** The fix that `next` last gave sets a record. */
+  keep?(): void;
+}
+
+function queueOf(piece: OutlinedPiece, kind: Kind, [from, to]: number[], job: Job): Queue {
+  const { fixes, verdicts } = piece;
+  const rules = KINDS[kind];
+  const threshold = rules.threshold(job);
+  const end = placeOfTime(fixes, to);
+  let at = placeOfTime(fixes, from) - 1;
+  return {
+    next(best): CountedFix | undefined {
+      while (++at < end) {
+        const fix = fixes[at];
+        const value = rules.value(fix.lat, fix.lon, fix.altitudeM ?? NaN, job.home);
+        if (beats(value, best, threshold) && counts(verdicts[at], job))
+          return asCounted(fix, draftTrack(piece.track), job);
+      }
+      return undefined;
+    },
+    keep(): void {
+      piece.keep[at] |= FOR_HISTORY;
+    },
+  };
+}
+
 /**
- * Replays the records over the history and the dense tracks together, one day after another, and keeps each fix
- * that sets one. The others have no say in the records, so the thinned tracks give the same.
+ * Replays the records over the history and the dense tracks together, and keeps each fix that sets one. The others
+ * have no say in the records, so the thinned tracks give the same. Each call goes on up to a later time, and is
+ * given every piece that reaches into that stretch.
  */
 export function recordKeeper(
   job: Job,
   { stays, contenders }: Standing,
-): (day: number, parts: OutlinedDay[]) => Promise<void> {
-  const runs = byKind(() => ({ best: -Infinity, next: 0 }));
+): (to: number, pieces: OutlinedPiece[]) => Promise<void> {
+  const bests = byKind(() => -Infinity);
+  let from = -Infinity;
 
-  function storedBefore(kind: Kind, time: number): CountedFix[] {
-    const run = runs[kind];
-    const first = run.next;
-    while (contenders[kind][run.next]?.takenAt < time) run.next++;
-    return contenders[kind].slice(first, run.next);
-  }
-
-  function advance(kind: Kind, fixes: CountedFix[]): CountedFix[] {
-    const events = judge(kind, fixes, { home: job.home, stays }, runs[kind].best);
-    runs[kind].best = events[events.length - 1]?.value ?? runs[kind].best;
-    return events.map(({ fix }) => fix);
-  }
-
-  return async (day, parts) => {
-    for (const [index, kind] of ALL_KINDS.entries()) {
-      advance(kind, storedBefore(kind, day * DAY_MS));
-      const rules = KINDS[kind];
-      const contends = (value: number): boolean => beats(value, runs[kind].best, rules.threshold(job));
-      const places = new Map<CountedFix, [keep: Uint8Array, at: number]>();
-      for (const { fixes, verdicts, keep, bests, track } of parts) {
-        if (!contends(bests[index])) continue;
-        const name = draftTrack(track);
-        await eachPaced(fixes.length, job.pace, (at) => {
-          const fix = fixes[at];
-          const value = rules.value(fix.lat, fix.lon, fix.altitudeM ?? NaN, job.home);
-          if (contends(value) && counts(verdicts[at], job)) places.set(asCounted(fix, name, job), [keep, at]);
-        });
+  function replay(kind: Kind, queues: Queue[]): void {
+    const heads = queues.flatMap((queue) => {
+      const fix = queue.next(bests[kind]);
+      return fix ? { queue, fix } : [];
+    });
+    while (heads.length > 0) {
+      const [{ queue, fix }] = heads.sort((a, b) => byTime(a.fix, b.fix)).splice(0, 1);
+      for (const { value } of judge(kind, [fix], { home: job.home, stays }, bests[kind])) {
+        bests[kind] = value;
+        queue.keep?.();
       }
-      if (places.size === 0) continue;
-      for (const fix of advance(
-        kind,
-        [...storedBefore(kind, (day + 1) * DAY_MS), ...places.keys()].sort(byTime),
-      )) {
-        const place = places.get(fix);
-        if (place) place[0][place[1]] |= FOR_HISTORY;
-      }
+      const next = queue.next(bests[kind]);
+      if (next) heads.push({ queue, fix: next });
     }
+  }
+
+  return async (to, pieces) => {
+    for (const [index, kind] of ALL_KINDS.entries()) {
+      const stored = contenders[kind]
+        .slice(placeOfTime(contenders[kind], from), placeOfTime(contenders[kind], to))
+        .reverse();
+      const contending = pieces.filter((piece) =>
+        beats(piece.bests[index], bests[kind], KINDS[kind].threshold(job)),
+      );
+      if (stored.length + contending.length === 0) continue;
+      replay(kind, [
+        { next: (): CountedFix | undefined => stored.pop() },
+        ...contending.map((piece) => queueOf(piece, kind, [from, to], job)),
+      ]);
+      await job.pace();
+    }
+    from = to;
   };
 }

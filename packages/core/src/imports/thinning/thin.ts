@@ -3,14 +3,14 @@ import { AIRBORNE, SPIKE } from '../../fixes/track';
 import { dateOfDay, localDay } from '../../time/local-time';
 import type { ImportSource, Report } from '../imports';
 import { addTo, inOrder, type Job } from '../job';
-import type { PackedDay } from '../staging/packed-day';
+import { takePieces } from '../staging/pieces';
 import type { StagedTrack } from '../staging/stage';
-import { tidyDay } from '../staging/tidy-day';
-import { contextBefore, vetDays, type VettedDay } from '../staging/vet-days';
-import { createSieve, type Additions, type KeptDay } from './additions';
+import { tidy } from '../staging/tidy';
+import { contextBefore, vetPieces, type VettedPiece } from '../staging/vet-pieces';
+import { createSieve, type Additions, type KeptPiece } from './additions';
 import { keepWithEvidence } from './evidence';
 import { FOR_OUTLINE, outlineOf } from './outline';
-import { recordKeeper, type OutlinedDay, type Standing } from './record-steps';
+import { recordKeeper, type OutlinedPiece, type Standing } from './record-steps';
 
 export interface Thinned extends Pick<Report, 'span'> {
   additions: Additions;
@@ -18,68 +18,75 @@ export interface Thinned extends Pick<Report, 'span'> {
   airborne: number;
 }
 
-type Choose = (day: number, parts: (VettedDay & { track: number })[]) => KeptDay[] | Promise<KeptDay[]>;
+/** Takes the pieces that start at one time, and gives those that it is done with: all that overlap, together. */
+type Choose = (
+  pieces: (VettedPiece & { track: number })[],
+  nextStart: number,
+) => KeptPiece[] | Promise<KeptPiece[]>;
 
 /** Each photo is something that the user can look at, so none is dropped. */
-const keepAll: Choose = (day, parts) =>
-  parts.map(({ track, fixes }) => ({
+const keepAll: Choose = (pieces) =>
+  pieces.map(({ track, from, to, fixes }) => ({
     track,
-    day,
+    from,
+    to,
     kept: fixes.map((fix) => ({ fix, reasons: FOR_OUTLINE })),
   }));
 
 function keepFew(job: Job, standing: Standing): Choose {
   const keepRecords = recordKeeper(job, standing);
   const earlier: Measurement[][] = [];
-  return async (day, parts) => {
-    const outlined: OutlinedDay[] = [];
-    for (const part of parts) outlined.push({ ...part, ...(await outlineOf(part, job)) });
-    await keepRecords(day, outlined);
-    const keptDays: KeptDay[] = [];
-    for (const part of outlined) {
-      const before = contextBefore(earlier[part.track] ?? [], day);
-      const kept = await keepWithEvidence(part, before, job.vet);
-      earlier[part.track] = contextBefore(before.concat(kept.map(({ fix }) => fix)), day + 1);
-      keptDays.push({ track: part.track, day, kept });
+  const open = new Set<OutlinedPiece>();
+  const closed: KeptPiece[] = [];
+  return async (pieces, nextStart) => {
+    for (const piece of pieces) open.add({ ...piece, ...(await outlineOf(piece, job)) });
+    await keepRecords(nextStart, [...open]);
+    for (const piece of open) {
+      const { track, from, to } = piece;
+      if (to > nextStart) continue;
+      const before = contextBefore(earlier[track] ?? [], from);
+      const kept = keepWithEvidence(piece, before, job.vet);
+      earlier[track] = contextBefore(before.concat(kept.map(({ fix }) => fix)), to);
+      closed.push({ track, from, to, kept });
+      open.delete(piece);
+      await job.pace();
     }
-    return keptDays;
+    return open.size > 0 ? [] : closed.splice(0);
   };
 }
 
-/** Vets and thins the staged tracks a UTC day at a time, emptying them as it goes. */
+/** Vets and thins the staged tracks side by side, piece by piece, emptying them as it goes. */
 export async function thin(
   source: ImportSource['source'],
   tracks: readonly StagedTrack[],
   job: Job,
   standing: Standing,
 ): Promise<Thinned> {
-  const tracksOn = new Map<number, number[]>();
-  const readers = tracks.map((track, index) => {
-    for (const day of track.days.keys()) addTo(tracksOn, day, index);
-    const load = (day: number): Promise<Measurement[]> => {
-      const packed = track.days.get(day) as PackedDay;
-      track.days.delete(day);
-      return tidyDay(packed, track, job.pace);
-    };
-    return vetDays(inOrder(track.days.keys()), load, job.vet);
-  });
+  const starting = new Map<number, { track: number; next: () => Promise<VettedPiece> }[]>();
+  for (const [track, staged] of tracks.entries()) {
+    const pieces = await takePieces(staged.days, job.pace);
+    const reader = { track, next: vetPieces(pieces, (packed) => tidy(packed, staged, job.pace), job.vet) };
+    for (const { from } of pieces) addTo(starting, from, reader);
+  }
 
   const choose = source === 'photo' ? keepAll : keepFew(job, standing);
   const sieve = createSieve(job, tracks.length);
+  const starts = inOrder(starting.keys());
   const verdictCounts = [0, 0, 0];
   let [first, last] = [Infinity, -Infinity];
-  for (const [done, day] of inOrder(tracksOn.keys()).entries()) {
-    job.progress({ step: 'Sorting out your travels', done, total: tracksOn.size });
-    const parts: Parameters<Choose>[1] = [];
-    for (const track of tracksOn.get(day) ?? []) {
-      const part = await readers[track]();
-      part.verdicts.forEach((verdict) => verdictCounts[verdict]++);
-      const ends = [part.fixes[0], part.fixes[part.fixes.length - 1]];
+  for (const [done, start] of starts.entries()) {
+    job.progress({ step: 'Sorting out your travels', done, total: starts.length });
+    const pieces: Parameters<Choose>[0] = [];
+    for (const { track, next } of starting.get(start) ?? []) {
+      const piece = await next();
+      piece.verdicts.forEach((verdict) => verdictCounts[verdict]++);
+      const ends = [piece.fixes[0], piece.fixes[piece.fixes.length - 1]];
       const dates = ends.map((fix) => localDay(fix.takenAt, fix.utcOffsetMin));
       [first, last] = [Math.min(first, ...dates), Math.max(last, ...dates)];
-      parts.push({ ...part, track });
+      pieces.push({ ...piece, track });
+      await job.pace();
     }
-    await sieve.take(await choose(day, parts));
+    await sieve.take(await choose(pieces, starts[done + 1] ?? Infinity));
   }
   return {
     additions: await sieve.finish(),

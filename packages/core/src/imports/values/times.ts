@@ -57,7 +57,8 @@ function sinceEpoch(count: number): Time {
 export function readTime(value: unknown, order?: DateOrder): Time {
   if (typeof value === 'number') return sinceEpoch(value);
   if (typeof value !== 'string') return NO_TIME;
-  if (STANDARD.test(value)) return { time: Date.parse(value) || null, zoneless: false };
+  const time = STANDARD.test(value) ? Date.parse(value) : NaN;
+  if (!Number.isNaN(time)) return { time, zoneless: false };
   const text = plainText(value);
   if (text.length > LONGEST_TIME) return NO_TIME;
 

@@ -5,7 +5,7 @@
 import type { Measurement } from '@milestones/protocol/fix';
 import { eachPaced, type Pace } from '../pace';
 
-export interface PackedDay {
+export interface PackedFixes {
   count: number;
   bytes: Uint8Array;
   length: number;
@@ -19,37 +19,37 @@ const LONGEST_FIX_BYTES = 7 * FIELDS;
 const hundredths = (value: number | null): number => (value === null ? 1 : 2 * Math.round(value * 100));
 const fromHundredths = (packed: number): number | null => (packed === 1 ? null : packed / 200);
 
-export const emptyDay = (): PackedDay => ({
+export const emptyPack = (): PackedFixes => ({
   count: 0,
   bytes: new Uint8Array(LONGEST_FIX_BYTES),
   length: 0,
   previous: new Array<number>(FIELDS).fill(0),
 });
 
-function put(day: PackedDay, field: number, value: number): void {
-  const change = value - day.previous[field];
-  day.previous[field] = value;
+function put(into: PackedFixes, field: number, value: number): void {
+  const change = value - into.previous[field];
+  into.previous[field] = value;
   let rest = change < 0 ? -2 * change - 1 : 2 * change;
-  for (; rest > 127; rest = Math.floor(rest / 128)) day.bytes[day.length++] = rest | 128;
-  day.bytes[day.length++] = rest;
+  for (; rest > 127; rest = Math.floor(rest / 128)) into.bytes[into.length++] = rest | 128;
+  into.bytes[into.length++] = rest;
 }
 
-export function pack(day: PackedDay, fix: Measurement): void {
-  if (day.length + LONGEST_FIX_BYTES > day.bytes.length) {
-    const larger = new Uint8Array(Math.ceil(day.length * 1.4) + LONGEST_FIX_BYTES);
-    larger.set(day.bytes);
-    day.bytes = larger;
+export function pack(into: PackedFixes, fix: Measurement): void {
+  if (into.length + LONGEST_FIX_BYTES > into.bytes.length) {
+    const larger = new Uint8Array(Math.ceil(into.length * 1.4) + LONGEST_FIX_BYTES);
+    larger.set(into.bytes);
+    into.bytes = larger;
   }
-  put(day, 0, Math.round(fix.lat * 1e7));
-  put(day, 1, Math.round(fix.lon * 1e7));
-  put(day, 2, fix.takenAt);
-  put(day, 3, hundredths(fix.altitudeM));
-  put(day, 4, hundredths(fix.accuracyM));
-  put(day, 5, hundredths(fix.verticalAccuracyM));
-  put(day, 6, hundredths(fix.speedMps));
-  put(day, 7, 2 * fix.utcOffsetMin + Number(fix.flight));
-  put(day, 8, fix.sequence);
-  day.count++;
+  put(into, 0, Math.round(fix.lat * 1e7));
+  put(into, 1, Math.round(fix.lon * 1e7));
+  put(into, 2, fix.takenAt);
+  put(into, 3, hundredths(fix.altitudeM));
+  put(into, 4, hundredths(fix.accuracyM));
+  put(into, 5, hundredths(fix.verticalAccuracyM));
+  put(into, 6, hundredths(fix.speedMps));
+  put(into, 7, 2 * fix.utcOffsetMin + Number(fix.flight));
+  put(into, 8, fix.sequence);
+  into.count++;
 }
 
 // Not a literal, which V8 takes to allocating as long-lived: the dead ones then pile up by tens of megabytes.
@@ -79,8 +79,8 @@ class UnpackedFix implements Measurement {
   }
 }
 
-/** Each call gives the next of the day's `count` fixes, in the order packed. */
-export function unpacker({ bytes }: PackedDay): () => Measurement {
+/** Each call gives the next of the `count` fixes, in the order packed. */
+export function unpacker({ bytes }: PackedFixes): () => Measurement {
   const values = new Float64Array(FIELDS);
   let at = 0;
   return () => {
@@ -93,9 +93,9 @@ export function unpacker({ bytes }: PackedDay): () => Measurement {
   };
 }
 
-export async function unpackAll(day: PackedDay, pace: Pace): Promise<Measurement[]> {
-  const next = unpacker(day);
+export async function unpackAll(packed: PackedFixes, pace: Pace): Promise<Measurement[]> {
+  const next = unpacker(packed);
   const fixes: Measurement[] = [];
-  await eachPaced(day.count, pace, () => fixes.push(next()));
+  await eachPaced(packed.count, pace, () => fixes.push(next()));
   return fixes;
 }

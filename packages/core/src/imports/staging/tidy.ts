@@ -2,16 +2,20 @@ import type { Measurement } from '@milestones/protocol/fix';
 import { isBetterMeasurement } from '@milestones/protocol/merge-fix';
 import { fixId } from '../../ids';
 import { eachPaced, type Pace } from '../pace';
-import { unpackAll, type PackedDay } from './packed-day';
+import { unpackAll, type PackedFixes } from './packed-fixes';
 import type { StagedTrack } from './stage';
 
 export const idOf = (fix: Measurement): string => fixId(fix.takenAt, fix.lat, fix.lon);
 
 const secondOf = (fix: Measurement | undefined): number => (fix ? Math.floor(fix.takenAt / 1000) : NaN);
 
-/** A staged day as a track: in order of time and then of reading, each fix once, with the source's flights marked. */
-export async function tidyDay(day: PackedDay, { flights }: StagedTrack, pace: Pace): Promise<Measurement[]> {
-  const read = await unpackAll(day, pace);
+/** Staged fixes as a track: in order of time and then of reading, each fix once, with the source's flights marked. */
+export async function tidy(
+  packed: PackedFixes,
+  { flights }: StagedTrack,
+  pace: Pace,
+): Promise<Measurement[]> {
+  const read = await unpackAll(packed, pace);
   if (read.some((fix, at) => at > 0 && fix.takenAt < read[at - 1].takenAt))
     read.sort((a, b) => a.takenAt - b.takenAt);
   const flown = flights.filter(

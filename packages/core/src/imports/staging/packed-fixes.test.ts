@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { emptyDay, pack, unpacker } from './packed-day';
+import { emptyPack, pack, unpacker } from './packed-fixes';
 
 const scaled = (min, max, scale) =>
   fc.integer({ min: min * scale, max: max * scale }).map((whole) => whole / scale);
@@ -19,9 +19,9 @@ const measurement = fc.record({
 
 test('fixes come back exactly as they were packed', () => {
   const roundTrip = fc.property(fc.array(measurement, { maxLength: 30 }), (fixes) => {
-    const day = emptyDay();
-    for (const fix of fixes) pack(day, fix);
-    expect(Array.from({ length: day.count }, unpacker(day))).toEqual(fixes);
+    const packed = emptyPack();
+    for (const fix of fixes) pack(packed, fix);
+    expect(Array.from({ length: packed.count }, unpacker(packed))).toEqual(fixes);
   });
   fc.assert(roundTrip, { seed: 1 });
 });
