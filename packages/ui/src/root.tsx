@@ -10,7 +10,7 @@ import { Text } from './components/text';
 import { NativeMapContext, type NativeMap } from './map/map-view';
 import { OpenedApp, type Opened } from './navigation/opened-app';
 import { explainFailure } from './state/failure';
-import { LayoutContext, WIDE_FROM } from './state/layout';
+import { LayoutContext, layoutOf } from './state/layout';
 import { COLORS } from './theme/colors';
 import { FONT_FILES } from './theme/font-files';
 import { SchemeContext, useSystemScheme } from './theme/theme';
@@ -34,10 +34,7 @@ export function Root({ open, platform }: Props): ReactElement {
   const scheme = useSystemScheme();
   const { fontScale, ...window } = useWindowDimensions();
   const [{ width, height }, setSize] = useState<{ width: number; height: number }>(window);
-  const layout = useMemo(
-    () => ({ width, height, fontScale, wide: width >= WIDE_FROM }),
-    [width, height, fontScale],
-  );
+  const layout = useMemo(() => layoutOf(width, height, fontScale), [width, height, fontScale]);
   return (
     <View
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}

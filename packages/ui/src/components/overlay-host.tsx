@@ -34,10 +34,10 @@ function Layers({ children }: { children: ReactNode }): ReactElement {
 }
 
 function Layer({ isCovered, children }: { isCovered: boolean; children: ReactNode }): ReactElement {
-  const lastFocused = useRef<{ focus: () => void } | null>(null);
+  const lastFocused = useRef<{ focus: (options: FocusOptions) => void } | null>(null);
   useEffect(() => {
     // On a phone this would bring the keyboard back up.
-    if (!isCovered && Platform.OS === 'web') lastFocused.current?.focus();
+    if (!isCovered && Platform.OS === 'web') lastFocused.current?.focus({ preventScroll: true });
   }, [isCovered]);
   return (
     <View

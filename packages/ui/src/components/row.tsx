@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
+import { useLayout } from '../state/layout';
 import { SPACE } from '../theme/metrics';
 import { createStyles, useColors } from '../theme/theme';
 import { Text } from './text';
@@ -30,11 +31,12 @@ export function Row(props: RowProps): ReactElement {
   const { title, detail, value, icon: Icon, leading, trailing, tone, onPress, disabled, ...rest } = props;
   const styles = useStyles();
   const colors = useColors();
+  const { largeText } = useLayout();
   const leadsOn = onPress && !tone && !rest.role;
   const content = (
     <>
       {leading}
-      {Icon && <Icon size={20} strokeWidth={1.75} color={colors[tone ?? 'muted']} />}
+      {Icon && !largeText && <Icon size={20} strokeWidth={1.75} color={colors[tone ?? 'muted']} />}
       <View style={styles.words}>
         <View style={styles.line}>
           <Text tone={tone} style={styles.phrase}>

@@ -22,7 +22,7 @@ interface Props<T> {
 export function Segmented<T extends string>({ label, options, value, onChange }: Props<T>): ReactElement {
   const styles = useStyles();
   // Large text needs each segment as wide as its own words, on as many lines as that takes.
-  const even = useLayout().fontScale <= 1.15;
+  const even = !useLayout().largeText;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {

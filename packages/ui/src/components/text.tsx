@@ -18,9 +18,9 @@ const styles = StyleSheet.create({ ...TYPE, centered: { textAlign: 'center' } })
 // Display sizes are large already. As in the system's own type, they grow less than the rest.
 const LARGEST_SCALE: Partial<Record<keyof typeof TYPE, number>> = {
   hero: 1.2,
-  title: 1.3,
-  figure: 1.6,
-  heading: 1.6,
+  title: 1.4,
+  figure: 1.8,
+  heading: 1.8,
 };
 
 export function Text({

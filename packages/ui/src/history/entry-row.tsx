@@ -62,7 +62,8 @@ export function EntryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const format = useFormat();
   const place = usePlace(spot);
   const { navigate } = useNav();
-  const { wide } = useLayout();
+  const layout = useLayout();
+  const wide = layout.wide && !layout.largeText;
   const event = entry.type === 'record' ? entry.event : undefined;
   const { label, headline } = wordsOf(entry, format);
   const particulars = [

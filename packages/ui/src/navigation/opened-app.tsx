@@ -8,7 +8,7 @@ import { AppContext, useApp } from '../state/app';
 import { FormatContext } from '../state/format';
 import { useRead } from '../state/read';
 import { createReadCache, followChanges } from '../state/read-cache';
-import { SettingsContext } from '../state/settings';
+import { SETTINGS_KEY, SettingsContext } from '../state/settings';
 import { Navigator } from './navigator';
 
 export interface Opened {
@@ -42,7 +42,7 @@ export function OpenedApp({ app, launchLink }: Opened): ReactElement {
 }
 
 function WithSettings({ children }: { children: ReactNode }): ReactElement {
-  const settings = useRead(['settings'], (app) => app.settings.get());
+  const settings = useRead(SETTINGS_KEY, (app) => app.settings.get());
   const locale = useApp().ports.system.locale();
   const units = settings.data?.units;
   const format = useMemo(() => (units ? createFormat(locale, units) : null), [locale, units]);

@@ -33,15 +33,15 @@ export function RecordCard({ extreme, onPress }: { extreme: Extreme; onPress: ()
   const format = useFormat();
   const place = usePlace(spot);
   const { home } = useSettings();
-  const { wide, width } = useLayout();
+  const { wide, width, largeText } = useLayout();
   const narrow = width < 375;
   const { title, shortTitle, measures } = KINDS[kind];
-  const picture = wide ? styles.tallPicture : styles.picture;
+  const picture = wide || largeText ? styles.tallPicture : styles.picture;
   // The farthest record's value is its distance from home already.
   const offset = home && measures !== 'distance' ? format.offsetFromHome(kind, spot, home) : null;
   return (
     <Touchable testID={`record-${kind}`} onPress={onPress} style={styles.card}>
-      <View aria-hidden>
+      <View aria-hidden style={styles.water}>
         <SpotPhoto
           fixId={spot.fixId}
           eventId={eventId ?? undefined}
@@ -127,6 +127,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACE.lg,
     paddingHorizontal: SPACE.sm,
   },
+  water: { backgroundColor: colors.map.sea },
   picture: { width: '100%', height: 88 },
   tallPicture: { width: '100%', height: 132 },
   flag: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },

@@ -23,14 +23,13 @@ const styles = StyleSheet.create({ words: { padding: SPACE.md, paddingLeft: SPAC
 /** The place that a form is about, on a map so that a namesake elsewhere is noticed. */
 export function ChosenPlace({ position, name, detail, onChange }: Props): ReactElement {
   const format = useFormat();
-  const { height, fontScale } = useLayout();
-  const sideBySide = fontScale < 1.5;
+  const { height, largeText } = useLayout();
   return (
     <Card flush>
       <MiniMap position={position} style={{ height: height / 6 }} />
       <Neatline />
-      <Stack row={sideBySide} style={styles.words}>
-        <Stack fill={sideBySide}>
+      <Stack row={!largeText} style={styles.words}>
+        <Stack fill={!largeText}>
           <Text variant="heading">{name}</Text>
           <Text variant="caption" tone="muted">
             {detail || format.coordinates(position)}

@@ -1,14 +1,15 @@
+import type { SettingsValues } from '@milestones/core/settings/settings';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import type { ReactElement } from 'react';
 import { Banner } from '../components/banner';
 import { Section } from '../components/section';
-import { SwitchRow } from '../components/switch-row';
 import { useAction } from '../state/action';
 import { useApp } from '../state/app';
 import { useRead } from '../state/read';
 import { useSettings } from '../state/settings';
+import { SettingSwitch } from './setting-switch';
 
 const SWITCHES = [
   { setting: 'notifyRecords', icon: BellRing, title: 'New records and regions', detail: 'As they happen' },
@@ -31,22 +32,19 @@ export function NotificationSection(): ReactElement {
     await (permission.data === 'denied' ? system.openSettings() : notifications.request());
     app.ledger.announce();
   });
-  const change = useAction(async (setting: string, on: boolean) => {
-    if (on && permission.data === 'undetermined') await notifications.request();
-    await app.settings.update({ [setting]: on });
-  });
+
+  async function save(change: Partial<SettingsValues>): Promise<void> {
+    if (Object.values(change).includes(true) && permission.data === 'undetermined')
+      await notifications.request();
+    await app.settings.update(change);
+  }
 
   const wanted = SWITCHES.some(({ setting }) => settings[setting]);
   return (
     <>
       <Section title="Notifications">
-        {SWITCHES.map(({ setting, ...row }) => (
-          <SwitchRow
-            key={setting}
-            {...row}
-            value={settings[setting]}
-            onChange={(on) => change.run(setting, on)}
-          />
+        {SWITCHES.map((row) => (
+          <SettingSwitch key={row.setting} {...row} save={save} />
         ))}
       </Section>
       {wanted && permission.isSuccess && permission.data !== 'granted' && (

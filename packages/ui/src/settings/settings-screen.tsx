@@ -1,4 +1,4 @@
-import type { SettingsValues, Units } from '@milestones/core/settings/settings';
+import type { Units } from '@milestones/core/settings/settings';
 import Archive from 'lucide-react-native/icons/archive';
 import Bug from 'lucide-react-native/icons/bug';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
@@ -14,16 +14,15 @@ import { Screen } from '../components/screen';
 import { Section } from '../components/section';
 import { Segmented, type Choice } from '../components/segmented';
 import { Stack } from '../components/stack';
-import { SwitchRow } from '../components/switch-row';
 import { useNav } from '../navigation/routes';
 import { TrackingBanners } from '../records/tracking-banners';
-import { useAction } from '../state/action';
-import { useApp } from '../state/app';
 import { useLayout } from '../state/layout';
 import { useSettings } from '../state/settings';
 import { DeleteAllData } from './delete-all-data';
 import { NotificationSection } from './notification-section';
+import { SettingSwitch } from './setting-switch';
 import { TrackingSection } from './tracking-section';
+import { useSetting } from './use-setting';
 
 const UNIT_OPTIONS: readonly Choice<Units>[] = [
   { value: 'metric', label: 'Metric' },
@@ -31,11 +30,10 @@ const UNIT_OPTIONS: readonly Choice<Units>[] = [
 ];
 
 export function SettingsScreen(): ReactElement {
-  const { settings } = useApp();
-  const { home, units, crashReports } = useSettings();
+  const { home } = useSettings();
   const { navigate } = useNav();
   const { wide } = useLayout();
-  const update = useAction((changes: Partial<SettingsValues>) => settings.update(changes));
+  const [units, setUnits] = useSetting('units');
   return (
     <Screen title="Settings" width="full">
       <TrackingBanners />
@@ -53,12 +51,7 @@ export function SettingsScreen(): ReactElement {
           <TrackingSection />
           <NotificationSection />
           <Section title="Units" plain>
-            <Segmented
-              label="Units"
-              options={UNIT_OPTIONS}
-              value={units}
-              onChange={(next) => update.run({ units: next })}
-            />
+            <Segmented label="Units" options={UNIT_OPTIONS} value={units} onChange={setUnits} />
           </Section>
         </Stack>
         <Stack gap="lg" fill={wide}>
@@ -75,12 +68,11 @@ export function SettingsScreen(): ReactElement {
             <Row icon={Archive} title="Backup and export" onPress={() => navigate('Export')} />
           </Section>
           <Section title="This app">
-            <SwitchRow
+            <SettingSwitch
+              setting="crashReports"
               icon={Bug}
               title="Send crash reports"
               detail="Never with a place or a note"
-              value={crashReports}
-              onChange={(on) => update.run({ crashReports: on })}
             />
             <Row icon={Info} title="About" onPress={() => navigate('About')} />
           </Section>

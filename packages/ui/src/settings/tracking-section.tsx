@@ -8,13 +8,14 @@ import { Row } from '../components/row';
 import { Section } from '../components/section';
 import { SwitchRow } from '../components/switch-row';
 import { useNav } from '../navigation/routes';
-import { useAction } from '../state/action';
 import { useApp } from '../state/app';
 import { useFormat } from '../state/format';
 import { useSettings } from '../state/settings';
 import { askForLocation, useTrackingStatus } from '../state/tracking';
 import { useRecount } from './recount';
+import { SettingSwitch } from './setting-switch';
 import { ThresholdsSheet } from './thresholds-sheet';
+import { useSetting } from './use-setting';
 
 const MODES: Record<TrackingStatus['mode'], string> = {
   off: 'Off',
@@ -32,14 +33,11 @@ export function TrackingSection(): ReactElement {
   const [editing, setEditing] = useState(false);
   const blocked = status?.access === 'denied' || status?.access === 'undetermined';
 
-  const track = useAction(async (trackingEnabled: boolean) => {
+  const [tracking, setTracking] = useSetting('trackingEnabled', async ({ trackingEnabled }) => {
     await app.settings.update({ trackingEnabled });
     if (trackingEnabled && status?.access === 'undetermined') await askForLocation(app);
     if (trackingEnabled && status?.access === 'denied') await app.ports.system.openSettings();
   });
-  const flights = useAction((countFlights: boolean) =>
-    recount.run((options) => app.settings.update({ countFlights }, options)),
-  );
 
   const degrees = [settings.thresholdLatDeg, settings.thresholdLonDeg].map(
     (angle) => `${format.number(angle, 4)}°`,
@@ -50,15 +48,15 @@ export function TrackingSection(): ReactElement {
         icon={Navigation}
         title="Track my location"
         detail={blocked ? 'Off until location is allowed' : MODES[status?.mode ?? 'off']}
-        value={settings.trackingEnabled && !blocked}
-        onChange={track.run}
+        value={tracking && !blocked}
+        onChange={setTracking}
       />
-      <SwitchRow
+      <SettingSwitch
+        setting="countFlights"
         icon={Plane}
         title="Count flights"
         detail="Set records and visits in the air"
-        value={settings.countFlights}
-        onChange={flights.run}
+        save={(change) => recount.run((options) => app.settings.update(change, options))}
       />
       <Row
         icon={Ruler}
