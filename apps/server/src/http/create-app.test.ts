@@ -65,6 +65,7 @@ test.each(
     ['an image that is no JPEG', 400, 'not a JPEG', UPLOAD, Buffer.from('<svg/>')],
     ['a malformed id', 400, 'photoRefId', 'PUT /photos/thumb/1', jpegOf()],
     ['a time for a cursor', 400, 'not a cursor', 'GET /sync/pull?since=2027-01-01T00:00:00Z'],
+    ['a malformed path', 400, 'not a valid url', 'GET /photos/thumb/%zz'],
     ['an unknown path', 404, 'no such endpoint', 'GET /users'],
   ].map(([name, status, words, ...request]) => ({ name, status, words, request })),
 )('$name is refused with $status and a reason', async ({ status, words, request }) => {

@@ -11,7 +11,11 @@ import { problemOf, sendProblem } from './problems';
 import { addRoutes } from './routes';
 
 export async function createApp(settings: Settings, context: Context, log: Log): Promise<FastifyInstance> {
-  const app = Fastify({ trustProxy: settings.TRUSTED_PROXIES, requestTimeout: 60_000 });
+  const app = Fastify({
+    trustProxy: settings.TRUSTED_PROXIES,
+    requestTimeout: 60_000,
+    frameworkErrors: (error, request, reply) => void sendProblem(reply, problemOf(error, request)),
+  });
   app.removeContentTypeParser('text/plain');
   app.addContentTypeParser('image/jpeg', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
 

@@ -31,7 +31,7 @@ export async function thumbnailsToUpload(db: Database, held: string[]): Promise<
     where ${LIVE_PHOTO} and photo.id in ${anyOf(held)}
       and not exists (select 1 from sync_refusals
         where (entity, field, id, stamp) = ('photo_refs', 'photo', photo.id, photo.stamp))
-      and not exists (select 1 from sync_thumbnails as sent join marks as url on url.id = sent.id
+      and not exists (select 1 from sync_thumbnails as sent cross join marks as url on url.id = sent.id
         where sent.id = photo.id and sent.stamp = photo.stamp and ${LIVE_URL})`.execute(db);
   return rows;
 }
