@@ -22,11 +22,6 @@ const photos = (): Query =>
 const assetsOf = async (query: Query): Promise<Asset[]> =>
   (await query.exeForMetadata()).map(({ id, creationTime }) => ({ id, takenAt: creationTime ?? null }));
 
-function askAsset<T>(assetId: string, ask: (asset: NativeAsset) => Promise<T>): Promise<T> {
-  const asset = new NativeAsset(assetId);
-  return ask(asset).finally(() => asset.release());
-}
-
 const positionOf = (location?: { latitude: number; longitude: number } | null): Position | null =>
   location ? { lat: location.latitude, lon: location.longitude } : null;
 
@@ -34,12 +29,12 @@ type Reader = Pick<PhotoLibrary, 'locate' | 'readHeader'>;
 
 // The legacy call for an asset's details would copy the video of every Live Photo to a temporary file.
 const iosReader: Reader = {
-  locate: async (assetId) => positionOf(await askAsset(assetId, (asset) => asset.getLocation())),
+  locate: async (assetId) => positionOf(await new NativeAsset(assetId).getLocation()),
   // `getUri` downloads an original that is not here, and `getIsInCloud` does not.
-  readHeader: (assetId) =>
-    askAsset(assetId, async (asset) =>
-      (await asset.getIsInCloud()) ? 'inCloud' : readExif(await asset.getUri()),
-    ),
+  async readHeader(assetId) {
+    const asset = new NativeAsset(assetId);
+    return (await asset.getIsInCloud()) ? 'inCloud' : readExif(await asset.getUri());
+  },
 };
 
 /** Only the legacy call asks Android for the original, from which the position has not been removed. */
@@ -80,7 +75,7 @@ export function createPhotoLibrary(): PhotoLibrary {
       assetsOf(photos().gte(AssetField.CREATION_TIME, from).lte(AssetField.CREATION_TIME, to)),
     ...(Platform.OS === 'ios' ? iosReader : androidReader),
     uri: (assetId) =>
-      askAsset(assetId, (asset) => asset.getFilename()).then(
+      new NativeAsset(assetId).getFilename().then(
         () => assetId,
         () => null,
       ),

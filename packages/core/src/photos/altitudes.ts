@@ -39,8 +39,9 @@ async function groupBy(
   return groups;
 }
 
+const cell = (degrees: number): number => Math.floor((degrees + 180) * CELLS_PER_DEGREE);
+
 function placeAndDay({ lat, lon, takenAt }: PendingPhoto): number {
-  const cell = (degrees: number): number => Math.floor((degrees + 180) * CELLS_PER_DEGREE);
   const solarDay = localDay(takenAt, lon * 4);
   return (solarDay * 20_000 + cell(lat)) * 20_000 + cell(lon);
 }

@@ -1,4 +1,4 @@
-import type { Draft, DraftOptions, RecordCandidate, RegionCandidate } from '../imports/imports';
+import type { Draft, DraftOptions, Gains } from '../imports/imports';
 import type { Undo } from '../ledger/ledger';
 import type { PhotoLibrary } from '../ports/photo-library';
 import type { Thumbnails } from '../ports/thumbnails';
@@ -12,12 +12,6 @@ export interface PhotoPorts {
 
 /** The whole `library`, or the photos that are `new` since the last import or dismissed prompt. */
 export type PhotoScope = 'library' | 'new';
-
-/** What importing the new photos would add: the best candidate of each kind, and the regions. */
-export interface CatchUp {
-  records: RecordCandidate[];
-  regions: RegionCandidate[];
-}
 
 export interface ShownPhoto {
   ref: PhotoRef;
@@ -38,8 +32,8 @@ export interface Photos {
    * is kept even if the call is aborted. Without access to the library it rejects with an `InputError`.
    */
   draft(scope: PhotoScope, options?: DraftOptions): Promise<Draft>;
-  /** Looked for whenever the app opens. The ledger announces a change. */
-  catchUp(): CatchUp | null;
+  /** What importing the new photos would add. It is looked for whenever the app opens. The ledger announces a change. */
+  catchUp(): Gains | null;
   /** Those photos are not offered again unasked. A scan of the library still finds them. */
   dismissCatchUp(): Promise<void>;
   /** The address of the one picture that stands for a record or a fix. */

@@ -1,4 +1,4 @@
-import type { CatchUp } from '@milestones/core/photos/photos';
+import type { Gains } from '@milestones/core/imports/imports';
 import { KINDS } from '@milestones/core/records/kinds';
 import { listOf } from '@milestones/core/text/list';
 import Images from 'lucide-react-native/icons/images';
@@ -9,7 +9,7 @@ import { useAction } from '../state/action';
 import { useApp } from '../state/app';
 import { useRead } from '../state/read';
 
-function describe({ records, regions }: CatchUp): string {
+function describe({ records, regions }: Gains): string {
   const kinds =
     records.length === 1 ? `a ${KINDS[records[0].kind].title} record` : `${records.length} records`;
   const places = regions.map(({ region }) => region.name);

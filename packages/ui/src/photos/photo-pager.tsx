@@ -47,8 +47,8 @@ export function PhotoPager({ photos, index, onSwipe }: Props): ReactElement {
       onScroll={({ nativeEvent }) => followSwipe(nativeEvent.contentOffset.x)}
       style={styles.pager}
     >
-      {photos.map(({ ref, original, thumbnail }, page) => (
-        <ScrollView key={ref.id} maximumZoomScale={4} showsVerticalScrollIndicator={false} style={size}>
+      {photos.map(({ original, thumbnail }, page) => (
+        <ScrollView key={page} maximumZoomScale={4} showsVerticalScrollIndicator={false} style={size}>
           <View accessible role="img" aria-label={`Photo ${page + 1}`} style={size}>
             {Math.abs(page - index) <= 1 && (
               <>
