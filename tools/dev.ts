@@ -1,9 +1,10 @@
-import { previewOrigins, spawnExpo, writeAddresses } from '@milestones/test/browser/expo';
+import { originsOf, spawnExpo, writeAddresses } from '@milestones/test/browser/expo';
 import { fromRoot } from '@milestones/test/node/project-root';
 import { startDevServer } from '@milestones/test/servers/dev-server';
 import { listen } from '@milestones/test/servers/listen';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
 
 /** The port that a setting names, or the default. Ends the program if it cannot be had. */
 async function freePort(setting: string, fallback: number): Promise<number> {
@@ -24,13 +25,20 @@ async function freePort(setting: string, fallback: number): Promise<number> {
 const previewPort = await freePort('PREVIEW_PORT', 8081);
 const port = await freePort('SERVER_PORT', previewPort + 1);
 const inboxPort = await freePort('INBOX_PORT', previewPort + 2);
-const allowedOrigins = previewOrigins(previewPort);
+const secondPort = await freePort('SECOND_DEVICE_PORT', previewPort + 3);
+const allowedOrigins = originsOf(previewPort, secondPort);
 
 const server = await startDevServer({ port, inboxPort, allowedOrigins }).catch((error: Error) => {
   console.error(`${error.message} Until then the app runs without sync.`);
   return null;
 });
-await writeAddresses(fromRoot('apps/preview/public'), server);
+await writeAddresses(fromRoot('apps/preview/public'), secondPort, server);
+
+// The second device is the same Metro behind another port. Either end may hang up at any time.
+const secondDevice = createServer((browser) =>
+  pipeline(browser, connect(previewPort, '127.0.0.1'), browser, () => undefined),
+);
+await listen(secondDevice, secondPort);
 
 console.log(`\n  Preview  ${allowedOrigins[0]}`);
 if (server)
@@ -44,4 +52,4 @@ const metro = spawnExpo(
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => metro.kill());
 const [code] = (await once(metro, 'exit')) as [number | null];
 await server?.close();
-process.exitCode = metro.killed ? 0 : (code ?? 1);
+process.exit(metro.killed ? 0 : (code ?? 1));

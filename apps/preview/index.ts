@@ -9,5 +9,5 @@ import './src/system/system.css';
 import { needsDesk, showDesk } from './src/desk/desk';
 
 // The desk holds this same page in a phone-sized frame, so only that copy loads the app.
-if (needsDesk()) showDesk();
+if (needsDesk()) void showDesk();
 else void import('./src/start-phone').then(({ startPhone }) => startPhone());

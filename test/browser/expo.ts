@@ -11,7 +11,7 @@ export interface RunningServer {
 
 /** Runs Expo's command line on the preview, with no use of the network. */
 export function spawnExpo(args: string[], stdio: StdioOptions): ChildProcess {
-  // Metro listens on the first address of "localhost", and the second device reaches it as 127.0.0.1.
+  // Metro listens on the first address of "localhost", which has to be 127.0.0.1 like everything else.
   return spawn(
     process.execPath,
     ['--dns-result-order=ipv4first', fromRoot('node_modules/expo/bin/cli'), ...args],
@@ -29,18 +29,19 @@ export function spawnExpo(args: string[], stdio: StdioOptions): ChildProcess {
   );
 }
 
-/** Those of the first device and of the second. */
-export const previewOrigins = (port: number | string): string[] => [
-  `http://localhost:${port}`,
-  `http://127.0.0.1:${port}`,
-];
+export const originsOf = (...ports: number[]): string[] =>
+  ports.flatMap((port) => [`http://localhost:${port}`, `http://127.0.0.1:${port}`]);
 
-export const addressesOf = (server: RunningServer | null): Addresses => ({
+export const addressesOf = (server: RunningServer | null): Omit<Addresses, 'secondPort'> => ({
   serverUrl: server?.url ?? null,
   inboxUrl: server?.inbox.url ?? null,
 });
 
-/** Tells the preview that is served from `folder` where its server is. */
-export function writeAddresses(folder: string, server: RunningServer | null): Promise<void> {
-  return writeFile(join(folder, ADDRESSES_FILE), JSON.stringify(addressesOf(server)));
+/** Tells the preview that is served from `folder` where everything is. */
+export function writeAddresses(
+  folder: string,
+  secondPort: number,
+  server: RunningServer | null,
+): Promise<void> {
+  return writeFile(join(folder, ADDRESSES_FILE), JSON.stringify({ ...addressesOf(server), secondPort }));
 }

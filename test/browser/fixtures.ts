@@ -20,7 +20,7 @@ export const test = base.extend<Fixtures>({
     const allowed: RegExp[] = [];
     function watch(watched: BrowserContext): void {
       watched.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-      watched.on('weberror', (failure) => errors.push(failure.error().stack ?? failure.error().message));
+      watched.on('weberror', (failure) => errors.push(failure.error().stack || failure.error().message));
     }
     await provide({ watch, allow: (pattern) => allowed.push(pattern) });
     const unexpected = errors.filter((error) => !allowed.some((pattern) => pattern.test(error)));

@@ -2,6 +2,7 @@ import type { LocationPermission } from '@milestones/core/ports/location';
 import type { NotificationPermission } from '@milestones/core/ports/notifications';
 import type { PhotoAccess } from '@milestones/core/ports/photo-library';
 import type { Locator, Page } from '@playwright/test';
+import type { HistoryOptions } from '../histories/seeded-history';
 import type { Whereabouts } from '../stand-ins/location';
 
 const LONGEST_TASK_MS = 90_000;
@@ -47,6 +48,15 @@ export class Panel {
 
   playGpx(file: Upload): Promise<void> {
     return this.finish('Journeys', (section) => section.locator('input[type=file]').setInputFiles(file));
+  }
+
+  generateHistory({ fixes, seed }: HistoryOptions): Promise<void> {
+    return this.finish('Quick start', async (section) => {
+      await section.getByText('A random history').click();
+      await section.getByLabel('Fixes').fill(String(fixes));
+      await section.getByLabel('Seed').fill(String(seed));
+      await section.getByRole('button', { name: 'Generate' }).click();
+    });
   }
 
   setBackground(on: boolean): Promise<void> {

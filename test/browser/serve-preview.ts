@@ -4,16 +4,17 @@ import { createServer } from 'node:http';
 import sirv from 'sirv';
 import { fromRoot } from '../node/project-root';
 import { listen } from '../servers/listen';
-import { spawnExpo, writeAddresses } from './expo';
+import { originsOf, spawnExpo, writeAddresses, type RunningServer } from './expo';
 
 export interface ServedPreview {
   url: string;
-  port: number;
-  folder: string;
+  /** Those that a server has to allow. */
+  origins: string[];
+  pointTo(server: RunningServer): Promise<void>;
   close(): Promise<void>;
 }
 
-/** Exports a production build and serves it on a free port. It knows of no server until it is told of one. */
+/** Exports a production build and serves it on free ports. It has no server until it is pointed to one. */
 export async function servePreview(): Promise<ServedPreview> {
   await mkdir(fromRoot('apps/preview/dist'), { recursive: true });
   const folder = await mkdtemp(fromRoot('apps/preview/dist/build-'));
@@ -29,16 +30,17 @@ export async function servePreview(): Promise<ServedPreview> {
     throw new Error('The preview could not be built.');
   }
 
-  await writeAddresses(folder, null);
   // `dev` reads each file as it is now, which the addresses need.
-  const web = createServer(sirv(folder, { single: true, dev: true, etag: true }));
-  const port = await listen(web);
+  const serve = sirv(folder, { single: true, dev: true, etag: true });
+  const devices = [createServer(serve), createServer(serve)];
+  const [port, secondPort] = await Promise.all(devices.map((device) => listen(device)));
+  await writeAddresses(folder, secondPort, null);
   return {
     url: `http://localhost:${port}`,
-    port,
-    folder,
+    origins: originsOf(port, secondPort),
+    pointTo: (server) => writeAddresses(folder, secondPort, server),
     close() {
-      web.close().closeAllConnections();
+      for (const device of devices) device.close().closeAllConnections();
       return removeBuild();
     },
   };

@@ -1,10 +1,10 @@
-import { ADDRESSES_FILE, type Addresses } from '@milestones/test/stand-ins/addresses';
 import { Root } from '@milestones/ui/root';
 import { FONT_FILES } from '@milestones/ui/theme/font-files';
 import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 import { createRoot } from 'react-dom/client';
 import { claimPanelSlot, isFramed } from './desk/desk';
+import { fetchAddresses } from './fetch-addresses';
 import { findElement } from './find-element';
 import { Panel } from './panel/panel';
 import { lockStorage } from './phone/browser-storage';
@@ -30,10 +30,7 @@ function showPanelOnDesk(phone: Phone): void {
 
 export async function startPhone(): Promise<void> {
   const system = createRoot(findElement('#system'));
-  const [addresses] = await Promise.all([
-    fetch(`/${ADDRESSES_FILE}`).then((response) => response.json() as Promise<Addresses>),
-    lockStorage(() => system.render(IN_ANOTHER_TAB)),
-  ]);
+  const [addresses] = await Promise.all([fetchAddresses(), lockStorage(() => system.render(IN_ANOTHER_TAB))]);
   const phone = await createPhone(addresses);
 
   registerRootComponent(() => (

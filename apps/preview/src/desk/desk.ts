@@ -2,6 +2,7 @@
  * A wide window shows a desk: the phone in a frame of its own, so that the app measures a phone-sized window and its
  * modals stay inside it, and a slot into which that phone draws its control panel.
  */
+import { fetchAddresses } from '../fetch-addresses';
 import { findElement } from '../find-element';
 
 const SCREEN = 'screen';
@@ -25,10 +26,9 @@ export function claimPanelSlot(): HTMLElement {
   return container;
 }
 
-/** A browser gives each origin one SQLite store, so the second device lives under loopback's other name. */
-function createSecondDesk(): HTMLIFrameElement {
+async function createSecondDesk(): Promise<HTMLIFrameElement> {
   const address = new URL('/', location.href);
-  address.hostname = location.hostname === 'localhost' ? '127.0.0.1' : 'localhost';
+  address.port = String((await fetchAddresses()).secondPort);
   return Object.assign(document.createElement('iframe'), {
     name: SECOND_DESK,
     className: SECOND_DESK,
@@ -37,13 +37,13 @@ function createSecondDesk(): HTMLIFrameElement {
   });
 }
 
-export function showDesk(): void {
+export async function showDesk(): Promise<void> {
   document.body.replaceChildren(findElement<HTMLTemplateElement>('#desk').content);
   const desk = findElement('.desk');
   if (window.name === SECOND_DESK) return desk.classList.add('guest');
 
   const toggle = findElement<HTMLInputElement>('#second-device');
-  const secondDesk = createSecondDesk();
+  const secondDesk = await createSecondDesk();
   function applyToggle(): void {
     sessionStorage.setItem(SECOND_DESK, String(toggle.checked));
     if (toggle.checked) desk.append(secondDesk);

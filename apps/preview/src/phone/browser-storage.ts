@@ -18,7 +18,12 @@ export function createBrowserStorage(): Storage {
   // Its worker sets itself up on the first call, and breaks if a second arrives meanwhile.
   const connect = oneAtATime((open: () => Promise<SQLiteDatabase>) => open().then(createSqlConnection));
   return {
-    openDatabase: () => connect(() => openDatabaseAsync('milestones.db')),
+    async openDatabase() {
+      const connection = await connect(() => openDatabaseAsync('milestones.db'));
+      // A browser charges by the number of reads and writes, and hardly by their size.
+      await connection.all('pragma page_size = 32768', []);
+      return connection;
+    },
     readAsset: (name) => download({ borders, shapes }[name]),
     async openGazetteer() {
       const bytes = await download(gazetteer);
