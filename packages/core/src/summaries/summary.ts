@@ -1,17 +1,17 @@
 import type { Region, RegionLevel } from '@milestones/atlas/atlas';
-import { sql } from 'kysely';
 import type { Journal } from '../journal';
 import { links } from '../links';
 import type { Notice } from '../ports/notifications';
-import { ALL_KINDS, KINDS } from '../records/kinds';
+import { KINDS } from '../records/kinds';
+import type { EventRow } from '../records/stored-events';
 import { countRegions } from '../regions/regions';
 import type { Units } from '../settings/settings';
-import type { Database } from '../storage/schema';
 import type { Format } from '../text/format';
 import { listOf } from '../text/list';
 import { sharedFormat } from '../text/shared-format';
-import { DAY_MS, dayOfDate } from '../time/local-time';
+import { dayOfDate } from '../time/local-time';
 import { rangeOfPeriod, type Period } from '../time/period';
+import { recordsSetIn } from '../year/records-set';
 import { isYear } from './periods';
 
 const MOST_NAMES = 4;
@@ -19,24 +19,8 @@ const LEVELS: readonly RegionLevel[] = ['country', 'us_state', 'continent'];
 
 export const summaryId = (period: Period): string => `summary-${period}`;
 
-/** A road trip beats one kind hundreds of times, so each kind counts once, by its last and therefore best event. */
-async function recordsLine(
-  db: Database,
-  first: number,
-  last: number,
-  format: Format,
-): Promise<string | null> {
-  const { rows } = await sql<{ best: number | null }>`
-    select (
-      select value from record_events
-      where kind = kinds.value and taken_at between ${(first - 1) * DAY_MS} and ${(last + 2) * DAY_MS}
-        and local_day between ${first} and ${last}
-      order by taken_at desc, fix_id desc limit 1
-    ) as best from json_each(${JSON.stringify(ALL_KINDS)}) as kinds order by kinds.key`.execute(db);
-  const named = ALL_KINDS.flatMap((kind, index) => {
-    const { best } = rows[index];
-    return best === null ? [] : `${KINDS[kind].shortTitle} ${format.value(kind, best)}`;
-  });
+function recordsLine(events: EventRow[], format: Format): string | null {
+  const named = events.map(({ kind, value }) => `${KINDS[kind].shortTitle} ${format.value(kind, value)}`);
   return named.length === 0 ? null : `${format.count(named.length, 'new record')}: ${named.join(' · ')}`;
 }
 
@@ -72,7 +56,10 @@ export async function readSummary(journal: Journal, period: Period, units: Units
     .orderBy('taken_at')
     .execute();
   const regions = visits.map(({ level, code }) => journal.atlas.regions.get(level, code));
-  const lines = [await recordsLine(db, first, last, format), regionsLine(regions, format)].filter(Boolean);
+  const lines = [
+    recordsLine(await recordsSetIn(db, { first, last }), format),
+    regionsLine(regions, format),
+  ].filter(Boolean);
   if (lines.length === 0) return null;
 
   return {
