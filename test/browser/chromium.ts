@@ -4,6 +4,14 @@ import { existsSync } from 'node:fs';
 
 const MISSING = 'Chromium was not found. Install it or Google Chrome, or set CHROME_PATH to its program.';
 
+const UNWANTED_FEATURES = [
+  // Each new window would draw its address bar's pop-ups, at nearly a second of CPU a test.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup',
+  // This list replaces Playwright's own, of which these keep Chromium off the network and its pages predictable.
+  'AimEnabled,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,Translate',
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,PaintHolding',
+];
+
 function installedChromium(): string | undefined {
   try {
     return Launcher.getFirstInstallation();
@@ -18,5 +26,8 @@ export function chromiumOptions(): LaunchOptions {
   const executablePath = process.env.CHROME_PATH || installedChromium();
   if (!executablePath || !existsSync(executablePath)) throw new Error(MISSING);
   // Without a graphics card, emulating one costs several times the work of drawing in software.
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${UNWANTED_FEATURES.join()}`],
+  };
 }

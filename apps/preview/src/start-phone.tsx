@@ -8,6 +8,7 @@ import { fetchAddresses } from './fetch-addresses';
 import { findElement } from './find-element';
 import { Panel } from './panel/panel';
 import { lockStorage } from './phone/browser-storage';
+import { capture } from './phone/capture';
 import { createPhone, type Phone } from './phone/phone';
 import { SafeArea } from './system/safe-area';
 import { SystemLayer } from './system/system-layer';
@@ -35,7 +36,7 @@ export async function startPhone(): Promise<void> {
 
   registerRootComponent(() => (
     <SafeArea>
-      <Root open={phone.open} platform={{}} />
+      <Root open={phone.open} platform={{ capture }} />
     </SafeArea>
   ));
   system.render(<SystemLayer phone={phone} />);
