@@ -1,6 +1,7 @@
 /** Does one job on a database file, and is killed without warning just before its nth statement that writes. */
 import { openJournal } from '@milestones/core/open-journal';
 import type { SqlConnection } from '@milestones/core/ports/storage';
+import { sql } from 'kysely';
 import { createNodeStorage } from '../node/storage';
 import { createDevice } from '../stand-ins/device';
 import { JOBS } from './jobs';
@@ -12,20 +13,20 @@ let writesLeft = job in JOBS ? Infinity : Number(nth);
 
 async function openDatabase(): Promise<SqlConnection> {
   const connection = await storage.openDatabase();
-  // A tiny cache makes SQLite spill the unfinished transaction to disk, as a large import would.
-  await connection.all('pragma cache_size = 4', []);
   return {
     close: () => connection.close(),
-    all(sql, parameters) {
-      if (/^\s*(insert|replace|update|delete|create|commit)/.test(sql) && --writesLeft === 0)
+    all(statement, parameters) {
+      if (/^\s*(insert|replace|update|delete|create|commit)/.test(statement) && --writesLeft === 0)
         process.kill(process.pid, 'SIGKILL');
-      return connection.all(sql, parameters);
+      return connection.all(statement, parameters);
     },
   };
 }
 
 const journal = await openJournal({ ...createDevice(), storage: { ...storage, openDatabase } });
 await journal.ledger.settled();
+// A tiny cache makes SQLite spill the unfinished transaction to disk, as a large import would.
+await sql`pragma cache_size = 4`.execute(journal.ledger.db);
 writesLeft = job in JOBS ? Number(nth) : Infinity;
 await JOBS[job]?.(journal);
 await journal.close();

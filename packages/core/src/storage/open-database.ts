@@ -15,6 +15,9 @@ const PRAGMAS = [
   'journal_mode = wal',
   'synchronous = full',
   'journal_size_limit = 8000000',
+  // With less room, each statement of a large import spills to disk, which made it ten times slower.
+  'cache_size = -16000',
+  'temp_store = memory',
 ];
 
 async function migrate(db: Database): Promise<void> {
