@@ -1,4 +1,5 @@
 import type { RegionLevel } from '@milestones/atlas/atlas';
+import type { CardSubject } from '@milestones/core/cards/cards';
 import type { Kind } from '@milestones/core/records/kinds';
 import type { PastHome } from '@milestones/core/settings/settings';
 import type { DateRange, Period, TimeFrame } from '@milestones/core/time/period';
@@ -37,7 +38,7 @@ export type StackRoutes = {
   Export: undefined;
   Trip: { tripId: string };
   Year: { year: number };
-  Share: { card: 'record'; eventId: string } | { card: 'regions' } | { card: 'year'; year: number };
+  Share: CardSubject;
 };
 
 type Routes = StackRoutes & TabRoutes;

@@ -17,6 +17,9 @@ import { AddPlaceScreen } from '../search/add-place-screen';
 import { AboutScreen } from '../settings/about-screen';
 import { SetAsideScreen } from '../settings/set-aside-screen';
 import { SettingsScreen } from '../settings/settings-screen';
+import { ShareScreen } from '../share/share-screen';
+import { TripScreen } from '../trips/trip-screen';
+import { YearScreen } from '../year/year-screen';
 import type { ScreenProps, StackRoutes } from './routes';
 import { Tabs } from './tabs';
 
@@ -40,4 +43,7 @@ export const SCREENS: { [Name in keyof StackRoutes]?: (props: ScreenProps<Name>)
   ImportFiles: ImportFilesScreen,
   PastImports: PastImportsScreen,
   Export: ExportScreen,
+  Trip: TripScreen,
+  Year: YearScreen,
+  Share: ShareScreen,
 };

@@ -1,0 +1,69 @@
+import type { Trip } from '@milestones/core/trips/trips';
+import { readHighlights } from '@milestones/core/year/highlights';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Flag } from '../components/flag';
+import { Stack } from '../components/stack';
+import { Text } from '../components/text';
+import { Touchable } from '../components/touchable';
+import { MiniMap } from '../map/mini-map';
+import { useNav } from '../navigation/routes';
+import { Picture } from '../photos/picture';
+import { useFormat } from '../state/format';
+import { useRead } from '../state/read';
+import { RADIUS, SPACE } from '../theme/metrics';
+import { createStyles } from '../theme/theme';
+import { useTripLength } from './trip-length';
+
+function Cover({ trip: { id, from, to, centre } }: { trip: Trip }): ReactElement {
+  const cover = useRead(['trip cover', id, from, to], async (app) => {
+    const best = (await readHighlights(app, { from, to })).find(({ tripId }) => tripId === id);
+    return best ? app.photos.cover(best) : null;
+  });
+  return (
+    <View aria-hidden style={useStyles().cover}>
+      {!cover.isPending && (
+        <Picture
+          uris={[cover.data ?? null]}
+          fallback={<MiniMap position={centre} spanKm={1400} style={StyleSheet.absoluteFill} />}
+        />
+      )}
+    </View>
+  );
+}
+
+export function TripRow({ trip }: { trip: Trip }): ReactElement {
+  const styles = useStyles();
+  const { navigate } = useNav();
+  return (
+    <Touchable testID="trip-row" onPress={() => navigate('Trip', { tripId: trip.id })} style={styles.row}>
+      <Cover trip={trip} />
+      <Stack fill>
+        <Text variant="heading" numberOfLines={2}>
+          {trip.name}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {useFormat().dateRange(trip.from, trip.to)} · {useTripLength(trip).replace(' ', '\u00a0')}
+        </Text>
+        <Stack row wrap gap="xs" style={styles.flags}>
+          {trip.countries.map((code) => (
+            <Flag key={code} code={code} width={18} />
+          ))}
+        </Stack>
+      </Stack>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    outlineOffset: -2,
+  },
+  cover: { width: 76, height: 76, overflow: 'hidden', borderRadius: RADIUS, backgroundColor: colors.shoal },
+  flags: { marginTop: 6 },
+}));
