@@ -1,17 +1,17 @@
 import { signIn, unusedEmail } from '../browser/account';
+import { controlsOf } from '../browser/controls';
 import { expect, test } from '../browser/fixtures';
 import { addPhotos, openInSettings, photo, pictureWidths } from '../browser/photos';
 
 test.use({ start: 'firstFix' });
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
 async function signInFromSettings(page, email, answer = 'Done') {
+  const { press } = controlsOf(page);
   await openInSettings(page, 'Sign in');
   await signIn(page, email);
-  await press(page, answer);
+  await press(answer);
   await expect(page.getByTestId('sync-status')).toContainText('Up to date');
-  await press(page, 'Back');
+  await press('Back');
 }
 
 test('acceptance 8: a note written offline is saved, and reaches the cloud on reconnecting', async ({
@@ -19,16 +19,17 @@ test('acceptance 8: a note written offline is saved, and reaches the cloud on re
   panel,
   openPhone,
 }) => {
+  const { press } = controlsOf(page);
   const email = unusedEmail();
   await signInFromSettings(page, email);
   await panel.setAirplaneMode(true);
   await page.getByTestId('record-north').click();
-  await press(page, 'Add a note');
+  await press('Add a note');
   await page.getByRole('textbox', { name: 'Note' }).fill('Sleet at the top');
-  await press(page, 'Save');
+  await press('Save');
   await expect(page.getByRole('button', { name: 'Edit note' })).toBeVisible();
-  await press(page, 'Back');
-  await press(page, 'Settings');
+  await press('Back');
+  await press('Settings');
   await expect(page.getByTestId('sync-status')).toContainText(/Offline.*1 change waiting/);
 
   await panel.setAirplaneMode(false);
@@ -44,23 +45,24 @@ test('acceptance 9: records, regions and photos come back after a reinstall, and
   panel,
   openPhone,
 }) => {
+  const { press } = controlsOf(page);
   const email = unusedEmail();
   await panel.goTo({ lat: 64.15, lon: -21.94 });
   await addPhotos(page, [photo('harbour.jpg', {})]);
   await page.getByTestId('record-north').click();
-  await press(page, 'Attach photos');
+  await press('Attach photos');
   await page.getByRole('checkbox', { name: 'harbour.jpg' }).check();
-  await press(page, 'Done');
+  await press('Done');
   await expect(page.getByTestId('toast')).toContainText('attached');
-  await press(page, 'Back');
+  await press('Back');
   await signInFromSettings(page, email);
 
   await panel.reinstall();
   await panel.setPermissions({ location: 'denied', notifications: 'granted', photos: 'denied' });
-  await press(page, 'Sign in to restore');
+  await press('Sign in to restore');
   await signIn(page, email);
-  await press(page, 'Track on this device');
-  await page.getByRole('button', { name: /^(Get started|Continue)$/ }).click();
+  await press('Track on this device');
+  await press('Get started');
   const tablet = await openPhone({ start: 'empty' });
   await signInFromSettings(tablet.page, email, 'Don’t track here');
 

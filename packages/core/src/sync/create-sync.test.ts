@@ -195,6 +195,20 @@ describe('deleting all data', () => {
     expect([await stepsOn(phone), await stepsOn(tablet)]).toEqual([[2], [2]]);
   });
 
+  test('when repeated, spares the older history of a device that joined since', async () => {
+    const tablet = await newPhone();
+    await walk(tablet.journal, 1);
+    const restoreServer = await backUp(server.database);
+    tick();
+    await phone.sync.deleteAllData();
+    await phone.sync.syncNow();
+    await restoreServer();
+    tick();
+    await tablet.signIn(email);
+    for (const each of [phone, tablet, phone]) await each.sync.syncNow();
+    expect([await stepsOn(phone), await stepsOn(tablet)]).toEqual([[1], [1]]);
+  });
+
   test('says so when the server cannot be reached, and deletes nothing', async () => {
     phone.network.setAirplaneMode(true);
     await expect(phone.sync.deleteAllData()).rejects.toThrow(/no connection.*cloud copy may still be there/);

@@ -83,7 +83,7 @@ export async function createSync(journal: Journal, ports: SyncPorts, options: Sy
       await interrupt(async () => {
         // First, so that the old account's tokens can never serve the new one's link.
         void (await session.end())();
-        await ledger.write((write) => linkAccount(write, account, history));
+        await ledger.write((write) => linkAccount(write, account, clock.now(), history));
         await session.begin(account, tokens);
         serverUrl = account.serverUrl;
         await reload({ status: 'syncing', error: null });

@@ -17,7 +17,7 @@ beforeEach(async () => {
   ({ journal, clock, errors } = phone);
   [backend, thumbnails] = [createBackend(), createThumbnails()];
   await journal.ledger.write((write) =>
-    linkAccount(write, { email: 'ada@example.test', serverUrl: 'https://example.test' }),
+    linkAccount(write, { email: 'ada@example.test', serverUrl: 'https://example.test' }, clock.now()),
   );
   engine = await startEngine(journal, { ...phone, thumbnails }, () => backend);
   await engine.syncNow();

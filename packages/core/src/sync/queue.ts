@@ -22,7 +22,11 @@ const MEASURED = [
   'sequence',
   'altitude_cm',
   'uncorrected',
-].concat('accuracy_cm', 'vertical_accuracy_cm', 'speed_cmps', 'flight');
+  'accuracy_cm',
+  'vertical_accuracy_cm',
+  'speed_cmps',
+  'flight',
+];
 const ENTERED = ['row', 'id', 'source', 'track', 'import_id', 'thresholds', 'deleted', 'stamp', 'queued_at'];
 
 /** A mark's stamp is its version. A fix's measurement can improve under the same stamp. */
@@ -90,4 +94,10 @@ export async function requeueAll(db: Database): Promise<void> {
     await db.updateTable(table).set({ queued_at: 0 }).where('queued_at', 'is', null).execute();
   }
   await withSync(db).deleteFrom('sync_thumbnails').execute();
+}
+
+/** For an account that the history is entering now, so that no earlier wipe of that account can take it. */
+export async function queueAsNew(db: Database, now: number): Promise<void> {
+  for (const table of ['fixes', 'marks'] as const)
+    await db.updateTable(table).set({ queued_at: now }).execute();
 }

@@ -66,7 +66,7 @@ export function CodeStep({ request: { account, leaving }, onChangeEmail, onSigne
         value={code}
         onChangeText={setCode}
         onSubmitEditing={submit}
-        error={signIn.errorOf('code')}
+        {...signIn.field('code')}
         hint={`It has ${API_LIMITS.codeDigits} digits, and works for ${API_LIMITS.codeMinutes} minutes.`}
       />
       <Stack>

@@ -56,7 +56,7 @@ export function EmailStep({ typed, onType, onSent }: Props): ReactElement {
         autoFocus
         value={typed.email}
         onChangeText={(email) => onType({ ...typed, email })}
-        error={send.errorOf('email')}
+        {...send.field('email')}
         hint={ownServer ? undefined : `Your copy is kept at ${serverName(typed.serverUrl)}.`}
       />
       {ownServer && (
@@ -67,7 +67,7 @@ export function EmailStep({ typed, onType, onSent }: Props): ReactElement {
           placeholder="https://sync.example.com"
           value={typed.serverUrl}
           onChangeText={(serverUrl) => onType({ ...typed, serverUrl })}
-          error={send.errorOf('serverUrl')}
+          {...send.field('serverUrl')}
           hint="Whoever runs this server can read your history."
         />
       )}
