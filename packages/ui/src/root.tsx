@@ -2,13 +2,15 @@ import type { App } from '@milestones/core/app';
 import { useFonts } from 'expo-font';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from './components/button';
 import { EmptyState } from './components/empty-state';
 import { Loading } from './components/loaded';
 import { Text } from './components/text';
 import { NativeMapContext, type NativeMap } from './map/map-view';
 import { OpenedApp, type Opened } from './navigation/opened-app';
+import { CaptureContext, type Capture } from './share/capture';
 import { explainFailure } from './state/failure';
 import { LayoutContext, layoutOf } from './state/layout';
 import { COLORS } from './theme/colors';
@@ -19,6 +21,8 @@ import { SchemeContext, useSystemScheme } from './theme/theme';
 export interface UiPlatform {
   /** Without one, maps are drawn from the bundled shapes. */
   NativeMap?: NativeMap;
+  /** Turns a share card into a picture. */
+  capture: Capture;
 }
 
 interface Props {
@@ -36,18 +40,20 @@ export function Root({ open, platform }: Props): ReactElement {
   const [{ width, height }, setSize] = useState<{ width: number; height: number }>(window);
   const layout = useMemo(() => layoutOf(width, height, fontScale), [width, height, fontScale]);
   return (
-    <View
+    <GestureHandlerRootView
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={[styles.root, { backgroundColor: COLORS[scheme].ground }]}
     >
       <SchemeContext value={scheme}>
         <LayoutContext value={layout}>
           <NativeMapContext value={platform.NativeMap ?? null}>
-            <Startup open={open} />
+            <CaptureContext value={platform.capture}>
+              <Startup open={open} />
+            </CaptureContext>
           </NativeMapContext>
         </LayoutContext>
       </SchemeContext>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

@@ -8,6 +8,7 @@ import { Loaded } from '../components/loaded';
 import { Screen } from '../components/screen';
 import type { ScreenProps } from '../navigation/routes';
 import { RecordPhotos } from '../photos/record-photos';
+import { ShareButton } from '../share/share-button';
 import { useApp } from '../state/app';
 import { useRead } from '../state/read';
 import { FixChanges } from './fix-changes';
@@ -25,7 +26,11 @@ export function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
   const { eventId } = route.params;
   const record = useRead(['record', eventId], (app) => app.records.get(eventId), { follows: 'facts' });
   return (
-    <Screen title={record.data ? KINDS[record.data.kind].title : 'Record'} width="full">
+    <Screen
+      title={record.data ? KINDS[record.data.kind].title : 'Record'}
+      width="full"
+      actions={record.data && <ShareButton type="record" eventId={eventId} />}
+    >
       <Loaded read={record}>
         {(event) =>
           event ? (

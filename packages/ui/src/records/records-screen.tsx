@@ -2,7 +2,7 @@ import type { App } from '@milestones/core/app';
 import { ALL_KINDS, KINDS, type KindRules } from '@milestones/core/records/kinds';
 import { rangeOfPeriod, type Period } from '@milestones/core/time/period';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { SyncPrompt } from '../account/sync-prompt';
 import { Card } from '../components/card';
 import { EmptyState } from '../components/empty-state';
@@ -75,7 +75,8 @@ const NEEDS: Partial<Record<KindRules['measures'], string>> = {
   distance: 'Set your home in Settings',
 };
 
-function Extremes({ period, extremes }: Shown): ReactElement {
+// The screen renders whenever it is covered or uncovered, which is no reason to draw seven maps again.
+const Extremes = memo(function Extremes({ period, extremes }: Shown): ReactElement {
   const { navigate } = useNav();
   const format = useFormat();
   const { home } = useSettings();
@@ -135,4 +136,4 @@ function Extremes({ period, extremes }: Shown): ReactElement {
       </RecordGrid>
     </>
   );
-}
+});
