@@ -55,7 +55,7 @@ test.describe(() => {
   }) => {
     const viewed = (number) => pictureWidths(page.getByRole('img', { name: `Photo ${number}` }));
     await addPhotos(page, [OSLO, ROME]);
-    await page.getByTestId('record-north').click();
+    await page.getByTestId('record-north').getByText('40.00°').click();
     await press(page, 'Attach photos');
     await choose(page, OSLO, ROME);
     await expect(page.getByTestId('toast')).toContainText('2 photos attached');
