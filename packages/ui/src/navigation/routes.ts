@@ -1,5 +1,6 @@
 import type { RegionLevel } from '@milestones/atlas/atlas';
 import type { CardSubject } from '@milestones/core/cards/cards';
+import type { PhotoSubject } from '@milestones/core/photos/cover';
 import type { Kind } from '@milestones/core/records/kinds';
 import type { PastHome } from '@milestones/core/settings/settings';
 import type { DateRange, Period, TimeFrame } from '@milestones/core/time/period';
@@ -32,7 +33,7 @@ export type StackRoutes = {
   SetAside: undefined;
   About: undefined;
   ImportPhotos: { catchUp?: boolean } | undefined;
-  PhotoViewer: { fixId: string; eventId?: string; photoId?: string };
+  PhotoViewer: { subjects: PhotoSubject[]; photoId?: string };
   ImportFiles: undefined;
   PastImports: undefined;
   Export: undefined;

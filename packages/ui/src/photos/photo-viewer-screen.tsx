@@ -20,13 +20,15 @@ import { SchemeContext, createStyles } from '../theme/theme';
 import { PhotoPager } from './photo-pager';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactElement {
-  const { photoId, ...subject } = route.params;
+  const { photoId, subjects } = route.params;
   const app = useApp();
   const nav = useNav();
   const toast = useToast();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const read = useRead(['photos', subject], () => app.photos.list(subject));
+  const read = useRead(['viewed-photos', subjects], async () =>
+    (await Promise.all(subjects.map((subject) => app.photos.list(subject)))).flat(),
+  );
   const photos = read.data ?? [];
   const [turnedTo, turnTo] = useState<number>();
   const opened = photos.findIndex(({ ref }) => ref.id === photoId);
@@ -35,7 +37,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
 
   const remove = useAction(async ({ ref }: ShownPhoto) => {
     turnTo(index);
-    toast.show('Photo removed from the record', await app.photos.remove(ref));
+    toast.show('Photo removed from the app', await app.photos.remove(ref));
     if (photos.length === 1) nav.goBack();
   });
 

@@ -54,7 +54,7 @@ export function RecordPhotos({ event }: { event: RecordEvent }): ReactElement {
             <View key={ref.id} style={styles.cell}>
               <Touchable
                 aria-label={`Open photo ${index + 1} of ${photos.length}`}
-                onPress={() => nav.navigate('PhotoViewer', { ...subject, photoId: ref.id })}
+                onPress={() => nav.navigate('PhotoViewer', { subjects: [subject], photoId: ref.id })}
                 style={styles.tile}
               >
                 <Picture uris={[thumbnail, original]} fallback={<MissingPhoto color={colors.muted} />} />
