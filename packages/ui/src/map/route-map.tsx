@@ -6,19 +6,18 @@ import { kindPin, type Extreme } from './kind-pins';
 import { alongGreatCircles } from './lines';
 import { MapView } from './map-view';
 import type { MapDot, MapScene } from './scene';
-import { StillMap } from './still-map';
 
 interface Props {
   route: readonly Position[];
-  pins?: readonly Extreme[];
+  pins: readonly Extreme[];
   /** What the map shows, for screen readers. */
   label: string;
-  still?: boolean;
+
   style?: StyleProp<ViewStyle>;
 }
 
 /** A journey, from an open ring at its start to a solid dot at its end. */
-export function RouteMap({ route, pins = [], still, ...rest }: Props): ReactElement {
+export function RouteMap({ route, pins, ...rest }: Props): ReactElement {
   const { map, inverse } = useColors();
   const points = alongGreatCircles(route);
   const ends: MapDot[] = [
@@ -31,6 +30,6 @@ export function RouteMap({ route, pins = [], still, ...rest }: Props): ReactElem
     dots: route.length > 0 ? ends : [],
     pins: pins.map(kindPin),
   };
-  const Shown = still ? StillMap : MapView;
-  return <Shown testID="route-map" scene={scene} {...rest} />;
+
+  return <MapView testID="route-map" scene={scene} {...rest} />;
 }

@@ -26,8 +26,8 @@ export interface MapPin {
   look: Kind | 'home' | 'place';
   /** For screen readers. */
   label: string;
-  /** Written beside it on our own map. */
-  caption?: string;
+  /** Written by it on our own map: `above`, where a line runs through the place beside it. */
+  caption?: { text: string; above: boolean };
   onPress?: () => void;
 }
 

@@ -24,7 +24,8 @@ export function SpotMap({ position, kind, label, home, style }: Props): ReactEle
   const colors = useColors();
   const color = kind ? colors.kind[kind] : colors.accent;
   const measures = kind && KINDS[kind].measures;
-  const inAState = useApp().atlas.borders.locate(position.lat, position.lon).usState !== null;
+  const { borders } = useApp().atlas;
+  const inTheStates = [position, home ?? position].every(({ lat, lon }) => borders.locate(lat, lon).usState);
   const way = alongGreatCircles(home ? [home, position] : [position]);
 
   const lines: MapLine[] = home ? [{ id: 'home', points: way, color, width: 2 }] : [];
@@ -34,7 +35,13 @@ export function SpotMap({ position, kind, label, home, style }: Props): ReactEle
   }
   const pins: MapPin[] = [
     ...(home ? [homePin(home)] : []),
-    { id: 'spot', position, look: kind ?? 'place', label, caption: label },
+    {
+      id: 'spot',
+      position,
+      look: kind ?? 'place',
+      label,
+      caption: { text: label, above: measures === 'latitude' },
+    },
   ];
   return (
     <MapView
@@ -43,7 +50,7 @@ export function SpotMap({ position, kind, label, home, style }: Props): ReactEle
       style={style}
       scene={{
         frame: { projection: 'globe', points: way, spanKm: 320 },
-        level: inAState && !home ? 'us_state' : 'country',
+        level: inTheStates ? 'us_state' : 'country',
         lines,
         pins,
       }}

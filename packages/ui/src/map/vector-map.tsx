@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Animated, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { Measured } from './measured';
 import type { MapPress, MapScene } from './scene';
 import { frameKey } from './steady-frame';
@@ -88,15 +88,13 @@ function MovingMap({ scene, label, onPress, size }: MapViewProps & { size: Size 
 
   return (
     <View ref={desk} style={styles.fill}>
-      <GestureHandlerRootView>
-        <GestureDetector gesture={gestures} touchAction={atWidest ? 'pan-y' : 'none'}>
-          <View accessible role="img" aria-label={label} collapsable={false} style={styles.fill}>
-            <Animated.View style={[styles.sheet, viewport.size, { transform }]}>
-              <Drawing {...{ scene, viewport, covered, pinScale }} margin={MARGIN} />
-            </Animated.View>
-          </View>
-        </GestureDetector>
-      </GestureHandlerRootView>
+      <GestureDetector gesture={gestures} touchAction={atWidest ? 'pan-y' : 'none'}>
+        <View accessible role="img" aria-label={label} collapsable={false} style={styles.fill}>
+          <Animated.View style={[styles.sheet, viewport.size, { transform }]}>
+            <Drawing {...{ scene, viewport, covered, pinScale }} margin={MARGIN} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
       {scene.frame.projection === 'globe' && <ScaleBar kmPerPoint={1 / drawn.scale} />}
       <ZoomButtons onZoom={steering.step} />
     </View>

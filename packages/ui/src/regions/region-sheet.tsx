@@ -89,7 +89,7 @@ export function RegionSheet({ region, onClose, onShow }: Props): ReactElement | 
                   label="Date of your visit"
                   value={date}
                   onChange={setDate}
-                  error={add.errorOf('date')}
+                  {...add.field('date')}
                 />
                 <Text variant="caption" tone="muted">
                   The visit is placed at the main town, and counts towards your records too.

@@ -1,9 +1,8 @@
 import type { Region, RegionLevel } from '@milestones/atlas/atlas';
 import { rangeOfPeriod, type Period } from '@milestones/core/time/period';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../components/button';
 import { EmptyState } from '../components/empty-state';
 import { FirstSteps } from '../components/first-steps';
@@ -15,6 +14,7 @@ import { Segmented } from '../components/segmented';
 import { Stack } from '../components/stack';
 import { Text } from '../components/text';
 import type { ScreenProps } from '../navigation/routes';
+import { ShareButton } from '../share/share-button';
 import { useApp } from '../state/app';
 import { useRead } from '../state/read';
 import { SPACE } from '../theme/metrics';
@@ -43,7 +43,7 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
   const [period, setPeriod] = useState<Period | null>(null);
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<Order>('date');
-  const list = useRef<FlashListRef<ListItem>>(null);
+  const list = useRef<FlatList<ListItem>>(null);
 
   function changeLevel(next: RegionLevel): void {
     setLevel(next);
@@ -86,15 +86,19 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
   }
 
   return (
-    <Screen title="Regions" scroll={false}>
+    <Screen
+      title="Regions"
+      scroll={false}
+      actions={!!read.data?.visits.length && <ShareButton type="regions" level={level} period={period} />}
+    >
       <Loaded read={read}>
         {(shown) => (
-          <FlashList
+          <FlatList
             ref={list}
             data={listRegions(shown, query, order)}
             keyExtractor={({ key }) => key}
-            getItemType={({ type }) => type}
-            maintainVisibleContentPosition={{ disabled: true }}
+            initialNumToRender={4}
+            windowSize={5}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
             ListHeaderComponent={

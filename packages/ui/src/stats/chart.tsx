@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle, G, Path, Svg, Text } from 'react-native-svg';
 import { Measured } from '../map/measured';
 import { clamp, type Size } from '../map/vector/camera';
@@ -73,70 +73,68 @@ function SizedChart({
     });
 
   return (
-    <GestureHandlerRootView>
-      <GestureDetector gesture={Gesture.Race(scrub, tap)} touchAction="pan-y">
-        <View accessible role="img" aria-label={summary} collapsable={false}>
-          <Svg {...size} style={styles.untouched}>
-            <Path
-              d={valueTicks.map(({ y }) => `M${box.left},${y}H${box.right}`).join('')}
-              stroke={colors.rule}
-              strokeWidth={0.6}
-            />
-            <Path
-              d={`M${box.left},${box.bottom}H${box.right}${timeTicks.map(({ x }) => `M${x},${box.bottom}v4`).join('')}`}
-              stroke={colors.outline}
-            />
-            <G fill={colors.muted} fontSize={fontSize} fontFamily="System">
-              {valueTicks.map(({ value, y }) => (
-                <Text
-                  key={value}
-                  testID="value-tick"
-                  x={box.left - 6}
-                  y={y}
-                  dy={fontSize * 0.35}
-                  textAnchor="end"
-                >
-                  {series.label(value)}
-                </Text>
-              ))}
-              {timeTicks.map(({ time, x }, index) => (
-                <Text
-                  key={time}
-                  testID="time-tick"
-                  x={clamp(x, 0, size.width - times[index].length * fontSize * 0.3)}
-                  y={size.height - 4}
-                  textAnchor="middle"
-                >
-                  {times[index]}
-                </Text>
-              ))}
-            </G>
-            <Path d={drawn.area} fill={color} fillOpacity={0.12} />
-            <Path d={`M${chosen.x},${box.top}V${box.bottom}`} stroke={color} strokeDasharray="2 3" />
-            <Path
-              testID="chart-line"
-              d={drawn.line}
-              fill="none"
-              stroke={color}
-              strokeWidth={steps ? 2 : drawn.barWidth}
-            />
-            {steps &&
-              drawn.marks.map(({ index, x, y }) => (
-                <Circle key={index} testID="step" cx={x} cy={y} r={2.75} fill={color} />
-              ))}
-            <Circle
-              testID="chosen-step"
-              cx={chosen.x}
-              cy={chosen.y}
-              r={5}
-              fill={colors.surface}
-              stroke={color}
-              strokeWidth={2.5}
-            />
-          </Svg>
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <GestureDetector gesture={Gesture.Race(scrub, tap)} touchAction="pan-y">
+      <View accessible role="img" aria-label={summary} collapsable={false}>
+        <Svg {...size} style={styles.untouched}>
+          <Path
+            d={valueTicks.map(({ y }) => `M${box.left},${y}H${box.right}`).join('')}
+            stroke={colors.rule}
+            strokeWidth={0.6}
+          />
+          <Path
+            d={`M${box.left},${box.bottom}H${box.right}${timeTicks.map(({ x }) => `M${x},${box.bottom}v4`).join('')}`}
+            stroke={colors.outline}
+          />
+          <G fill={colors.muted} fontSize={fontSize} fontFamily="System">
+            {valueTicks.map(({ value, y }) => (
+              <Text
+                key={value}
+                testID="value-tick"
+                x={box.left - 6}
+                y={y}
+                dy={fontSize * 0.35}
+                textAnchor="end"
+              >
+                {series.label(value)}
+              </Text>
+            ))}
+            {timeTicks.map(({ time, x }, index) => (
+              <Text
+                key={time}
+                testID="time-tick"
+                x={clamp(x, 0, size.width - times[index].length * fontSize * 0.3)}
+                y={size.height - 4}
+                textAnchor="middle"
+              >
+                {times[index]}
+              </Text>
+            ))}
+          </G>
+          <Path d={drawn.area} fill={color} fillOpacity={0.12} />
+          <Path d={`M${chosen.x},${box.top}V${box.bottom}`} stroke={color} strokeDasharray="2 3" />
+          <Path
+            testID="chart-line"
+            d={drawn.line}
+            fill="none"
+            stroke={color}
+            strokeWidth={steps ? 2 : drawn.barWidth}
+          />
+          {steps &&
+            drawn.marks.map(({ index, x, y }) => (
+              <Circle key={index} testID="step" cx={x} cy={y} r={2.75} fill={color} />
+            ))}
+          <Circle
+            testID="chosen-step"
+            cx={chosen.x}
+            cy={chosen.y}
+            r={5}
+            fill={colors.surface}
+            stroke={color}
+            strokeWidth={2.5}
+          />
+        </Svg>
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -77,9 +77,10 @@ export function valueTicksOf(series: Series): number[] {
 }
 
 function timeDomain({ samples, from = Infinity, to }: Series): [number, number] {
+  const first = samples[0].time;
   const end = Math.max(to, samples[samples.length - 1].time);
-  const start = Math.min(samples[0].time, end - LEAST_TIME_SPAN);
-  return [Math.min(from, start - (end - start) * 0.02), end];
+  const start = Math.min(from, first - Math.max(DAY_MS / 2, (end - first) * 0.02));
+  return [start, Math.max(end, start + LEAST_TIME_SPAN)];
 }
 
 /** The best mark of each column of the screen. */

@@ -6,11 +6,12 @@ import { scaleLinear } from 'd3-scale';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Path, Svg, Text as SvgText } from 'react-native-svg';
+import { Circle, G, Path, Svg, Text as SvgText } from 'react-native-svg';
 import { Button } from '../components/button';
 import { Stack } from '../components/stack';
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
+import { Measured } from '../map/measured';
 import { Pin, PIN_SIZE } from '../map/pin';
 import { useNav } from '../navigation/routes';
 import { useFormat } from '../state/format';
@@ -28,63 +29,78 @@ const HEADINGS = [
   { kind: 'east', x: 1, y: 0 },
   { kind: 'west', x: -1, y: 0 },
 ] as const;
-const RADIUS = 96;
+
 /** The bars start at the edge of home's pin. */
 const HUB = PIN_SIZE / 2;
 
 const styles = StyleSheet.create({
   rose: { flexGrow: 1, flexBasis: 130, maxWidth: 230, aspectRatio: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
+  hub: { position: 'absolute' },
   spread: { justifyContent: 'space-between' },
 });
 
-function Rose({ current, home }: { current: Current; home: Position }): ReactElement {
+type Bar = (typeof HEADINGS)[number] & { km: number };
+
+function Rose({ bars, width }: { bars: Bar[]; width: number }): ReactElement {
+  const colors = useColors();
+  const axis = axisOf('farthest', useFormat());
+  const longest = Math.max(axis.leastSpan, ...bars.map(({ km }) => axis.shown(km)));
+  const radius = scaleLinear([0, longest], [HUB, width / 2 - 2]).nice(4);
+  const rings = radius.ticks(4).slice(1).reverse();
+  return (
+    <View style={styles.centred}>
+      <Svg viewBox={`${-width / 2} ${-width / 2} ${width} ${width}`} width={width} height={width}>
+        {rings.map((ring) => (
+          <Circle
+            key={ring}
+            r={radius(ring)}
+            fill={colors.map.sea}
+            stroke={colors.map.graticule}
+            strokeWidth={0.8}
+          />
+        ))}
+        <G fontFamily={FONTS.italic} fontSize={10.5} fill={colors.muted}>
+          {rings.slice(0, -1).map(
+            (ring, index) =>
+              index % 2 === 0 && (
+                <SvgText key={ring} x={9} y={13 - radius(ring)}>
+                  {axis.label(ring)}
+                </SvgText>
+              ),
+          )}
+        </G>
+        {bars.map(({ kind, x, y, km }) => {
+          const length = radius(axis.shown(km)) - HUB;
+          const path = `M${x * HUB},${y * HUB}l${x * length},${y * length}`;
+          return (
+            <Path key={kind} testID={`bar-${kind}`} d={path} stroke={colors.kind[kind]} strokeWidth={11} />
+          );
+        })}
+      </Svg>
+      <View style={styles.hub}>
+        <Pin look="home" />
+      </View>
+    </View>
+  );
+}
+
+function Reach({ current, home }: { current: Current; home: Position }): ReactElement {
   const colors = useColors();
   const format = useFormat();
   const navigation = useNav();
-  const axis = axisOf('farthest', format);
   const bars = HEADINGS.flatMap((heading) => {
     const event = current[heading.kind];
     return event
       ? [{ ...heading, event, km: Math.max(0, offsetFromHomeKm(heading.kind, event.spot, home)) }]
       : [];
   });
-  const longest = Math.max(axis.leastSpan, ...bars.map(({ km }) => axis.shown(km)));
-  const radius = scaleLinear([0, longest], [HUB, RADIUS]).nice(4);
-  const rings = radius.ticks(4).slice(1);
 
   return (
     <Stack row wrap gap="md" style={styles.spread}>
-      <View aria-hidden style={[styles.rose, styles.centred]}>
-        <Svg viewBox="-100 -100 200 200" width="100%" height="100%" style={StyleSheet.absoluteFill}>
-          <Circle r={RADIUS} fill={colors.map.sea} />
-          {rings.map((ring) => (
-            <Circle key={ring} r={radius(ring)} fill="none" stroke={colors.map.graticule} strokeWidth={0.8} />
-          ))}
-          {rings
-            .filter((_, index) => (rings.length - index) % 2 === 1 && index > 0)
-            .map((ring) => (
-              <SvgText
-                key={ring}
-                x={9}
-                y={12 - radius(ring)}
-                fontFamily={FONTS.italic}
-                fontSize={10}
-                fill={colors.muted}
-              >
-                {axis.label(ring)}
-              </SvgText>
-            ))}
-          {bars.map(({ kind, x, y, km }) => {
-            const length = radius(axis.shown(km)) - HUB;
-            const path = `M${x * HUB},${y * HUB}l${x * length},${y * length}`;
-            return (
-              <Path key={kind} testID={`bar-${kind}`} d={path} stroke={colors.kind[kind]} strokeWidth={12} />
-            );
-          })}
-        </Svg>
-        <Pin look="home" />
-      </View>
+      <Measured aria-hidden style={styles.rose}>
+        {({ width }) => <Rose bars={bars} width={width} />}
+      </Measured>
       <Stack gap="xs">
         {bars.map(({ kind, event, km }) => (
           <Touchable
@@ -115,7 +131,7 @@ export function ReachChart({ current }: { current: Current }): ReactElement {
       badge={<Compass size={22} strokeWidth={1.75} color={colors.ink} />}
     >
       {home ? (
-        <Rose current={current} home={home} />
+        <Reach current={current} home={home} />
       ) : (
         <>
           <Text tone="muted">Set a home to see how far north, south, east and west of it you have been.</Text>

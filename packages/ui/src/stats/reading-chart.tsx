@@ -17,9 +17,7 @@ interface Props extends ChartProps {
 }
 
 const styles = StyleSheet.create({
-  reading: { flex: 1 },
-  line: { alignItems: 'baseline', columnGap: SPACE.sm },
-  arrows: { marginRight: -SPACE.md },
+  arrows: { position: 'absolute', top: 0, right: -SPACE.md },
 });
 
 /** Which sample is selected. It goes back to `initial` when the samples change. */
@@ -36,14 +34,12 @@ export function ReadingChart({ noun, reading, ...chart }: Props): ReactElement {
   const { selected, onSelect, onOpen, series } = chart;
   return (
     <>
-      <Stack row>
-        <Touchable testID="reading" aria-live="polite" onPress={() => onOpen?.()} style={styles.reading}>
-          <Stack row wrap style={styles.line}>
-            <Text variant="figure">{reading.figure}</Text>
-            <Text variant="caption" tone="muted">
-              {reading.date}
-            </Text>
-          </Stack>
+      <Stack>
+        <Touchable testID="reading" aria-live="polite" onPress={() => onOpen?.()}>
+          <Text variant="caption" tone="muted">
+            {reading.date}
+          </Text>
+          <Text variant="figure">{reading.figure}</Text>
           <Text variant="place" tone="accent" numberOfLines={1}>
             {reading.place ?? '\u00a0'}
           </Text>

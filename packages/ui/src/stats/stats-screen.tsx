@@ -9,6 +9,7 @@ import { Loaded } from '../components/loaded';
 import { Screen } from '../components/screen';
 import { useRead } from '../state/read';
 import { SPACE } from '../theme/metrics';
+import { YearLinks } from '../year/year-links';
 import { AltitudeChart } from './altitude-chart';
 import { CountriesChart } from './countries-chart';
 import { KindChart } from './kind-chart';
@@ -37,6 +38,7 @@ export function StatsScreen(): ReactElement {
   });
   return (
     <Screen title="Stats">
+      {!!read.data?.kinds.length && <YearLinks />}
       <Loaded read={read}>
         {({ now, current, firsts, kinds }) =>
           kinds.length === 0 ? (

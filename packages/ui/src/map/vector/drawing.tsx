@@ -65,7 +65,7 @@ export const Drawing = memo(function Drawing(props: Props): ReactElement {
             <LabelsLayer
               {...{ viewport, margin, ground, level }}
               captions={pins.flatMap(({ caption, point }) =>
-                caption ? [{ role: 'caption', text: caption, point }] : [],
+                caption ? [{ role: 'caption', ...caption, point }] : [],
               )}
               obstacles={pins.map(({ point }) => squareAt(point, PIN_SIZE / 2)).concat(covered ?? [])}
             />

@@ -31,7 +31,8 @@ const FACES: Record<LabelRole, TextProps> = {
 /** Kilometres to the point below which each is named. */
 const NAMED_BELOW = { towns: 5, regions: 36, statesInFull: 5 };
 /** Square points of map to each town that is asked for. Many turn out to be suburbs, and get no label. */
-const AREA_PER_TOWN = 2500;
+const AREA_PER_TOWN = 2000;
+const CITIES = 4;
 
 function useTowns(viewport: Viewport, enabled: boolean): Place[] {
   const bounds = enabled ? visibleBounds(viewport) : null;
@@ -82,11 +83,13 @@ export function LabelsLayer({ viewport, margin, ground, level, captions, obstacl
     return outlines ? nameOf(region, outlines, seen, margin) : [];
   });
 
+  // A region's name can move out of a city's way, but not the other way round.
+  const names = [...captions, ...townNames.slice(0, CITIES), ...regionNames, ...townNames.slice(CITIES)];
   const edge = margin + 4;
   const frame = { left: edge, top: edge, right: size.width - edge, bottom: size.height - edge };
   return (
     <G>
-      {placeLabels([...captions, ...regionNames, ...townNames], obstacles, frame).map((label, index) => {
+      {placeLabels(names, obstacles, frame).map((label, index) => {
         const { role, text, point, x, y, anchor } = label;
         const { fontSize } = LETTERING[role];
         const setting = { ...FACES[role], fontSize, x, y: y + fontSize * 0.34, textAnchor: anchor };

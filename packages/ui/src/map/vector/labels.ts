@@ -15,6 +15,8 @@ export interface Name {
   point: Point;
   /** Where else a region's name may go. */
   elsewhere?: Point[];
+  /** Tried above its point first, rather than beside it. */
+  above?: boolean;
 }
 
 export interface Label extends Name {
@@ -44,8 +46,8 @@ function placesFor(name: Name): Label[] {
     { ...name, x: x + gap + 2, y, anchor: 'start' },
     { ...name, x: x - gap - 2, y, anchor: 'end' },
   ];
-  // Beside its pin, a caption would be struck through by the record's parallel.
-  return name.role === 'caption' ? [above, below, ...beside] : [...beside, below, above];
+  if (name.role === 'town') return beside;
+  return name.above ? [above, below, ...beside] : [...beside, below, above];
 }
 
 export function boxOf(label: Label): Box {
@@ -55,20 +57,24 @@ export function boxOf(label: Label): Box {
   return { left: left - 2, top: label.y - half, right: left + width + 2, bottom: label.y + half };
 }
 
-/** Towns keep this far from other lettering, or a city's suburbs would crowd out the rest of the map. */
-const ELBOW_ROOM = 14;
+/** Towns keep this far from each other, or a city's suburbs would crowd out the rest of the map. */
+const ELBOW_ROOM = 34;
 
 /** Letters each name, the most important first, wherever it lies within `frame` and clear of all before it. */
 export function placeLabels(names: readonly Name[], obstacles: readonly Box[], frame: Box): Label[] {
   const taken = [...obstacles];
+  const towns: Point[] = [];
   const isClear = (box: Box): boolean => !taken.some((other) => overlap(box, other));
   const isWithin = (box: Box): boolean =>
     box.left >= frame.left && box.right <= frame.right && box.top >= frame.top && box.bottom <= frame.bottom;
 
   return names.flatMap((name) => {
-    if (name.role === 'town' && !isClear(squareAt(name.point, ELBOW_ROOM))) return [];
+    const [x, y] = name.point;
+    const crowded = towns.some((town) => Math.hypot(town[0] - x, town[1] - y) < ELBOW_ROOM);
+    if (name.role === 'town' && (crowded || !isClear(squareAt(name.point, 3)))) return [];
     const label = placesFor(name).find((place) => isWithin(boxOf(place)) && isClear(boxOf(place)));
     if (label) taken.push(boxOf(label), squareAt(label.point, 3));
+    if (label?.role === 'town') towns.push(label.point);
     return label ?? [];
   });
 }
