@@ -117,7 +117,7 @@ async function replay(): Promise<object | null> {
 }
 
 // npm runs a script in the project's folder, but the paths were typed in the user's.
-process.chdir(process.env.INIT_CWD ?? '.');
+process.chdir(String(process.env.INIT_CWD ?? '.'));
 const outcome = await replay().catch(complain);
 if (outcome) console.log(JSON.stringify(outcome, null, 2));
 else process.exitCode = 1;

@@ -50,7 +50,7 @@ export async function draftImport(
   const job: Job = {
     ...(await readScope(ledger.db)),
     borders,
-    vet: vetterOf(source, borders, pace),
+    vet: vetterOf(source, borders),
     pace,
     progress,
   };

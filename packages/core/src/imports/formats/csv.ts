@@ -1,7 +1,6 @@
 import { InputError } from '../../input-error';
 import { findHeader, openTable, type Header } from '../parsers/table';
 import { deviceIn, findColumns, readingIn, timeIn } from '../values/columns';
-import { metresIn } from '../values/numbers';
 import { dateOrderOf, type DateOrder } from '../values/times';
 import type { Parser, Sink, TextFormat } from './format';
 

@@ -96,7 +96,8 @@ export async function reviewKind(kind: Kind, facts: KindFacts, { home, pace }: J
     await pace();
   }
   const allTicked = events;
-  const recordBefore = judge(kind, facts.contenders[kind], { home, stays: facts.stays }).map(entryOf).pop();
+  const notNew = [...facts.contenders[kind], ...fixes.remeasured.values()].filter((fix) => fix !== null);
+  const recordBefore = judge(kind, notNew.sort(byTime), { home, stays: facts.stays }).map(entryOf).pop();
   const listed = (): Entry[] => {
     const added = events.filter(({ fix }) => isDrafted(fix)).reverse();
     return skipped.length > 0

@@ -1,15 +1,17 @@
 import type { Measurement } from '@milestones/protocol/fix';
 import type { CountedFix } from '../../fixes/counted';
+import { GROUNDED } from '../../fixes/track';
 import { vetAlone } from '../../fixes/vet';
 import { thresholdsOfText } from '../../storage/fix-rows';
-import { readMarks } from '../../storage/marks';
 import { utcDay } from '../../time/local-time';
-import { addTo, asCounted, byTime, counts, draftTrack, inOrder, type Job } from '../job';
+import { addTo, asCounted, byTime, draftTrack, inOrder, type Job } from '../job';
 import { eachPaced } from '../pace';
-import { unpackAll, unpacker, type PackedFixes } from '../staging/packed-fixes';
+import { emptyPack, pack, unpackAll, unpacker, type PackedFixes } from '../staging/packed-fixes';
+import type { Piece } from '../staging/pieces';
 import { idOf } from '../staging/tidy';
 import { vetPieces } from '../staging/vet-pieces';
 import type { Additions } from '../thinning/additions';
+import { readEdits } from './edits';
 
 /** The import's fixes that will count, as the ledger will hold them. They stay packed until a day is asked for. */
 export interface NewFixes {
@@ -17,56 +19,61 @@ export interface NewFixes {
   days: number[];
   /** In the order of replay. */
   on(day: number): CountedFix[];
-  /** Stored fixes by id, under their better measurements. Null where one will not count. */
+  /** By id, those among them that take the place of a stored fix. Null where one will not count. */
   remeasured: Map<string, CountedFix | null>;
 }
 
-/** Applies the user's marks, which outlast an undone import and so may be there before their fix. Null does not count. */
-async function readEditor(job: Job): Promise<(fix: Measurement, vetted: number) => Measurement | null> {
-  const verdicts = await readMarks(job.db, 'fix_edits', 'verdict');
-  const times = await readMarks(job.db, 'fix_edits', 'time');
-  const altitudes = await readMarks(job.db, 'fix_edits', 'altitude');
-  const untouched = verdicts.size + times.size + altitudes.size === 0;
-  return (fix, vetted) => {
-    const id = untouched ? '' : idOf(fix);
-    const edited =
-      times.has(id) || altitudes.has(id) ? { ...fix, ...times.get(id), ...altitudes.get(id) } : fix;
-    const passes = counts(edited === fix ? vetted : vetAlone(edited.altitudeM, edited.flight), job);
-    return (verdicts.has(id) ? verdicts.get(id) === 'count' : passes) ? edited : null;
-  };
-}
-
 export async function newFixesOf({ tracks, better }: Additions, job: Job): Promise<NewFixes> {
-  const edit = await readEditor(job);
+  const edits = await readEdits(job);
   const parts = new Map<number, (() => CountedFix[])[]>();
-  const addAlone = (fix: CountedFix): void => addTo(parts, utcDay(fix.takenAt), () => [fix]);
 
-  for (const [index, pieces] of tracks.entries()) {
+  function addAlone(fix: CountedFix | null): void {
+    if (fix) addTo(parts, utcDay(fix.takenAt), () => [fix]);
+  }
+
+  function edited(fix: Measurement, track: string, vetted: number): CountedFix | null {
+    const shown = edits.corrected(fix) ?? fix;
+    const verdict = vetAlone(shown.altitudeM, shown.flight) || vetted;
+    return edits.counts(fix, verdict) ? { ...asCounted(shown, track, job), id: idOf(fix) } : null;
+  }
+
+  /** A corrected fix leaves its track, and perhaps its day. */
+  function withoutCorrected(piece: Piece, track: string): Piece {
+    const packed = emptyPack();
+    for (const fix of Array.from({ length: piece.packed.count }, unpacker(piece.packed))) {
+      if (edits.corrected(fix)) addAlone(edited(fix, track, GROUNDED));
+      else pack(packed, fix);
+    }
+    return { ...piece, packed };
+  }
+
+  for (const [index, added] of tracks.entries()) {
     const track = draftTrack(index);
+    const pieces: Piece[] = [];
+    for (const piece of added) {
+      pieces.push(edits.anyCorrection ? withoutCorrected(piece, track) : piece);
+      await job.pace();
+    }
     const next = vetPieces([...pieces], (packed) => unpackAll(packed, job.pace), job.vet);
     for (const { from, packed } of pieces) {
       const { fixes, verdicts } = await next();
-      const counted = verdicts.map((verdict, at) => {
-        const edited = edit(fixes[at], verdict);
-        if (edited && edited !== fixes[at]) addAlone(asCounted(edited, track, job));
-        return Number(edited === fixes[at]);
-      });
+      const counted = verdicts.map((verdict, at) => Number(edits.counts(fixes[at], verdict)));
       addTo(parts, utcDay(from), unpacking(packed, counted, track, job));
     }
   }
+
   const remeasured: NewFixes['remeasured'] = new Map();
   await eachPaced(better.length, job.pace, (at) => {
     const { fix, held } = better[at];
-    const edited = edit(fix, vetAlone(fix.altitudeM, fix.flight) || held.vetted);
-    remeasured.set(
-      idOf(fix),
-      edited && { ...asCounted(edited, held.track, job), thresholds: thresholdsOfText(held.thresholds) },
-    );
+    const counted = edited(fix, held.track, held.vetted);
+    const stored = counted && { ...counted, thresholds: thresholdsOfText(held.thresholds) };
+    remeasured.set(idOf(fix), stored);
+    addAlone(stored);
   });
   return {
-    remeasured,
     days: inOrder(parts.keys()),
     on: (day) => (parts.get(day) ?? []).flatMap((part) => part()).sort(byTime),
+    remeasured,
   };
 }
 

@@ -2,6 +2,7 @@ import { at } from '@milestones/test/histories/legs';
 import { openImporter } from '@milestones/test/node/open-importer';
 import fc from 'fast-check';
 import { admit } from '../../fixes/reading';
+import { parseEventId } from '../../ids';
 import { ALL_KINDS } from '../../records/kinds';
 import { DAY_MS, HOUR_MS } from '../../time/local-time';
 
@@ -40,7 +41,7 @@ const readings = fc.array(
     .tuple(fc.constantFrom(...Object.values(PLACES)), fc.nat(4), fc.nat(30), fc.nat(8))
     .map(([{ lat, lon }, step, hours, height]) =>
       at({ lat: lat + step * 0.04, lon: lon + step * 0.004 }, START + hours * 3 * HOUR_MS, {
-        altitudeM: height === 8 ? 11_000 : height * 30,
+        altitudeM: hours % 9 === 8 ? 11_000 : height * 30,
       }),
     ),
   { maxLength: 14, size: 'max' },
@@ -66,6 +67,7 @@ test('Import gives what the preview shows, and unticking takes nothing away that
         write.addFixes(fixes, { source: 'tracked', track: 'phone', importId: null }),
       );
 
+      const deletedKinds = new Set();
       for (const { readings: read, source, taps, then } of [...rounds, rounds[0]]) {
         const before = await stateOf(journal);
         const held = await journal.ledger.db
@@ -95,7 +97,9 @@ test('Import gives what the preview shows, and unticking takes nothing away that
         );
         for (const { kind, record, candidates } of preview.records) {
           expect(after.current[kind]).toBe(record?.id ?? null);
-          if (!candidates.some((each) => each.ticked) && draft.report.betterFixes === 0)
+          // New fixes can break the stay around a deleted record, ticked or not.
+          const undisturbed = draft.report.betterFixes === 0 && !deletedKinds.has(kind);
+          if (undisturbed && !candidates.some((each) => each.ticked))
             expect(after.current[kind]).toBe(before.current[kind]);
         }
         expect(after.visits).toHaveLength(before.visits.length + newVisits.length);
@@ -104,7 +108,10 @@ test('Import gives what the preview shows, and unticking takes nothing away that
           after.events[then % after.events.length],
           after.visits[then % after.visits.length],
         ];
-        if (event && then % 2 === 0) await journal.records.remove(event);
+        if (event && then % 2 === 0) {
+          await journal.records.remove(event);
+          deletedKinds.add(parseEventId(event).kind);
+        }
         if (visit && then % 3 === 0) await journal.fixes.neverHere(visit.fixId);
         if (visit && then % 7 === 0)
           await journal.fixes.correct(visit.fixId, { date: '2024-01-03', altitudeM: 500 });

@@ -2,7 +2,6 @@ import { FOREVER, scanCounted } from '../../fixes/counted';
 import { eventId } from '../../ids';
 import { readContenders } from '../../records/contenders';
 import { readStays } from '../../records/dismissed-stays';
-import { byKind } from '../../records/kinds';
 import { followStay, type Stay } from '../../records/stay';
 import { readMarks } from '../../storage/marks';
 import { byTime, type Job } from '../job';
@@ -21,7 +20,7 @@ async function edgeOf(stay: Stay, end: 'from' | 'to', fixes: NewFixes, job: Job)
   const added = walkFrom(fixes, stay[end], step);
   let next = added.next().value;
   for await (const page of scanCounted(job, stay[end], step * FOREVER)) {
-    for (const stored of page) {
+    for (const stored of page.filter(({ id }) => !fixes.remeasured.has(id))) {
       for (; next && byTime(next, stored) * step < 0; next = added.next().value)
         if (!edge.take(next)) return edge.at;
       if (!edge.take(stored)) return edge.at;
@@ -50,7 +49,5 @@ export async function standingWith(fixes: NewFixes, before: Standing, job: Job):
     ({ from, to }, at) => from !== before.stays[at].from || to !== before.stays[at].to,
   );
   if (!moved && fixes.remeasured.size === 0) return before;
-  const others = await readContenders(job, stays, new Set(fixes.remeasured.keys()));
-  const remeasured = [...fixes.remeasured.values()].filter((fix) => fix !== null);
-  return { stays, contenders: byKind((kind) => others[kind].concat(remeasured).sort(byTime)) };
+  return { stays, contenders: await readContenders(job, stays, new Set(fixes.remeasured.keys())) };
 }

@@ -1,7 +1,5 @@
 import type { Measurement } from '@milestones/protocol/fix';
 import { isBetterMeasurement } from '@milestones/protocol/merge-fix';
-import { GROUNDED } from '../../fixes/track';
-import { vetAlone } from '../../fixes/vet';
 import { anyOf, inChunks, ROWS_AT_ONCE } from '../../storage/bulk';
 import { fixOfRow, type FixRow } from '../../storage/fix-rows';
 import type { Job } from '../job';
@@ -62,9 +60,10 @@ export function createSieve({ db, pace }: Job, trackCount: number): Sieve {
         if (!row || row.deleted) {
           if (!imported) pack(packed, measured);
         } else if (measured === fix) {
-          // A verdict that the old measurement gave by itself goes with it.
-          const vetted = held && vetAlone(held.altitudeM, held.flight) === row.vetted ? GROUNDED : row.vetted;
-          additions.better.push({ fix, held: { track: row.track, thresholds: row.thresholds, vetted } });
+          additions.better.push({
+            fix,
+            held: { track: row.track, thresholds: row.thresholds, vetted: row.vetted },
+          });
         }
       });
       if (packed.count > 0) tracks[track].push({ from, to, packed });

@@ -18,6 +18,7 @@ const NAMES = {
   lonHemisphere: 'ew longituderef',
 };
 
+type Cell = string | number | null | undefined;
 type Field = keyof typeof NAMES;
 
 /** Where each field stands, or −1. */
@@ -57,7 +58,7 @@ export function findColumns(names: readonly string[]): Columns {
 }
 
 /** The date and the time as one value, where they stand apart. */
-export function timeIn(cells: readonly unknown[], columns: Columns): unknown {
+export function timeIn(cells: readonly Cell[], columns: Columns): Cell {
   const time = columns.time < 0 ? '' : (cells[columns.time] ?? '');
   if (columns.date < 0) return time;
   const clock = String(time).trim();
@@ -70,14 +71,14 @@ export function timeIn(cells: readonly unknown[], columns: Columns): unknown {
 }
 
 // Engines are slow to find that an array has nothing at −1.
-const cellAt = (cells: readonly unknown[], at: number): unknown => (at < 0 ? null : cells[at]);
+const cellAt = (cells: readonly Cell[], at: number): Cell => (at < 0 ? null : cells[at]);
 
 function degreesOf(cell: unknown, hemisphere: unknown, e7: boolean): number {
   const degrees = e7 ? readE7(cell) : readDegrees(cell);
   return typeof hemisphere === 'string' && /^\s*[SW]/i.test(hemisphere) ? -Math.abs(degrees) : degrees;
 }
 
-export function readingIn(cells: readonly unknown[], columns: Columns, order?: DateOrder): Reading {
+export function readingIn(cells: readonly Cell[], columns: Columns, order?: DateOrder): Reading {
   const { e7, altitudeUnitM } = columns;
   const latitude = cellAt(cells, columns.lat);
   const grouping = typeof latitude === 'string' && latitude.includes(',') ? '.' : ',';
@@ -93,7 +94,7 @@ export function readingIn(cells: readonly unknown[], columns: Columns, order?: D
   };
 }
 
-export const deviceIn = (cells: readonly unknown[], columns: Columns): string =>
+export const deviceIn = (cells: readonly Cell[], columns: Columns): string =>
   columns.device < 0
     ? ''
     : String(cells[columns.device] ?? '')
@@ -110,7 +111,9 @@ export function readObject(object: object): { reading: Reading; device: string; 
   if (shapes.size > MOST_SHAPES) shapes.clear();
   let columns = shapes.get(shape);
   if (!columns) shapes.set(shape, (columns = findColumns(names)));
-  const cells = Object.values(object).map((cell: unknown) => (typeof cell === 'object' ? null : cell));
+  const cells = Object.values(object).map((cell: unknown) =>
+    typeof cell === 'string' || typeof cell === 'number' ? cell : null,
+  );
   const positioned = columns.lat >= 0 && columns.lon >= 0 && names[columns.lat].length > 1;
   return { reading: readingIn(cells, columns), device: deviceIn(cells, columns), positioned };
 }
