@@ -4,6 +4,7 @@ import type { Position } from '@milestones/atlas/distance';
 import type { Spot } from '../fixes/spot';
 import type { ShownPhoto } from '../photos/photos';
 import type { Kind } from '../records/kinds';
+import type { RegionCounts } from '../regions/regions';
 import type { LocalDate } from '../time/local-time';
 import type { Period } from '../time/period';
 import type { YearTotals } from '../year/year-review';
@@ -31,6 +32,7 @@ export interface RegionsCard {
   period: Period | null;
   /** By name: in order of visits or of days, home's would come first. */
   regions: Region[];
+  counts: RegionCounts;
 }
 
 export interface YearCard {

@@ -1,6 +1,7 @@
 import type { Region, RegionLevel } from '@milestones/atlas/atlas';
 import type { App } from '../app';
 import { KINDS } from '../records/kinds';
+import { countRegions } from '../regions/regions';
 import { localDate } from '../time/local-time';
 import { rangeOfPeriod, type Period } from '../time/period';
 import { readAlbum } from '../year/album';
@@ -39,7 +40,9 @@ async function recordCard(app: App, eventId: string): Promise<RecordCard | null>
 async function regionsCard(app: App, level: RegionLevel, period: Period | null): Promise<RegionsCard | null> {
   const visits = await app.regions.visits(period ? rangeOfPeriod(period) : undefined);
   const regions = visits.sort(byName).flatMap(({ region }) => (region.level === level ? region : []));
-  return regions.length > 0 ? { type: 'regions', level, period, regions } : null;
+  return regions.length > 0
+    ? { type: 'regions', level, period, regions, counts: countRegions(visits) }
+    : null;
 }
 
 async function yearCard(app: App, year: number): Promise<YearCard | null> {

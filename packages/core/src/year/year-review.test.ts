@@ -1,10 +1,11 @@
 import { at } from '@milestones/test/histories/legs';
 import { openTraveller } from '@milestones/test/histories/open-traveller';
-import { BERLIN, PARIS, ROME, SYDNEY, TROMSO } from '@milestones/test/histories/places';
+import { BERLIN, DXB, NRT, PARIS, ROME, SYDNEY, TOKYO, TROMSO } from '@milestones/test/histories/places';
 import { openTestApp } from '@milestones/test/node/open-test-app';
 import { localDate } from '../time/local-time';
 import { readAlbum } from './album';
 import { readHighlights } from './highlights';
+import { readTripReview } from './trip-review';
 import { readYearReview, readYears } from './year-review';
 
 const countriesOf = ({ countries }) =>
@@ -46,6 +47,20 @@ test('a year follows a deleted visit and an undone import', async () => {
   expect((await readYearReview(journal, 2026)).totals).toMatchObject({ countries: 1, trips: 1, daysAway: 1 });
   await journal.ledger.write((write) => write.removeImport(importId));
   expect(await readYearReview(journal, 2026)).toBeNull();
+});
+
+test('a trip’s map opens without its layovers, which are still among its countries', async () => {
+  const { journal, deliver } = await openTraveller(BERLIN);
+  await deliver(
+    ...[BERLIN, DXB, NRT, TOKYO, TOKYO, TOKYO, DXB].map((place, day) =>
+      at(place, `2026-05-0${day + 1}T08:00Z`),
+    ),
+    at(BERLIN, '2026-05-07T21:30Z'),
+  );
+  const { focus, regions } = await readTripReview(journal, (await journal.trips.list())[0].id);
+  expect(focus).toEqual(expect.arrayContaining([NRT, TOKYO]));
+  expect(focus).not.toContainEqual(DXB);
+  expect(countriesOf(regions)).toEqual(['AE 2 new', 'JP 4 new']);
 });
 
 test('each trip’s most photographed day comes before any second day, and days at home never', async () => {

@@ -7,6 +7,7 @@ import { daysOf } from '../replay/spans';
 import { reading } from '../settings/account-settings';
 import { rangeOfPeriod } from '../time/period';
 import type { Trip } from '../trips/trips';
+import { albumSubjects } from './album';
 import { readHighlights } from './highlights';
 import { recordsSetIn } from './records-set';
 import { readRegionsTravelled, type RegionsTravelled } from './regions-travelled';
@@ -46,6 +47,7 @@ export async function readYearReview(journal: Journal, year: number): Promise<Ye
     eventsOfRows(scope, journal.atlas.places, await recordsSetIn(scope.db, daysOf(range))),
   );
   if (regions.countries.length + trips.length + records.length === 0) return null;
+  const highlights = (await readHighlights(journal, range)).slice(0, MOST_HIGHLIGHTS);
   return {
     ...regions,
     year,
@@ -57,9 +59,6 @@ export async function readYearReview(journal: Journal, year: number): Promise<Ye
       daysAway: await journal.trips.daysAway(range),
       records: records.length,
     },
-    photoSubjects: [
-      ...records.map(({ id, spot }) => ({ fixId: spot.fixId, eventId: id })),
-      ...(await readHighlights(journal, range)).slice(0, MOST_HIGHLIGHTS),
-    ],
+    photoSubjects: await albumSubjects(journal.ledger.db, records, highlights),
   };
 }

@@ -9,6 +9,8 @@ import type { MapDot, MapScene } from './scene';
 
 interface Props {
   route: readonly Position[];
+  /** What it opens on, with the pins. The route may run on out of view. */
+  focus: readonly Position[];
   pins: readonly Extreme[];
   /** What the map shows, for screen readers. */
   label: string;
@@ -17,7 +19,7 @@ interface Props {
 }
 
 /** A journey, from an open ring at its start to a solid dot at its end. */
-export function RouteMap({ route, pins, ...rest }: Props): ReactElement {
+export function RouteMap({ route, focus, pins, ...rest }: Props): ReactElement {
   const { map, inverse } = useColors();
   const points = alongGreatCircles(route);
   const ends: MapDot[] = [
@@ -25,7 +27,7 @@ export function RouteMap({ route, pins, ...rest }: Props): ReactElement {
     { id: 'end', position: route[route.length - 1], radius: 5, color: map.route, rim: inverse },
   ];
   const scene: MapScene = {
-    frame: { projection: 'globe', points: [...points, ...pins.map(({ position }) => position)], spanKm: 200 },
+    frame: { projection: 'globe', points: [...focus, ...pins.map(({ position }) => position)], spanKm: 200 },
     lines: route.length > 1 ? [{ id: 'route', points, color: map.route, width: 2.25 }] : [],
     dots: route.length > 0 ? ends : [],
     pins: pins.map(kindPin),

@@ -11,6 +11,7 @@ import { createStyles } from '../theme/theme';
 
 /** In points. Four by five is the tallest picture that feeds show uncropped. */
 export const CARD_SIZE = { width: 400, height: 500 } as const;
+export const CARD_MARGIN = 20;
 
 /** A card is a picture of a fixed size, so its lettering ignores the system's text size. */
 export function Lettering(props: ComponentProps<typeof Text>): ReactElement {
@@ -55,7 +56,7 @@ export function CardPhoto({ photo }: { photo: ShownPhoto }): ReactElement {
 }
 
 const useStyles = createStyles((colors) => ({
-  sheet: { ...CARD_SIZE, padding: 20, paddingBottom: SPACE.md, backgroundColor: colors.surface },
+  sheet: { ...CARD_SIZE, padding: CARD_MARGIN, paddingBottom: SPACE.md, backgroundColor: colors.surface },
   picture: { flex: 1, overflow: 'hidden', borderWidth: 1, borderBottomWidth: 0, borderColor: colors.rule },
   words: { paddingVertical: SPACE.md },
   foot: { paddingTop: 10, borderTopWidth: 1, borderColor: colors.rule },

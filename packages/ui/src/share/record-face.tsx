@@ -79,12 +79,18 @@ function Words({ kind, value, spot }: Placed): ReactElement {
           {format.value(kind, value)}
         </Lettering>
       )}
-      <Lettering variant="place" numberOfLines={2} style={value === null ? styles.lonePlace : styles.place}>
-        {place.title}
-      </Lettering>
-      <Stack row gap="sm" style={styles.region}>
-        <Flag code={spot.country} width={21} />
-        <Lettering style={styles.fill}>{place.detail || place.title}</Lettering>
+      <Stack row gap="md">
+        <Stack fill>
+          <Lettering
+            variant="place"
+            numberOfLines={2}
+            style={value === null ? styles.lonePlace : styles.place}
+          >
+            {place.title}
+          </Lettering>
+          {place.detail ? <Lettering tone="muted">{place.detail}</Lettering> : null}
+        </Stack>
+        <Flag code={spot.country} width={36} />
       </Stack>
     </>
   );
@@ -104,5 +110,4 @@ const useStyles = createStyles((colors) => ({
   },
   place: { fontSize: 24, lineHeight: 30 },
   lonePlace: { fontSize: 34, lineHeight: 42, marginTop: SPACE.xs },
-  region: { marginTop: SPACE.xs },
 }));

@@ -22,6 +22,7 @@ import { useAction } from '../state/action';
 import { useApp } from '../state/app';
 import { useFormat } from '../state/format';
 import { useRead } from '../state/read';
+import { useSettings } from '../state/settings';
 import type { Scheme } from '../theme/colors';
 import { SchemeContext } from '../theme/theme';
 import { useCapture } from './capture';
@@ -39,9 +40,12 @@ function fileNameOf(card: Card): string {
   return `milestones-${about}.png`;
 }
 
-function whatIsLeftOut(card: Card, format: Format): string {
+function whatIsLeftOut(card: Card, format: Format, hasHome: boolean): string {
+  const home = hasHome
+    ? 'where you live or have lived'
+    : 'where tracking began, which counts as home until you set one';
   if (card.type === 'record' && !card.spot)
-    return `This record was set within ${format.distance(HOME_ZONE_KM)} of where you live or have lived, so the card leaves out its place, figure and photos.`;
+    return `This record was set within ${format.distance(HOME_ZONE_KM)} of ${home}. The card leaves out its place, figure and photos.`;
   if (card.type === 'record' && KINDS[card.kind].measures === 'distance')
     return `The distance is ${card.value === null ? 'left out' : 'rough'} on purpose: an exact one could be used to find your home.`;
   return 'A card never shows where your home is, and its file holds no location data.';
@@ -51,6 +55,7 @@ export function ShareScreen({ route: { params } }: ScreenProps<'Share'>): ReactE
   const { sharing } = useApp().ports;
   const capture = useCapture();
   const format = useFormat();
+  const { home } = useSettings();
   const [scheme, setScheme] = useState(use(SchemeContext));
   const [withPhotos, setWithPhotos] = useState(true);
   const view = useRef<View>(null);
@@ -94,7 +99,7 @@ export function ShareScreen({ route: { params } }: ScreenProps<'Share'>): ReactE
                   <SwitchRow title="Include photos" value={withPhotos} onChange={setWithPhotos} />
                 </Section>
               )}
-              <Banner icon={ShieldCheck} message={whatIsLeftOut(card, format)} />
+              <Banner icon={ShieldCheck} message={whatIsLeftOut(card, format, home !== null)} />
             </Stack>
           );
         }}

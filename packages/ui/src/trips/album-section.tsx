@@ -23,36 +23,37 @@ export function AlbumSection({ title, subjects, most = subjects.length }: Props)
   const styles = useStyles();
   const colors = useColors();
   const { navigate } = useNav();
-  const { data: album = [] } = useRead(
-    ['album', subjects, most],
-    (app) => readAlbum(app.photos, subjects, { most }),
-    {
-      keepPrevious: true,
-    },
+  const { data: album = [], isPending } = useRead(['album', subjects, most], (app) =>
+    readAlbum(app.photos, subjects, { most }),
   );
-  if (album.length === 0) return null;
+  // Blank tiles hold the room, so that what is under them stays put when the photos come.
+  const count = isPending ? Math.min(most, subjects.length) : album.length;
+  if (count === 0) return null;
   // What rows of three leave over goes first, and larger, so that the grid has no hole.
-  const leading = album.length % 3;
+  const leading = count % 3;
+
+  function tile(at: number): ReactElement {
+    const { ref, thumbnail, original } = album[at];
+    return (
+      <Touchable
+        aria-label={`Open photo ${at + 1} of ${count}`}
+        onPress={() =>
+          navigate('PhotoViewer', { subjects: album.map(({ subject }) => subject), photoId: ref.id })
+        }
+        style={styles.tile}
+      >
+        <Picture uris={[thumbnail, original]} fallback={<MissingPhoto color={colors.muted} />} />
+        {at < leading && thumbnail ? <Picture uris={[original]} fallback={null} /> : null}
+      </Touchable>
+    );
+  }
+
   return (
     <Section title={title} plain>
       <View style={styles.grid}>
-        {album.map(({ ref, thumbnail, original }, at) => (
-          <View
-            key={ref.id}
-            style={[styles.cell, at < leading && (leading === 1 ? styles.whole : styles.half)]}
-          >
-            <Touchable
-              aria-label={`Open photo ${at + 1} of ${album.length}`}
-              onPress={() =>
-                navigate('PhotoViewer', { subjects: album.map(({ subject }) => subject), photoId: ref.id })
-              }
-              style={styles.tile}
-            >
-              <Picture
-                uris={at < leading ? [original, thumbnail] : [thumbnail, original]}
-                fallback={<MissingPhoto color={colors.muted} />}
-              />
-            </Touchable>
+        {Array.from({ length: count }, (_, at) => (
+          <View key={at} style={[styles.cell, at < leading && (leading === 1 ? styles.whole : styles.half)]}>
+            {isPending ? <View style={styles.tile} /> : tile(at)}
           </View>
         ))}
       </View>

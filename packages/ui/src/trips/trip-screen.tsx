@@ -1,6 +1,4 @@
-import type { App } from '@milestones/core/app';
-import type { TripDetail } from '@milestones/core/trips/trips';
-import { readRegionsTravelled, type RegionsTravelled } from '@milestones/core/year/regions-travelled';
+import { readTripReview, type TripReview } from '@milestones/core/year/trip-review';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -26,25 +24,9 @@ import { RegionSections } from './region-sections';
 import { RenameSheet } from './rename-sheet';
 import { useTripLength } from './trip-length';
 
-interface Shown {
-  trip: TripDetail;
-  regions: RegionsTravelled;
-}
-
-async function readTrip(app: App, tripId: string): Promise<Shown | null> {
-  const trip = await app.trips.get(tripId);
-  if (!trip) return null;
-  const travelled = await readRegionsTravelled(app.regions, trip);
-  // Its first and last dates were partly spent at home, whose country is not the trip's.
-  const countries = trip.countries.flatMap((code) =>
-    travelled.countries.filter(({ region }) => region.code === code),
-  );
-  return { trip, regions: { ...travelled, countries } };
-}
-
 export function TripScreen({ route }: ScreenProps<'Trip'>): ReactElement {
   const { tripId } = route.params;
-  const read = useRead(['trip', tripId], (app) => readTrip(app, tripId), { follows: 'facts' });
+  const read = useRead(['trip', tripId], (app) => readTripReview(app, tripId), { follows: 'facts' });
   return (
     <Screen title="Trip" width="full">
       <Loaded read={read}>
@@ -63,19 +45,13 @@ export function TripScreen({ route }: ScreenProps<'Trip'>): ReactElement {
   );
 }
 
-function TripPage({ trip, regions }: Shown): ReactElement {
+function TripPage({ trip, focus, regions, photoSubjects }: TripReview): ReactElement {
   const { wide } = useLayout();
   return (
     <Stack row={wide} gap={wide ? 'xl' : 'lg'} style={wide && styles.columns}>
-      <Plate trip={trip} />
+      <Plate trip={trip} focus={focus} />
       <Stack gap="lg" fill={wide}>
-        <AlbumSection
-          title="Photos"
-          subjects={[
-            ...trip.records.map(({ id, spot }) => ({ fixId: spot.fixId, eventId: id })),
-            ...trip.photoSpots,
-          ]}
-        />
+        <AlbumSection title="Photos" subjects={photoSubjects} />
         {trip.records.length > 0 && (
           <Section title="Records set">
             {trip.records.map((event) => (
@@ -89,13 +65,14 @@ function TripPage({ trip, regions }: Shown): ReactElement {
   );
 }
 
-function Plate({ trip }: { trip: TripDetail }): ReactElement {
+function Plate({ trip, focus }: Pick<TripReview, 'trip' | 'focus'>): ReactElement {
   const { wide, height } = useLayout();
   const [renaming, setRenaming] = useState(false);
   return (
     <Card flush style={wide && styles.widePlate}>
       <RouteMap
         route={trip.route}
+        focus={focus}
         pins={trip.records.map(({ kind, spot }) => ({ kind, position: spot }))}
         label={`Route of ${trip.name}`}
         style={{ height: wide ? height * 0.5 : Math.min(300, height * 0.4) }}

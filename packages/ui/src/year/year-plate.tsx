@@ -10,7 +10,7 @@ import { useLayout } from '../state/layout';
 import { SPACE } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
 import { figuresOf } from './figures';
-import { YearMap } from './year-map';
+import { TravelMap } from './travel-map';
 
 /** The year at a glance: its map, a key to it, and its totals. */
 export function YearPlate({ review: { countries, trips, totals } }: { review: YearReview }): ReactElement {
@@ -24,7 +24,7 @@ export function YearPlate({ review: { countries, trips, totals } }: { review: Ye
   ];
   return (
     <Card flush>
-      <YearMap
+      <TravelMap
         countries={countries}
         destinations={trips.map(({ centre }) => centre)}
         style={{ aspectRatio: wide ? 2.1 : 1.5 }}

@@ -1,10 +1,8 @@
-import { rangeOfPeriod } from '@milestones/core/time/period';
 import { today } from '@milestones/core/time/zones';
 import { readYearReview, type YearReview } from '@milestones/core/year/year-review';
 import Award from 'lucide-react-native/icons/award';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../components/empty-state';
@@ -21,16 +19,14 @@ import { ShareButton } from '../share/share-button';
 import { useApp } from '../state/app';
 import { useLayout } from '../state/layout';
 import { useRead } from '../state/read';
-import { useSettings } from '../state/settings';
 import { AlbumSection } from '../trips/album-section';
 import { RecordRow } from '../trips/record-row';
 import { RegionSections } from '../trips/region-sections';
-import { TripRow } from '../trips/trip-row';
 import { useYears } from './year-links';
 import { YearPlate } from './year-plate';
+import { YearTrips } from './year-trips';
 
 const MOST_PHOTOS = 9;
-const MOST_TRIPS = 8;
 
 const styles = StyleSheet.create({ columns: { alignItems: 'flex-start' } });
 
@@ -96,18 +92,16 @@ function YearStepper({ year, onChange }: { year: number; onChange: (year: number
 }
 
 function YearPage({ review }: { review: YearReview }): ReactElement {
-  const { year, records, trips } = review;
-  const { popTo, navigate } = useNav();
+  const { year, records } = review;
+  const { popTo } = useNav();
   const { wide } = useLayout();
-  const { home } = useSettings();
-  const period = String(year);
   return (
     <>
       <YearPlate review={review} />
       <Stack row={wide} gap={wide ? 'xl' : 'lg'} style={wide && styles.columns}>
         <Stack gap="lg" fill={wide}>
           <AlbumSection title="Best photos" subjects={review.photoSubjects} most={MOST_PHOTOS} />
-          <RegionSections {...review} />
+          <YearTrips {...review} />
         </Stack>
         <Stack gap="lg" fill={wide}>
           <Section title={records.length > 0 ? 'Records set' : 'Records'}>
@@ -118,31 +112,10 @@ function YearPage({ review }: { review: YearReview }): ReactElement {
               icon={Award}
               title={`Bests of ${year}`}
               detail="How far you went each way, record or not"
-              onPress={() => popTo('Tabs', { screen: 'Records', params: { period } })}
+              onPress={() => popTo('Tabs', { screen: 'Records', params: { period: String(year) } })}
             />
           </Section>
-          <Section title="Trips">
-            {trips.slice(0, MOST_TRIPS).map((trip) => (
-              <TripRow key={trip.id} trip={trip} />
-            ))}
-            {trips.length > MOST_TRIPS && (
-              <Row
-                title={`All ${trips.length} trips`}
-                onPress={() =>
-                  popTo('Tabs', { screen: 'History', params: { view: 'trips', time: rangeOfPeriod(period) } })
-                }
-              />
-            )}
-            {home && trips.length === 0 && <Row icon={House} title={`No trips logged in ${year}`} />}
-            {!home && (
-              <Row
-                icon={House}
-                title="Set your home"
-                detail="Trips and days away are measured from it"
-                onPress={() => navigate('SetHome')}
-              />
-            )}
-          </Section>
+          <RegionSections {...review} />
         </Stack>
       </Stack>
     </>

@@ -8,7 +8,7 @@ import { FONTS } from '../../theme/type';
 import { overlap, toScreen, visibleBox, type Box } from './camera';
 import { clearingsOf } from './clearings';
 import type { Ground } from './ground';
-import { LETTERING, placeLabels, widthOf, type LabelRole, type Name } from './labels';
+import { LETTERING, placeLabels, widthOf, withoutSuburbs, type LabelRole, type Name } from './labels';
 import type { Outline } from './plane';
 import { pointOf, visibleBounds, withMargin, type Viewport } from './viewport';
 
@@ -31,7 +31,9 @@ const FACES: Record<LabelRole, TextProps> = {
 /** Kilometres to the point below which each is named. */
 const NAMED_BELOW = { towns: 5, regions: 36, statesInFull: 5 };
 /** Square points of map to each town that is asked for. Many turn out to be suburbs, and get no label. */
-const AREA_PER_TOWN = 2000;
+const AREA_PER_TOWN = 1200;
+/** And to each that is named. */
+const AREA_PER_NAME = 6000;
 const CITIES = 4;
 
 function useTowns(viewport: Viewport, enabled: boolean): Place[] {
@@ -72,10 +74,12 @@ export function LabelsLayer({ viewport, margin, ground, level, captions, obstacl
   const seen = withMargin(viewport, -margin);
   const towns = useTowns(seen, 1 / camera.scale < NAMED_BELOW.towns);
 
-  const townNames = towns.flatMap((town): Name[] => {
-    const point = pointOf(viewport, town);
-    return point ? [{ role: 'town', text: town.name, point }] : [];
-  });
+  const townNames = withoutSuburbs(
+    towns.flatMap((town): Name[] => {
+      const point = pointOf(viewport, town);
+      return point ? [{ role: 'town', text: town.name, point }] : [];
+    }),
+  );
   const outlinesOf = new Map(ground.regions.map(({ code, outlines }) => [code, outlines]));
   const named = [...regions.list(level), ...(level === 'us_state' ? regions.list('country') : [])];
   const regionNames = (1 / camera.scale < NAMED_BELOW.regions ? named : []).flatMap((region) => {
@@ -84,7 +88,12 @@ export function LabelsLayer({ viewport, margin, ground, level, captions, obstacl
   });
 
   // A region's name can move out of a city's way, but not the other way round.
-  const names = [...captions, ...townNames.slice(0, CITIES), ...regionNames, ...townNames.slice(CITIES)];
+  const names = [
+    ...captions,
+    ...townNames.slice(0, CITIES),
+    ...regionNames,
+    ...townNames.slice(CITIES, (seen.size.width * seen.size.height) / AREA_PER_NAME),
+  ];
   const edge = margin + 4;
   const frame = { left: edge, top: edge, right: size.width - edge, bottom: size.height - edge };
   return (

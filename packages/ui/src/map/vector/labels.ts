@@ -57,24 +57,31 @@ export function boxOf(label: Label): Box {
   return { left: left - 2, top: label.y - half, right: left + width + 2, bottom: label.y + half };
 }
 
-/** Towns keep this far from each other, or a city's suburbs would crowd out the rest of the map. */
-const ELBOW_ROOM = 34;
+const ELBOW_ROOM = 28;
+
+/** Leaves out each town that lies close to an earlier one, or a city's suburbs would crowd out the rest of the map. */
+export function withoutSuburbs(towns: readonly Name[]): Name[] {
+  const kept: Name[] = [];
+  for (const town of towns) {
+    const [x, y] = town.point;
+    if (kept.every(({ point }) => Math.hypot(point[0] - x, point[1] - y) > ELBOW_ROOM)) kept.push(town);
+  }
+  return kept;
+}
 
 /** Letters each name, the most important first, wherever it lies within `frame` and clear of all before it. */
 export function placeLabels(names: readonly Name[], obstacles: readonly Box[], frame: Box): Label[] {
   const taken = [...obstacles];
-  const towns: Point[] = [];
+
   const isClear = (box: Box): boolean => !taken.some((other) => overlap(box, other));
   const isWithin = (box: Box): boolean =>
     box.left >= frame.left && box.right <= frame.right && box.top >= frame.top && box.bottom <= frame.bottom;
 
   return names.flatMap((name) => {
-    const [x, y] = name.point;
-    const crowded = towns.some((town) => Math.hypot(town[0] - x, town[1] - y) < ELBOW_ROOM);
-    if (name.role === 'town' && (crowded || !isClear(squareAt(name.point, 3)))) return [];
+    if (name.role === 'town' && !isClear(squareAt(name.point, 2))) return [];
     const label = placesFor(name).find((place) => isWithin(boxOf(place)) && isClear(boxOf(place)));
     if (label) taken.push(boxOf(label), squareAt(label.point, 3));
-    if (label?.role === 'town') towns.push(label.point);
+
     return label ?? [];
   });
 }
