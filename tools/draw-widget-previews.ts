@@ -7,10 +7,10 @@ import { FONTS } from '@milestones/ui/theme/type';
 import { chromium } from '@playwright/test';
 import { createElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
-import { fontFile } from '../apps/phone/config/widgets';
-import { DEFAULT_KIND, WIDGETS } from '../apps/phone/src/widgets/catalog';
-import { drawWidget } from '../apps/phone/src/widgets/draw-widget';
-import { Widget } from '../apps/preview/src/panel/widget';
+import { fontFile } from '@milestones/phone/config/widgets';
+import { DEFAULT_KIND, WIDGETS } from '@milestones/phone/widgets/catalog';
+import { drawWidget } from '@milestones/phone/widgets/draw-widget';
+import { Widget } from '@milestones/preview/widget';
 
 const record = (value: string, placeInFull: string): WidgetRecord => ({
   value,

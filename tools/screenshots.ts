@@ -32,7 +32,15 @@ async function photograph({ page, panel }: BrowserPhone): Promise<void> {
   await press('button', 'Share');
   await save('share-record');
   await press('button', 'Back');
+  await phone
+    .getByText('The nearest well-known place')
+    .evaluate((text) => text.scrollIntoView({ block: 'center' }));
+  await save('whats-next');
   await press('button', 'Back');
+  await press('radio', 'Year');
+  await press('button', 'Earlier year');
+  await save('bests');
+  await press('radio', 'All time');
   await press('tab', 'History');
   await save('history');
   await press('radio', 'Trips');
@@ -48,6 +56,9 @@ async function photograph({ page, panel }: BrowserPhone): Promise<void> {
   await press('button', 'Back');
   await press('tab', 'Regions');
   await save('regions');
+  await press('button', 'Share');
+  await save('share-map');
+  await press('button', 'Back');
   await press('radio', 'US states');
   await save('us-states');
   await press('tab', 'Stats');
@@ -64,6 +75,30 @@ async function photograph({ page, panel }: BrowserPhone): Promise<void> {
   await press('tab', 'Regions');
   await press('radio', 'Countries');
   await save('regions-dark');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await press('button', /^Sort/);
+  await press('radio', 'Most days');
+  await press('button', /^United States/);
+  await save('days');
+
+  await panel.reinstall();
+  await panel.press('Quick start', 'Skip set-up');
+  await press('radio', 'Year');
+  await save('first-fix-bests');
+  await press('radio', 'All time');
+  await phone.getByTestId('record-north').click();
+  await press('button', 'Share');
+  await save('first-fix-share');
+  await press('button', 'Back');
+  await press('button', 'Back');
+  await press('tab', 'History');
+  await press('radio', 'Trips');
+  await save('first-fix-trips');
+  await press('tab', 'Stats');
+  await press('button', /in review$/);
+  await save('first-fix-year');
+  await press('button', /^United States/);
+  await save('first-fix-days');
 }
 
 const browser = await chromium.launch(chromiumOptions());

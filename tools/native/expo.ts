@@ -43,7 +43,7 @@ export function runExpo(program: 'cli' | 'autolinking', project: string, args: s
   );
 }
 
-export const readJson = <T>(path: string): T => JSON.parse(readFileSync(path, 'utf8')) as T;
+const readJson = <T>(path: string): T => JSON.parse(readFileSync(path, 'utf8')) as T;
 
 /** Generates the Xcode and Gradle projects from a copy of the app, and gives the copy's folder. */
 export function prebuild(folder: string): string {

@@ -6,7 +6,7 @@ import { ATLAS_FOLDER } from './sources/package-files';
 
 const DIST = join(ATLAS_FOLDER, 'dist');
 const STAMP = 'inputs.txt';
-const FILES = ['borders.bin', 'shapes.bin', 'gazetteer.db', 'version.json', STAMP];
+const FILES = ['borders.bin', 'shapes.bin', 'gazetteer.db', STAMP];
 
 /** Whoever reads the file meanwhile gets the old one or the new one, never half of it. */
 function replace(name: string, content: Uint8Array | string): void {

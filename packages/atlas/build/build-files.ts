@@ -14,7 +14,7 @@ import { readUsStates } from './sources/outlines';
 import { readTowns } from './sources/towns';
 
 /** The content of each file in dist/. Borders come first, because places and shapes take their regions from them. */
-export function buildFiles(): Record<string, Uint8Array | string> {
+export function buildFiles(): Record<string, Uint8Array> {
   const states = readUsStates();
   const towns = readTowns();
   const tree = buildBorderTree(states, towns);
@@ -35,6 +35,5 @@ export function buildFiles(): Record<string, Uint8Array | string> {
     'borders.bin': packBorders(tree, airports, { regions, version }),
     'shapes.bin': shapes,
     'gazetteer.db': gazetteer,
-    'version.json': `${JSON.stringify({ version })}\n`,
   };
 }
