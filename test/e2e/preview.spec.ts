@@ -80,7 +80,7 @@ test.describe('in a wide window', () => {
     await expectAccessible(page);
 
     await page.getByRole('switch', { name: 'Second device' }).check();
-    await page.getByRole('radio', { name: 'Second phone' }).check();
+    await page.getByRole('radio', { name: 'Second' }).check();
     const secondDesk = page.frameLocator('[name=second-desk]');
     await secondDesk.getByRole('button', { name: 'Skip set-up' }).click();
     await expect(secondDesk.frameLocator('[name=screen]').getByTestId('record-north')).toContainText(

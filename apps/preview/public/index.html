@@ -10,7 +10,7 @@
   <body>
     <noscript>The preview needs JavaScript.</noscript>
     <div id="root"></div>
-    <div id="system"></div>
+    <div id="system"><p class="loading controls">Loading the app…</p></div>
 
     <template id="desk">
       <main class="desk">
@@ -21,8 +21,8 @@
             <p class="muted">The real app on a simulated phone. These controls play the world around it.</p>
           </div>
           <fieldset class="segments" aria-label="Show the controls of">
-            <label><input type="radio" name="controlled" checked />First phone</label>
-            <label><input type="radio" name="controlled" id="control-second" />Second phone</label>
+            <label><input type="radio" name="controlled" checked />First</label>
+            <label><input type="radio" name="controlled" id="control-second" />Second</label>
           </fieldset>
           <label class="switch"
             >Second device<input type="checkbox" role="switch" id="second-device"

@@ -1,5 +1,6 @@
 import { links } from '@milestones/core/links';
 import { openTestApp } from '@milestones/test/node/open-test-app';
+import { createNodeStorage } from '@milestones/test/node/storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -37,6 +38,14 @@ let phone;
 
 async function install(options) {
   phone = await openTestApp(options);
+  return phone;
+}
+
+async function installInTromso(options) {
+  const { app, location } = await install(options);
+  await app.settings.update({ onboarded: true });
+  await app.ledger.settled();
+  await location.jumpTo(TROMSO);
   return phone;
 }
 
@@ -136,10 +145,7 @@ test('a walk from the first start reaches every screen', async () => {
 });
 
 test('a database that fails to open offers Retry, and the link that started the app is still followed', async () => {
-  const { app, location, system } = await install();
-  await app.settings.update({ onboarded: true });
-  await app.ledger.settled();
-  await location.jumpTo(TROMSO);
+  const { app, system } = await installInTromso();
   const { highest } = await app.records.current();
   system.state.launchLink = links.record(highest.id);
 
@@ -152,4 +158,49 @@ test('a database that fails to open offers Retry, and the link that started the 
   act(() => system.openLink(links.history('2020-03')));
   await see('March 2020');
   await see('No milestones match');
+});
+
+test('when nothing can be written the user is told, and neither a note nor a position is lost', async () => {
+  const storage = createNodeStorage();
+  const database = await storage.openDatabase();
+  const { app, location, errors } = await installInTromso({
+    ports: { storage: { ...storage, openDatabase: async () => database } },
+  });
+  const goNorth = (lat) => act(() => location.jumpTo({ ...TROMSO, lat }).catch(() => undefined));
+  show(async () => app);
+  await press('69.65° N');
+  await press('Add a note');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Midnight sun');
+
+  await database.all('pragma query_only = on', []);
+  await press('Save');
+  await see(/didn’t work/);
+  await database.all('pragma query_only = off', []);
+  await press('Save');
+  await see('Midnight sun');
+  await pressIcon('Back');
+
+  await database.all('pragma query_only = on', []);
+  await goNorth(71);
+  await see(/isn’t saved yet/);
+  await database.all('pragma query_only = off', []);
+  await goNorth(70);
+  await see('71.00° N');
+  await waitFor(() => expect(screen.queryByText(/isn’t saved yet/)).toBeFalsy());
+  expect(errors.reported.splice(0)).not.toEqual([]);
+});
+
+test('a slow recount shows its progress, and cancelling it changes nothing', async () => {
+  const { app } = await installInTromso();
+  show(async () => app);
+  await pressIcon('Settings');
+  await see('Count flights');
+  let release;
+  void app.ledger.write(() => new Promise((resolve) => (release = resolve)));
+  await press('Count flights');
+  await screen.findByRole('progressbar', { name: 'Counting again' });
+  await press('Cancel');
+  await act(async () => release());
+  await screen.findByRole('switch', { name: /Count flights/, checked: false });
+  expect(await app.settings.get()).toMatchObject({ countFlights: false });
 });

@@ -1,18 +1,17 @@
 import { NativeModules } from 'react-native';
+import { capture } from './capture';
 
-// The library looks its native half up as it loads.
-const native = (NativeModules.RNViewShot = { captureRef: jest.fn() });
-const VIEW_TAG = 7;
+const { captureRef } = NativeModules.RNViewShot;
+const VIEW_TAG = 7 as never;
 
 test('gives the bytes of a PNG, and leaves no file behind', async () => {
-  const { capture } = await import('./capture');
-  native.captureRef.mockResolvedValue('iVBORw0KGgo=');
-  expect([...(await capture(VIEW_TAG as never))]).toEqual([137, 80, 78, 71, 13, 10, 26, 10]);
-  expect(native.captureRef).toHaveBeenCalledWith(
+  captureRef.mockResolvedValue('iVBORw0KGgo=');
+  expect([...(await capture(VIEW_TAG))]).toEqual([137, 80, 78, 71, 13, 10, 26, 10]);
+  expect(captureRef).toHaveBeenCalledWith(
     VIEW_TAG,
     expect.objectContaining({ format: 'png', result: 'base64' }),
   );
 
-  native.captureRef.mockRejectedValue(new Error('The view cannot be captured.'));
-  await expect(capture(VIEW_TAG as never)).rejects.toThrow('cannot be captured');
+  captureRef.mockRejectedValue(new Error('The view cannot be captured.'));
+  await expect(capture(VIEW_TAG)).rejects.toThrow('cannot be captured');
 });

@@ -76,11 +76,6 @@ body {
   max-width: 1762px;
 }
 
-.desk:has(.second-desk) .desk-header {
-  flex-wrap: wrap;
-  gap: 0 16px;
-}
-
 .desk:has(.second-desk):has(#control-second:checked) #panel-slot,
 .desk:has(.second-desk) .desk-header > div,
 .desk:not(:has(.second-desk)) .desk-header .segments,

@@ -1,4 +1,5 @@
 .panel {
+  container-type: inline-size;
   display: flex;
   flex-wrap: wrap;
   align-items: start;
@@ -11,6 +12,21 @@
   flex: 1 1 330px;
   gap: 14px;
   min-width: 0;
+}
+
+/* In one column, the sections at the top of both come first. */
+@container (width < 674px) {
+  .panel > div {
+    display: contents;
+  }
+
+  .panel > div > * {
+    width: 100%;
+  }
+
+  .panel > div > :nth-child(-n + 2) {
+    order: -1;
+  }
 }
 
 .section {

@@ -17,6 +17,6 @@ export function NoticeBanner({ phone }: { phone: Phone }): ReactNode {
 
   const fresh = shown.filter(({ id }) => sent.slice(seen).some((notice) => notice.id === id));
   return (
-    fresh.length > 0 && <NoticeList phone={phone} notices={fresh.slice(0, MOST_AT_ONCE)} className="banner" />
+    fresh.length > 0 && <NoticeList phone={phone} notices={fresh.slice(-MOST_AT_ONCE)} className="banner" />
   );
 }

@@ -7,6 +7,12 @@ body:has(#root) {
   height: 100%;
 }
 
+.loading {
+  position: fixed;
+  inset: 45% 0 auto;
+  text-align: center;
+}
+
 /* Above the app's modals, which react-native-web puts at 9999. */
 .status-bar,
 .home-bar,

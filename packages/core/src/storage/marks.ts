@@ -27,7 +27,7 @@ export async function readMarks<E extends Entity, F extends Field<E>>(
   const all = db
     .selectFrom('marks')
     .select(['id', 'value'])
-    .where('entity', '=', entity as Entity)
+    .where('entity', '=', entity)
     .where('field', '=', field as string)
     .where('value', 'is not', null)
     .$narrowType<{ value: string }>();

@@ -3,7 +3,7 @@ import type { SqlConnection } from '../ports/storage';
 import { dialectOver } from './dialect';
 import { journalTables } from './migrations/0001-journal';
 import { photoTables } from './migrations/0002-photos';
-import { syncTables } from './migrations/0004-sync';
+import { syncTables } from './migrations/0003-sync';
 import type { Database, Tables } from './schema';
 
 /** A database's version is how many of these it has had. Add to the end, and never change one that has shipped. */

@@ -181,6 +181,24 @@ describe('deleting all data', () => {
     expect(tablet.sync.state().wipedAt).toBe(tablet.clock.now() - 10);
   });
 
+  test('takes a correction off a fix that was added again afterwards', async () => {
+    const tablet = await joining();
+    const entry = { lat: 46, lon: 7, date: '2020-07-01', altitudeM: 500 };
+    const { fixId } = await tablet.journal.fixes.addByHand(entry);
+    await tablet.journal.fixes.correct(fixId, { altitudeM: 4000 });
+    tick();
+    await phone.sync.deleteAllData();
+    tick();
+    const fix = (await factsIn(tablet.journal)).fixes.find(({ id }) => id === fixId);
+    await tablet.journal.ledger.write((write) =>
+      write.merge({ fixes: [{ ...fix, stamp: write.stamp() }] }, { queue: true }),
+    );
+    for (const each of [tablet, phone]) {
+      await each.sync.syncNow();
+      expect(await each.journal.fixes.get(fixId)).toMatchObject({ altitudeM: 500 });
+    }
+  });
+
   test('holds when a backup undoes it, and spares what was pushed before anyone noticed', async () => {
     const tablet = await joining();
     const restoreServer = await backUp(server.database);

@@ -1,12 +1,11 @@
 import { InputError } from '@milestones/core/input-error';
 import { parseDate } from '@milestones/core/text/parse-date';
 import type { LocalDate } from '@milestones/core/time/local-time';
-import { today } from '@milestones/core/time/zones';
 import { useState, type ReactElement } from 'react';
 import type { FieldError } from '../state/action';
-import { useApp } from '../state/app';
 import { explainFailure } from '../state/failure';
 import { useFormat } from '../state/format';
+import { useToday } from '../state/today';
 import { Field } from './field';
 
 interface Props extends FieldError {
@@ -24,7 +23,7 @@ export function requireDate(date: LocalDate | null, field: string): LocalDate {
 /** Takes a date in any usual spelling, and says back how it read it. */
 export function DateField({ label, value, onChange, error, onEdit }: Props): ReactElement {
   const format = useFormat();
-  const now = today(useApp().ports.clock);
+  const now = useToday();
   const [typed, setTyped] = useState<{ text: string; date: LocalDate | null; problem?: string }>();
   const [typing, setTyping] = useState(false);
   // A value that the form set itself replaces what was typed.

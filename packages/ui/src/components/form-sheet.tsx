@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Action } from '../state/action';
-import { useDiscardQuestion } from '../state/discard';
+import { useDiscardQuestion, useLeaveGuard } from '../state/discard';
 import { Button } from './button';
 import { Sheet } from './sheet';
 
@@ -15,6 +15,8 @@ interface Props {
 
 export function FormSheet({ title, changed, save, onClose, children }: Props): ReactElement {
   const ask = useDiscardQuestion();
+  // A tap on a notification can close the whole screen under it.
+  useLeaveGuard(changed && !save.busy);
   return (
     <Sheet
       title={title}

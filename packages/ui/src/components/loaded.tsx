@@ -43,7 +43,9 @@ export function Loaded<T>({
   read: Read<T>;
   children: (data: T) => ReactNode;
 }): ReactNode {
-  if (read.isPending) return <Loading />;
+  // A remembered "there is none" is not worth showing while it is being checked.
+  if (read.isPending || (read.data === null && read.isFetching && !read.isFetchedAfterMount))
+    return <Loading />;
   if (read.isSuccess) return children(read.data);
   return (
     <EmptyState

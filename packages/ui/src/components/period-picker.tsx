@@ -1,12 +1,11 @@
 import type { Period } from '@milestones/core/time/period';
-import { today } from '@milestones/core/time/zones';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useApp } from '../state/app';
 import { useFormat } from '../state/format';
 import { useRead } from '../state/read';
+import { useToday } from '../state/today';
 import { IconButton } from './icon-button';
 import { Segmented } from './segmented';
 import { Select } from './select';
@@ -29,7 +28,7 @@ const styles = StyleSheet.create({ stepper: { justifyContent: 'space-between' },
 
 export function PeriodPicker({ value, onChange }: Props): ReactElement {
   const format = useFormat();
-  const now = today(useApp().ports.clock);
+  const now = useToday();
   const months = useRead(['months'], (app) => app.records.months(), { follows: 'facts' }).data ?? [];
   const span = SPANS.find(({ length }) => length === value?.length) ?? SPANS[0];
 

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import {
   use,
   useEffect,
+  useEffectEvent,
   useId,
   useLayoutEffect,
   useRef,
@@ -75,14 +76,16 @@ function Panel({ title, onClose, flush, footer, children }: Props): ReactElement
     Animated.timing(opacity, { toValue: 1, duration: 120, useNativeDriver: Platform.OS !== 'web' }).start();
   }, [opacity]);
 
+  // Subscribed once, since the latest to subscribe gets the button, and that has to be the topmost sheet.
+  const close = useEffectEvent(onClose);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      close();
       return true;
     });
     return () => back.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Animated.View style={[styles.scrim, { opacity }]}>

@@ -7,12 +7,11 @@ import {
   type DateRange,
   type TimeFrame,
 } from '@milestones/core/time/period';
-import { today } from '@milestones/core/time/zones';
 import { useState, type ReactElement } from 'react';
 import type { TimeChoice } from '../navigation/routes';
 import { useAction } from '../state/action';
-import { useApp } from '../state/app';
 import { useFormat } from '../state/format';
+import { useToday } from '../state/today';
 import { Button } from './button';
 import { DateField, requireDate } from './date-field';
 import type { Choice } from './segmented';
@@ -32,8 +31,8 @@ const FRAMES: readonly Choice<TimeFrame | 'custom'>[] = [
 ];
 
 export function useRangeOf(choice: TimeChoice): DateRange {
-  const { clock } = useApp().ports;
-  return typeof choice === 'string' ? rangeOfTimeFrame(choice, today(clock)) : choice;
+  const now = useToday();
+  return typeof choice === 'string' ? rangeOfTimeFrame(choice, now) : choice;
 }
 
 function nameOf({ from, to }: Dates, format: Format): string {
@@ -68,7 +67,7 @@ export function TimeFrameFilter({ value, onChange }: Props): ReactElement {
 }
 
 function RangeSheet({ value, onChange, onClose }: Props & { onClose: () => void }): ReactElement {
-  const now = today(useApp().ports.clock);
+  const now = useToday();
   const opened = useRangeOf(value);
   const [from, setFrom] = useState<LocalDate | null>(opened.from ?? null);
   const [to, setTo] = useState<LocalDate | null>(opened.to ?? now);

@@ -1,9 +1,11 @@
+import type { Undo } from '@milestones/core/ledger/ledger';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
-import { useAction } from '../state/action';
+import { useApp } from '../state/app';
+import { explainFailure } from '../state/failure';
 import { setToast, useOverlays } from '../state/overlays';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { createStyles, useColors } from '../theme/theme';
@@ -11,7 +13,8 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const BRIEF_MS = 4000;
+const BRIEF_MS = 3000;
+const PER_LETTER_MS = 50;
 const LONG_MS = 12_000;
 /** Clears the tab bar, or a footer's button. */
 const LIFT = 84;
@@ -23,19 +26,27 @@ export function ToastBar(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const overlays = useOverlays();
   const { toast } = useSnapshot(overlays);
-  const undo = useAction(async () => {
+  const { errors } = useApp().ports;
+
+  function takeBack(undo: Undo): void {
     setToast(overlays, null);
-    await toast?.undo?.();
-  });
+    undo().catch((error) => {
+      errors.report(error);
+      // The toast is the only way back, so it is offered again.
+      setToast(overlays, { message: explainFailure(error, 'That couldn’t be undone.'), failed: true, undo });
+    });
+  }
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(overlays, null), toast.undo || toast.failed ? LONG_MS : BRIEF_MS);
+    const toRead = BRIEF_MS + toast.message.length * PER_LETTER_MS;
+    const timer = setTimeout(() => setToast(overlays, null), toast.undo || toast.failed ? LONG_MS : toRead);
     return () => clearTimeout(timer);
   }, [overlays, toast]);
 
   if (!toast) return null;
+  const { undo } = toast;
   // A save often fails with the keyboard up, which would hide the bottom of the screen.
   const edge = toast.failed ? { top: insets.top + SPACE.sm } : { bottom: insets.bottom + LIFT };
   return (
@@ -48,8 +59,8 @@ export function ToastBar(): ReactElement | null {
         <Text tone="inverse" style={styles.message}>
           {toast.message}
         </Text>
-        {toast.undo && (
-          <Touchable onPress={undo.run} style={styles.undo}>
+        {undo && (
+          <Touchable onPress={() => takeBack(undo)} style={styles.undo}>
             <Text variant="strong" tone="inverse" style={styles.undoLabel}>
               Undo
             </Text>

@@ -1,7 +1,6 @@
 import type { WriteOptions } from '@milestones/core/ledger/ledger';
 import type { Home } from '@milestones/core/settings/settings';
 import type { LocalDate } from '@milestones/core/time/local-time';
-import { today } from '@milestones/core/time/zones';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../components/button';
 import { DateField, requireDate } from '../components/date-field';
@@ -14,16 +13,17 @@ import { useRecount } from '../settings/recount';
 import { useAction } from '../state/action';
 import { useApp } from '../state/app';
 import { useSettings } from '../state/settings';
+import { useToday } from '../state/today';
 import { HomeChooser } from './home-chooser';
 
 export function SetHomeScreen(): ReactElement {
-  const { settings, ports } = useApp();
+  const { settings } = useApp();
   const navigation = useNav();
   const recount = useRecount('Measuring from your new home');
   const [{ home: oldHome, onboarded }] = useState(useSettings());
   const [chosen, setChosen] = useState<Home | null>(null);
   const [moved, setMoved] = useState(false);
-  const [until, setUntil] = useState<LocalDate | null>(() => today(ports.clock));
+  const [until, setUntil] = useState<LocalDate | null>(useToday());
 
   async function finish(): Promise<void> {
     if (onboarded) return navigation.goBack();

@@ -6,7 +6,7 @@ import { useApp } from '../state/app';
 import { explainFailure } from '../state/failure';
 import { useLongTask } from '../state/long-task';
 
-export type ImportState =
+type ImportState =
   | { step: 'idle'; failure?: string }
   | { step: 'working'; progress: Progress }
   | { step: 'review'; draft: Draft; failure?: string }

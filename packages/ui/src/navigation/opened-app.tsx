@@ -1,7 +1,7 @@
 import type { App } from '@milestones/core/app';
 import { createFormat } from '@milestones/core/text/format';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { Loaded } from '../components/loaded';
 import { CrashBoundary } from '../crashes/crash-boundary';
 import { AppContext, useApp } from '../state/app';
@@ -43,7 +43,8 @@ export function OpenedApp({ app, launchLink }: Opened): ReactElement {
 
 function WithSettings({ children }: { children: ReactNode }): ReactElement {
   const settings = useRead(SETTINGS_KEY, (app) => app.settings.get());
-  const locale = useApp().ports.system.locale();
+  const { system } = useApp().ports;
+  const locale = useSyncExternalStore(system.onForegroundChange, () => system.locale());
   const units = settings.data?.units;
   const format = useMemo(() => (units ? createFormat(locale, units) : null), [locale, units]);
   // Once there are settings the screens stay, even if a later read of them fails.

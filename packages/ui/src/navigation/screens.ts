@@ -23,7 +23,7 @@ import { YearScreen } from '../year/year-screen';
 import type { ScreenProps, StackRoutes } from './routes';
 import { Tabs } from './tabs';
 
-export const SCREENS: { [Name in keyof StackRoutes]?: (props: ScreenProps<Name>) => ReactNode } = {
+export const SCREENS: { [Name in keyof StackRoutes]: (props: ScreenProps<Name>) => ReactNode } = {
   Tabs,
   Onboarding: OnboardingScreen,
   SetHome: SetHomeScreen,

@@ -2,11 +2,13 @@ import type { Spot } from '@milestones/core/fixes/spot';
 import { KINDS, type Kind } from '@milestones/core/records/kinds';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '../components/button';
 import { Flag } from '../components/flag';
 import { Neatline } from '../components/neatline';
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
 import { MiniMap } from '../map/mini-map';
+import { useNav } from '../navigation/routes';
 import { SpotPhoto } from '../photos/spot-photo';
 import { useFormat } from '../state/format';
 import { useLayout } from '../state/layout';
@@ -81,31 +83,36 @@ export function RecordCard({ extreme, onPress }: { extreme: Extreme; onPress: ()
   );
 }
 
-export function BlankCard({
-  kind,
-  message,
-  reason,
-}: {
+interface BlankProps {
   kind: Kind;
   message: string;
-  reason?: string;
-}): ReactElement {
+  /** Other kinds have a value, so the user may wonder why this one has none. */
+  alone: boolean;
+}
+
+export function BlankCard({ kind, message, alone }: BlankProps): ReactElement {
   const styles = useStyles();
   const color = useColors().kind[kind];
+  const { navigate } = useNav();
+  const { home } = useSettings();
+  const { title, measures } = KINDS[kind];
   const Icon = KIND_ICONS[kind];
   return (
-    <View testID={`record-${kind}`} accessible style={[styles.card, styles.blank]}>
+    <View testID={`record-${kind}`} style={[styles.card, styles.blank]}>
       <Icon size={22} strokeWidth={1.5} color={color} />
       <Text variant="label" color={color} centered>
-        {KINDS[kind].title}
+        {title}
       </Text>
       <Text variant="place" tone="muted" centered>
         {message}
       </Text>
-      {reason && (
+      {measures === 'altitude' && alone && (
         <Text variant="caption" tone="muted" centered>
-          {reason}
+          Needs a position with an altitude
         </Text>
+      )}
+      {measures === 'distance' && !home && (
+        <Button label="Set home" variant="quiet" onPress={() => navigate('SetHome')} />
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { App } from '@milestones/core/app';
-import { ALL_KINDS, KINDS, type KindRules } from '@milestones/core/records/kinds';
+import { ALL_KINDS } from '@milestones/core/records/kinds';
 import { rangeOfPeriod, type Period } from '@milestones/core/time/period';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
@@ -69,12 +69,6 @@ export function RecordsScreen({ route, navigation }: ScreenProps<'Records'>): Re
   );
 }
 
-/** Why a kind can be blank while others are filled. */
-const NEEDS: Partial<Record<KindRules['measures'], string>> = {
-  altitude: 'Needs a position with an altitude',
-  distance: 'Set your home in Settings',
-};
-
 // The screen renders whenever it is covered or uncovered, which is no reason to draw seven maps again.
 const Extremes = memo(function Extremes({ period, extremes }: Shown): ReactElement {
   const { navigate } = useNav();
@@ -123,14 +117,8 @@ const Extremes = memo(function Extremes({ period, extremes }: Shown): ReactEleme
         {(kind) => {
           const extreme = extremes.find((other) => other.kind === kind);
           if (extreme) return <RecordCard extreme={extreme} onPress={() => open(extreme)} />;
-          const { measures } = KINDS[kind];
-          const explained = measures === 'distance' ? !home : extremes.length > 0;
           return (
-            <BlankCard
-              kind={kind}
-              message={period ? 'None' : 'Not yet set'}
-              reason={explained ? NEEDS[measures] : undefined}
-            />
+            <BlankCard kind={kind} message={period ? 'None' : 'Not yet set'} alone={extremes.length > 0} />
           );
         }}
       </RecordGrid>

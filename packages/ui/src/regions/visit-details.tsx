@@ -51,7 +51,6 @@ export function VisitDetails({
   visit: Visit;
   days?: RegionDays;
 }): ReactElement {
-  const styles = useStyles();
   const format = useFormat();
   const navigation = useNav();
   const place = usePlace(spot);

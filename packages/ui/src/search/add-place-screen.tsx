@@ -3,7 +3,6 @@ import type { News } from '@milestones/core/ledger/ledger';
 import type { Format } from '@milestones/core/text/format';
 import { listOf } from '@milestones/core/text/list';
 import type { LocalDate } from '@milestones/core/time/local-time';
-import { today } from '@milestones/core/time/zones';
 import { useState, type ReactElement } from 'react';
 import { AltitudeField, useAltitudeInput } from '../components/altitude-field';
 import { Button } from '../components/button';
@@ -15,6 +14,7 @@ import { useApp } from '../state/app';
 import { useLeaveGuard } from '../state/discard';
 import { useFormat } from '../state/format';
 import { useToast } from '../state/overlays';
+import { useToday } from '../state/today';
 import { ChosenPlace } from './chosen-place';
 import { PlaceSearch } from './place-search';
 import { surroundings } from './place-words';
@@ -30,10 +30,10 @@ function outcome({ records, regions }: News, format: Format): string {
 }
 
 export function AddPlaceScreen(): ReactElement {
-  const { fixes, ports } = useApp();
+  const { fixes } = useApp();
   const format = useFormat();
   const toast = useToast();
-  const [opened] = useState(() => today(ports.clock));
+  const [opened] = useState(useToday());
   const [place, setPlace] = useState<Place | null>(null);
   const [date, setDate] = useState<LocalDate | null>(opened);
   const altitude = useAltitudeInput(place?.elevationM ?? null);

@@ -11,9 +11,9 @@ beforeEach(() => {
   system = createSystem();
   version = 0;
   const subscribe = (listener) => {
-    change = (facts = true) => {
+    change = (facts = true, erased = false) => {
       version++;
-      listener({ facts });
+      listener({ facts, erased });
       return settle();
     };
   };
@@ -53,6 +53,17 @@ test('a hidden screen reads once when shown, however much changed', async () => 
   screen.show();
   await settle();
   expect(screen.reads).toEqual([0, 3]);
+});
+
+test('a hidden screen forgets what was erased', async () => {
+  const screen = screenReading('facts');
+  await settle();
+  screen.hide();
+  await change(true, true);
+  screen.show();
+  expect(screen.shown()).toBeUndefined();
+  await settle();
+  expect(screen.shown()).toBe(1);
 });
 
 test('nothing is read in the background, and the screen catches up on return', async () => {

@@ -41,9 +41,11 @@ export function followChanges(
   }
 
   const stops = [
-    ledger.subscribe(({ facts }) =>
-      invalidate(({ meta }) => meta?.follows === 'anything' || (facts && meta?.follows === 'facts')),
-    ),
+    ledger.subscribe(({ facts, erased }) => {
+      // What was erased must not show again, even for the moment that a hidden screen takes to catch up.
+      if (erased) void client.resetQueries({ type: 'inactive' });
+      invalidate(({ meta }) => meta?.follows === 'anything' || (facts && meta?.follows === 'facts'));
+    }),
     system.onForegroundChange((foreground) => {
       if (foreground) invalidate(({ meta, state }) => meta?.follows === 'anything' || state.isInvalidated);
     }),

@@ -1,4 +1,5 @@
 import type { App } from '@milestones/core/app';
+import { HOUR_MS } from '@milestones/core/time/local-time';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -58,5 +59,7 @@ export function usePagedRead<Page extends { next: string | null }>(
     meta: { follows: 'facts' },
     subscribed: use(VisibleContext),
     placeholderData: keepPreviousData,
+    // Forgetting the pages of a hidden list would lose the user's place in it.
+    gcTime: HOUR_MS,
   });
 }

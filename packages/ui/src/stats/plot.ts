@@ -4,7 +4,7 @@ import { area, curveStepAfter, line } from 'd3-shape';
 import { clamp, type Box } from '../map/vector/camera';
 
 /** `value` is in the units that the axis shows. */
-export interface Sample {
+interface Sample {
   time: number;
   value: number;
 }
@@ -26,7 +26,7 @@ export interface Series {
   descends?: boolean;
 }
 
-export interface Mark {
+interface Mark {
   index: number;
   x: number;
   y: number;
