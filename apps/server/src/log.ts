@@ -1,6 +1,6 @@
 import { buildCrashReport, crashRequest } from '@milestones/protocol/crash-report';
 import { pino, type DestinationStream } from 'pino';
-import manifest from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 import type { Settings } from './settings';
 
 /** Nothing else writes to the log, and neither method can carry a coordinate, a code, a token or an address. */

@@ -2,7 +2,7 @@ import { links } from '@milestones/core/links';
 import { openTestApp } from '@milestones/test/node/open-test-app';
 import { createNodeStorage } from '@milestones/test/node/storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SCREENS } from './navigation/screens';
 import { Root } from './root';

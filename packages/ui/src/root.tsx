@@ -1,9 +1,9 @@
 import type { App } from '@milestones/core/app';
 import { useFonts } from 'expo-font';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Backdrop } from './components/backdrop';
 import { Button } from './components/button';
 import { EmptyState } from './components/empty-state';
 import { Loading } from './components/loaded';
@@ -12,10 +12,7 @@ import { NativeMapContext, type NativeMap } from './map/map-view';
 import { OpenedApp, type Opened } from './navigation/opened-app';
 import { CaptureContext, type Capture } from './share/capture';
 import { explainFailure } from './state/failure';
-import { LayoutContext, layoutOf } from './state/layout';
-import { COLORS } from './theme/colors';
 import { FONT_FILES } from './theme/font-files';
-import { SchemeContext, useSystemScheme } from './theme/theme';
 
 /** What an entry point hands to the screens alone, beside the ports that it hands to the core. */
 export interface UiPlatform {
@@ -35,25 +32,14 @@ type Opening = Opened | { error: unknown } | null;
 
 /** The whole app. It fills its parent, which has to provide the safe area's insets. */
 export function Root({ open, platform }: Props): ReactElement {
-  const scheme = useSystemScheme();
-  const { fontScale, ...window } = useWindowDimensions();
-  const [{ width, height }, setSize] = useState<{ width: number; height: number }>(window);
-  const layout = useMemo(() => layoutOf(width, height, fontScale), [width, height, fontScale]);
   return (
-    <GestureHandlerRootView
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      style={[styles.root, { backgroundColor: COLORS[scheme].ground }]}
-    >
-      <SchemeContext value={scheme}>
-        <LayoutContext value={layout}>
-          <NativeMapContext value={platform.NativeMap ?? null}>
-            <CaptureContext value={platform.capture}>
-              <Startup open={open} />
-            </CaptureContext>
-          </NativeMapContext>
-        </LayoutContext>
-      </SchemeContext>
-    </GestureHandlerRootView>
+    <Backdrop>
+      <NativeMapContext value={platform.NativeMap ?? null}>
+        <CaptureContext value={platform.capture}>
+          <Startup open={open} />
+        </CaptureContext>
+      </NativeMapContext>
+    </Backdrop>
   );
 }
 
@@ -94,4 +80,4 @@ function Startup({ open }: Pick<Props, 'open'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' }, failure: { flexGrow: 1 } });
+const styles = StyleSheet.create({ failure: { flexGrow: 1 } });

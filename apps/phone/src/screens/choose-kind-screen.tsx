@@ -1,11 +1,11 @@
 import { ALL_KINDS, KINDS, type Kind } from '@milestones/core/records/kinds';
+import { Backdrop } from '@milestones/ui/components/backdrop';
 import { Button } from '@milestones/ui/components/button';
 import { KindBadge } from '@milestones/ui/components/kind-badge';
 import { Row } from '@milestones/ui/components/row';
 import { Screen } from '@milestones/ui/components/screen';
 import { Section } from '@milestones/ui/components/section';
 import { Text } from '@milestones/ui/components/text';
-import { SchemeContext, useSystemScheme } from '@milestones/ui/theme/theme';
 import { useState, type ReactElement } from 'react';
 import type { WidgetConfigurationScreenProps } from 'react-native-android-widget';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -24,7 +24,7 @@ export default function ChooseKindScreen(widget: WidgetConfigurationScreenProps)
 
   return (
     <SafeAreaProvider>
-      <SchemeContext value={useSystemScheme()}>
+      <Backdrop>
         <Screen
           footer={<Button label="Cancel" variant="secondary" onPress={() => widget.setResult('cancel')} />}
         >
@@ -44,7 +44,7 @@ export default function ChooseKindScreen(widget: WidgetConfigurationScreenProps)
             </Text>
           )}
         </Screen>
-      </SchemeContext>
+      </Backdrop>
     </SafeAreaProvider>
   );
 }

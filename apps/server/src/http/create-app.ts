@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import { PROBLEM_STATUS } from '@milestones/protocol/api/problem';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import type { Context } from '../context';
 import type { Log } from '../log';
 import type { Settings } from '../settings';

@@ -8,7 +8,7 @@ import { inChunks } from '../storage/bulk';
 import type { Write } from './ledger';
 import { removeImport } from './remove-import';
 import type { Stamps } from './stamps';
-import { storeFixes, type Writing } from './store-fixes';
+import { reapplyEdits, storeFixes, type Writing } from './store-fixes';
 import { storeMarks } from './store-marks';
 
 export function openWrite(writing: Writing, stamps: Stamps, onErase: () => void): Write {
@@ -78,6 +78,16 @@ export function openWrite(writing: Writing, stamps: Stamps, onErase: () => void)
           );
         await (older ?? all).execute();
       }
+      // A fix that is kept may have lost the marks that corrected it.
+      const edited = await db
+        .selectFrom('fixes')
+        .select('id')
+        .where(({ or, eb }) => or([eb('uncorrected', 'is not', null), eb('verdict', 'is not', null)]))
+        .execute();
+      await reapplyEdits(
+        writing,
+        edited.map(({ id }) => id),
+      );
       await startOver(db, stale, writing.borders);
       changed.facts = true;
       onErase();
