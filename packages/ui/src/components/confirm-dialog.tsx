@@ -1,5 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 import { useOverlays } from '../state/overlays';
 import { Button } from './button';
@@ -9,9 +8,6 @@ import { Text } from './text';
 /** Shows the question that `useConfirm` asks. */
 export function ConfirmDialog(): ReactElement | null {
   const { question } = useSnapshot(useOverlays());
-  useEffect(() => {
-    if (question) Keyboard.dismiss();
-  }, [question]);
   if (!question) return null;
   const { title, message, confirm, cancel = 'Cancel', destructive, answer } = question;
   return (

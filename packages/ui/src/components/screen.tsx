@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_WIDTH, SPACE } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
 import { StackHeader, TabHeader } from './screen-header';
+import { ScrollArea } from './scroll-area';
 
 interface Props {
   /** Without one there is no header. */
@@ -38,12 +39,11 @@ export function Screen({ title, actions, scroll = true, width, footer, children 
     >
       {title !== undefined && <Header title={title} actions={actions} />}
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <ScrollArea
           contentContainerStyle={[column, styles.content, { paddingBottom: SPACE.xl + underContent }]}
         >
           {children}
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <View style={[column, styles.fixed, { paddingBottom: underContent }]}>{children}</View>
       )}

@@ -14,10 +14,10 @@ import {
 import {
   Animated,
   BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -30,6 +30,7 @@ import { createStyles } from '../theme/theme';
 import { IconButton } from './icon-button';
 import { onKey } from './keys';
 import { Neatline } from './neatline';
+import { ScrollArea } from './scroll-area';
 import { Text } from './text';
 
 interface Props {
@@ -51,6 +52,10 @@ export function Sheet(props: Props): null {
   const id = useId();
   const navigation = use(NavigationContext);
   const visible = use(VisibleContext);
+  // A sheet makes room only for a keyboard that opens after it, and would lie hidden behind one that is up already.
+  useLayoutEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
   useLayoutEffect(() => {
     const panel = (
       <NavigationContext value={navigation}>
@@ -112,9 +117,7 @@ function Panel({ title, onClose, flush, footer, children }: Props): ReactElement
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.content}>
-            {children}
-          </ScrollView>
+          <ScrollArea contentContainerStyle={!flush && styles.content}>{children}</ScrollArea>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
