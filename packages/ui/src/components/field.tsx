@@ -9,6 +9,8 @@ import { Text } from './text';
 
 interface Props extends Omit<TextInputProps, 'style'>, FieldError {
   label: string;
+  /** For a toolbar: the label is the placeholder, and has no line of its own. */
+  compact?: boolean;
   /** Shown underneath while there is no error. */
   hint?: string;
   unit?: string;
@@ -19,21 +21,36 @@ interface Props extends Omit<TextInputProps, 'style'>, FieldError {
 }
 
 export function Field(props: Props): ReactElement {
-  const { label, hint, error, unit, icon: Icon, trailing, onEdit, onFocus, onBlur, ...input } = props;
+  const {
+    label,
+    compact,
+    hint,
+    error,
+    unit,
+    icon: Icon,
+    trailing,
+    onEdit,
+    onFocus,
+    onBlur,
+    ...input
+  } = props;
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="control">
-        {label}
-      </Text>
+      {!compact && (
+        <Text aria-hidden variant="control">
+          {label}
+        </Text>
+      )}
       <View style={[styles.box, focused && styles.focused, !!error && styles.refused]}>
         {Icon && <Icon size={18} color={colors.muted} />}
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
           accessibilityHint={error ?? hint}
+          placeholder={compact ? label : undefined}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           style={[styles.input, input.multiline && styles.multiline]}

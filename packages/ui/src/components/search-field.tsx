@@ -11,6 +11,7 @@ interface Props {
   onChangeText: (text: string) => void;
   placeholder?: string;
   autoFocus?: boolean;
+  compact?: boolean;
 }
 
 export function SearchField(props: Props): ReactElement {
