@@ -60,7 +60,7 @@ export async function* scanCounted(
       .where('taken_at', within, to)
       .orderBy('taken_at', direction)
       .orderBy('id', direction)
-      .limit(size);
+      .limit(sql.lit(size));
     const names = [
       'id',
       'taken_at',

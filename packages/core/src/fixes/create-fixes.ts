@@ -16,7 +16,7 @@ import { today } from '../time/zones';
 import type { Alerts } from '../tracking/alerts';
 import { handTrack } from './track-names';
 import { isPresent } from './counted';
-import type { Correction, Fixes } from './fixes';
+import type { Correction, Fixes, ManualEntry } from './fixes';
 import { eachCounted, listSetAside } from './list-fixes';
 import { admit } from './reading';
 import type { Spot } from './spot';
@@ -77,29 +77,31 @@ export function createFixes(
     return checkedAltitude(typed, countFlights, sharedFormat(system.locale(), units));
   }
 
+  async function add(write: Write, entry: ManualEntry): Promise<string> {
+    const { lat, lon, date, placeName } = entry;
+    const altitudeM = await altitudeOf(write.db, entry.altitudeM ?? null);
+    const located = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+    const time = located ? timeOnDate(entry, borders, clock).takenAt : null;
+    const measured = admit({ lat, lon, time, altitudeM }, 'manual', borders, time ?? 0);
+    if (typeof measured === 'string') throw new InputError('Those coordinates are not a place.', 'place');
+
+    const id = fixId(measured.takenAt, measured.lat, measured.lon);
+    await write.addFixes([measured], {
+      source: 'manual',
+      track: handTrack(write.stamp()),
+      importId: null,
+    });
+    await clearDismissals(write, id);
+    // The same place on the same date is the same fix, which may hold other values from before.
+    await correct(write, id, { date, placeName, altitudeM: altitudeM ?? undefined });
+    return id;
+  }
+
   return {
     async addByHand(entry) {
-      const { lat, lon, date, placeName } = entry;
-      const { result, news } = await ledger.write(async (write) => {
-        const altitudeM = await altitudeOf(write.db, entry.altitudeM ?? null);
-        const located = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
-        const time = located ? timeOnDate(entry, borders, clock).takenAt : null;
-        const measured = admit({ lat, lon, time, altitudeM }, 'manual', borders, time ?? 0);
-        if (typeof measured === 'string') throw new InputError('Those coordinates are not a place.', 'place');
-
-        const id = fixId(measured.takenAt, measured.lat, measured.lon);
-        await write.addFixes([measured], {
-          source: 'manual',
-          track: handTrack(write.stamp()),
-          importId: null,
-        });
-        await clearDismissals(write, id);
-        // The same place on the same date is the same fix, which may hold other values from before.
-        await correct(write, id, { date, placeName, altitudeM: altitudeM ?? undefined });
-        return id;
-      });
       // Filling in the past is as quiet as an import.
-      if (date >= today(clock)) await alerts.announce(news);
+      const onCommit = entry.date >= today(clock) ? alerts.announce : undefined;
+      const { result, news } = await ledger.write((write) => add(write, entry), { onCommit });
       return { ...news, fixId: result };
     },
 

@@ -57,6 +57,8 @@ export interface WriteOptions {
   onProgress?: (fraction: number) => void;
   /** Aborting rolls the whole write back. */
   signal?: AbortSignal;
+  /** Runs after the commit and before the listeners, for what cannot wait for them. Its errors are reported. */
+  onCommit?: (news: News) => Promise<void>;
 }
 
 export interface Change {
@@ -64,6 +66,8 @@ export interface Change {
   facts: boolean;
   /** Some of them wait to be pushed. */
   queued: boolean;
+  /** The entities whose marks changed. */
+  marks: Set<Entity>;
   /** `erase` ran: whoever keeps anything about the facts drops what has no fact behind it any more. */
   erased: boolean;
 }

@@ -14,6 +14,8 @@ import { FIRST_STAMP, createStamps } from './stamps';
 
 const latestStamp = deviceState('latest-stamp', FIRST_STAMP);
 
+const noChange = (): Change => ({ facts: false, queued: false, marks: new Set(), erased: false });
+
 /** A full disk is the user's to put right, so it gets words for them. */
 function explain(error: unknown): never {
   if (!String(error).includes('database or disk is full')) throw error;
@@ -31,10 +33,11 @@ export async function openLedger(
   const stamps = createStamps(deviceId, () => clock.now(), await latestStamp.get(db));
   const listeners = new Set<(change: Change) => void | Promise<void>>();
   const running = new Set<Promise<void>>();
+  const report = (error: unknown): void => errors.report(error);
 
   function follow(task: () => Promise<void>): void {
     const work = task()
-      .catch((error: unknown) => errors.report(error))
+      .catch(report)
       .finally(() => running.delete(work));
     running.add(work);
   }
@@ -55,8 +58,8 @@ export async function openLedger(
     db,
     deviceId,
 
-    async write(work, { onProgress, signal } = {}) {
-      const changed: Change = { facts: false, queued: false, erased: false };
+    async write(work, { onProgress, signal, onCommit } = {}) {
+      const changed = noChange();
       const stopIfAborted = (): void => {
         if (signal?.aborted)
           throw Object.assign(new Error('The write was cancelled'), { name: 'AbortError' });
@@ -82,6 +85,7 @@ export async function openLedger(
           return { result, news };
         })
         .catch(explain);
+      await onCommit?.(outcome.news).catch(report);
       tell(changed);
       // After the listeners, which drop rows of their own.
       if (changed.erased) follow(() => Promise.all(running).then(() => shred(db)));
@@ -93,7 +97,7 @@ export async function openLedger(
       return () => void listeners.delete(listener);
     },
 
-    announce: () => tell({ facts: false, queued: false, erased: false }),
+    announce: () => tell(noChange()),
 
     async settled() {
       while (running.size > 0) await Promise.all(running);

@@ -4,8 +4,9 @@ import { mergeFix } from '@milestones/protocol/merge-fix';
 import type { Stale } from '../replay/stale';
 import { anyOf, inChunks, insertRows } from '../storage/bulk';
 import { fixOfRow, rowOfFix, type FixEdits, type FixRow } from '../storage/fix-rows';
-import { markOfRow } from '../storage/marks';
+import { isEntity, markOfRow } from '../storage/marks';
 import type { Database } from '../storage/schema';
+import type { Change } from './ledger';
 
 /** What the steps of one write share. */
 export interface Writing {
@@ -14,8 +15,7 @@ export interface Writing {
   borders: Borders;
   /** The device's clock when the write began. */
   now: number;
-  /** Whether any fact has changed, and whether any of those waits to be pushed. */
-  changed: { facts: boolean; queued: boolean };
+  changed: Change;
 }
 
 interface Version {
@@ -40,7 +40,7 @@ async function save(
   const marks = await db
     .selectFrom('marks')
     .selectAll()
-    .where('entity', '=', 'fix_edits')
+    .where(isEntity('fix_edits'))
     .where(
       'id',
       '>=',

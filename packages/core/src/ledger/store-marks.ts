@@ -29,6 +29,7 @@ export async function storeMarks(writing: Writing, marks: readonly Mark[], queue
     for (const { entity, id, field } of stored) {
       changed.facts = true;
       changed.queued ||= queue;
+      changed.marks.add(entity);
       if (field === 'home' || field === 'countFlights') stale.touchAll();
       else if (entity === 'fix_edits' && field !== 'placeName') editedFixes.push(id);
       else if (entity === 'record_events' && field === 'dismissal') stale.dismissedEvents.add(id);

@@ -2,7 +2,7 @@ import type { PlaceLookup } from '@milestones/atlas/atlas';
 import { scanCounted, type CountedFix } from '../fixes/counted';
 import { readSpots } from '../fixes/spots';
 import { eventId } from '../ids';
-import { bestOf, daysOf, readTravelledSpans, type Span } from '../replay/spans';
+import { daysOf, readSpanBests, type SpanBest } from '../replay/spans';
 import type { Scope } from '../settings/account-settings';
 import { dateOfDay } from '../time/local-time';
 import type { DateRange } from '../time/period';
@@ -18,13 +18,12 @@ import { standingEvents } from './stored-events';
 async function bestIn(
   scope: Scope,
   kind: Kind,
-  spans: Span[],
+  spans: SpanBest[],
   stays: Stay[],
 ): Promise<Valued<CountedFix> | null> {
   let best = null as Valued<CountedFix> | null;
-  const valued = spans.filter((span) => bestOf(span, kind) > -Infinity);
-  for (const span of valued.sort((a, b) => bestOf(b, kind) - bestOf(a, kind))) {
-    if (best && bestOf(span, kind) <= best.value) break;
+  for (const span of spans.sort((a, b) => b.best - a.best)) {
+    if (best && span.best <= best.value) break;
     for await (const page of scanCounted(scope, span.firstAt, span.lastAt)) {
       for (const fix of page) {
         const value = KINDS[kind].value(fix.lat, fix.lon, fix.altitudeM, scope.home);
@@ -41,11 +40,10 @@ export async function readPeriodBests(
   places: PlaceLookup,
   range: DateRange,
 ): Promise<Record<Kind, PeriodBest | null>> {
-  const spans = await readTravelledSpans(scope.db, daysOf(range));
   const [stays, standing] = [await readStays(scope), await standingEvents(scope.db)];
   const bests = byKind((): PeriodBest | null => null);
   for (const kind of ALL_KINDS) {
-    const best = await bestIn(scope, kind, spans, stays);
+    const best = await bestIn(scope, kind, await readSpanBests(scope.db, kind, daysOf(range)), stays);
     if (!best) continue;
     const id = eventId(best.fix.id, kind);
     bests[kind] = {
@@ -62,10 +60,10 @@ export async function readPeriodBests(
 export async function readPeaks(scope: Scope, range: DateRange): ReturnType<Records['peaks']> {
   const stays = (await readStays(scope)).filter(({ kind }) => kind === 'highest');
   const peaks = new Map<number, number>();
-  for (const span of await readTravelledSpans(scope.db, daysOf(range))) {
+  for (const span of await readSpanBests(scope.db, 'highest', daysOf(range))) {
     const peak = stays.some((stay) => mayDismissWithin(stay, span))
       ? ((await bestIn(scope, 'highest', [span], stays))?.value ?? -Infinity)
-      : bestOf(span, 'highest');
+      : span.best;
     if (peak > (peaks.get(span.localDay) ?? -Infinity)) peaks.set(span.localDay, peak);
   }
   return [...peaks]

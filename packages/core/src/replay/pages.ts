@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Tables } from '../storage/schema';
 import { DAY_MS, utcDay } from '../time/local-time';
 import type { Stretch } from './stale';
@@ -21,8 +21,8 @@ export async function timeOfNth(
     .select('taken_at')
     .where('taken_at', side, time)
     .orderBy('taken_at', side === '<' ? 'desc' : 'asc')
-    .limit(1)
-    .offset(nth - 1)
+    .limit(sql.lit(1))
+    .offset(sql.lit(nth - 1))
     .executeTakeFirst();
   return row?.taken_at ?? null;
 }

@@ -3,6 +3,7 @@
  * fixes only on the days that matter, so its cost follows the length of the history and not its density.
  */
 import type { Position } from '@milestones/atlas/distance';
+import { sql } from 'kysely';
 import { ALL_KINDS, type Kind } from '../records/kinds';
 import { readColumns } from '../storage/bulk';
 import { E7 } from '../storage/fix-rows';
@@ -102,4 +103,19 @@ export async function readSpans(db: Database, first = -ANY_DAY, last = ANY_DAY):
 export async function readTravelledSpans(db: Database, { first, last }: Days): Promise<Span[]> {
   const spans = await readSpans(db, first - 1, last + 1);
   return spans.filter((span) => !span.leftBehind && span.localDay >= first && span.localDay <= last);
+}
+
+export type SpanBest = Pick<Span, 'localDay' | 'track' | 'firstAt' | 'lastAt'> & { best: number };
+
+/** The same spans, with no more than one kind needs, and without those that have no value of it. */
+export async function readSpanBests(db: Database, kind: Kind, { first, last }: Days): Promise<SpanBest[]> {
+  // `->` hands the number on as it is written, where `->>` might round it.
+  const best = sql.raw(`bests -> ${ALL_KINDS.indexOf(kind)}`);
+  const { rows } = await sql<{ spans: string }>`
+    select json_group_array(json_array(local_day, track, first_at, last_at, ${best})) as spans from spans
+    where utc_day between ${first - 1} and ${last + 1}
+      and local_day between ${first} and ${last} and not left_behind`.execute(db);
+  return (JSON.parse(rows[0].spans) as [number, string, number, number, number | null][])
+    .map((row) => ({ localDay: row[0], track: row[1], firstAt: row[2], lastAt: row[3], best: row[4] }))
+    .filter((span): span is SpanBest => span.best !== null);
 }

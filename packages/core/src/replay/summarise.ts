@@ -7,7 +7,7 @@ import { E7, thresholdsOfText, type FixRow } from '../storage/fix-rows';
 import { localDay, utcDay } from '../time/local-time';
 import { AWAY_KM } from '../trips/find-trips';
 import { pagesOfDays } from './pages';
-import { rowOfSpan, type Span } from './spans';
+import { bestOf, reachOf, readSpans, rowOfSpan, type Span } from './spans';
 import type { Stretch } from './stale';
 
 const NAMES = [
@@ -28,10 +28,20 @@ interface OpenSpan extends Span {
   farthestKm: number;
 }
 
-/** `fixes` are whole UTC days of counted fixes, in order. */
-function spansOf(fixes: Columns<Pick<FixRow, (typeof NAMES)[number]>>, scope: Scope): Span[] {
-  const spans: Span[] = [];
-  const open = new Map<string, OpenSpan>();
+const kmFrom = (home: Position | null, lat: number, lon: number): number =>
+  home ? distanceKm(home.lat, home.lon, lat, lon) : 0;
+
+const reopened = (span: Span, scope: Scope): OpenSpan => ({
+  ...span,
+  farthestKm: kmFrom(scope.homeOn(span.localDay), span.lat, span.lon),
+  bests: ALL_KINDS.map((kind) => bestOf(span, kind)),
+  reaches: ALL_KINDS.map((kind) => reachOf(span, kind)),
+});
+
+/** `fixes` are whole UTC days of counted fixes, in order, less those of the first day that `begun` sums up. */
+function spansOf(fixes: Columns<Pick<FixRow, (typeof NAMES)[number]>>, begun: Span[], scope: Scope): Span[] {
+  const spans = begun.map((span) => reopened(span, scope));
+  const open = new Map(spans.map((span) => [span.track, span]));
   let today = { day: NaN, home: null as Position | null };
   let thresholds = { text: '', byKind: [0] };
 
@@ -43,7 +53,7 @@ function spansOf(fixes: Columns<Pick<FixRow, (typeof NAMES)[number]>>, scope: Sc
     const area = fixes.area[at];
     const day = localDay(time, fixes.utc_offset_min[at]);
     if (day !== today.day) today = { day, home: scope.homeOn(day) };
-    const km = today.home ? distanceKm(today.home.lat, today.home.lon, lat, lon) : 0;
+    const km = kmFrom(today.home, lat, lon);
     const away = km > AWAY_KM;
 
     let span = open.get(track);
@@ -97,16 +107,25 @@ export async function summarise(
   onPage: (time: number) => void,
 ): Promise<void> {
   const { db } = scope;
+  // A tracked fix comes after all that its day holds, so the day's spans go on from where they were.
+  const held = await readSpans(db, utcDay(stretch.from), utcDay(stretch.from));
+  const resumes = held.every((span) => span.lastAt < stretch.from);
   await db
     .deleteFrom('spans')
     .where('utc_day', '>=', utcDay(stretch.from))
     .where('utc_day', '<=', utcDay(stretch.to))
     .execute();
+
+  let usual = { track: '', area: '', thresholds: '' };
   // Cutting pages by all present fixes reads only the index, where the counted ones would take the rows too.
   for await (const { from, to } of pagesOfDays(db.selectFrom('fixes').where(isPresent), stretch)) {
-    const query = countedFixes(scope).where('taken_at', '>=', from).where('taken_at', '<=', to);
-    const fixes = await readColumns(db, query.orderBy('taken_at').orderBy('id'), NAMES);
-    await insertRows(db, 'spans', spansOf(fixes, scope).map(rowOfSpan));
+    const [begun, start] = resumes && from < stretch.from ? [held, stretch.from] : [[], from];
+    const query = countedFixes(scope).where('taken_at', '>=', start).where('taken_at', '<=', to);
+    const fixes = await readColumns(db, query.orderBy('taken_at').orderBy('id'), NAMES, usual);
+    await insertRows(db, 'spans', spansOf(fixes, begun, scope).map(rowOfSpan));
+    const last = fixes.track.length - 1;
+    if (last >= 0)
+      usual = { track: fixes.track[last], area: fixes.area[last], thresholds: fixes.thresholds[last] };
     onPage(to);
   }
 }

@@ -42,7 +42,10 @@ export async function insertRows<Table extends keyof Tables>(
 
 export type Columns<Row> = { [Name in keyof Row]: Row[Name][] };
 
-/** The named columns of a query's rows, in its order, each as an array. */
+/**
+ * The named columns of a query's rows, in its order, each as an array. `usual` gives the text that most rows hold
+ * in a column that is never null, and so spares its crossing.
+ */
 export async function readColumns<
   Table extends keyof Tables,
   Name extends keyof Selectable<Tables[Table]> & string,
@@ -50,10 +53,18 @@ export async function readColumns<
   db: Database,
   query: SelectQueryBuilder<Tables, Table, unknown>,
   names: readonly Name[],
+  usual: Partial<Record<Name, string>> = {},
 ): Promise<Columns<Pick<Selectable<Tables[Table]>, Name>>> {
   const arrays = sql.raw(names.map((name) => `json_group_array(${name}) as ${name}`).join());
-  const rows = query.select(names.map((name) => sql.raw(name).as(name)));
+  const rows = query.select(
+    names.map((name) =>
+      (name in usual ? sql`nullif(${sql.raw(name)}, ${usual[name]})` : sql.raw(name)).as(name),
+    ),
+  );
   const result = await sql<Record<Name, string>>`select ${arrays} from ${rows}`.execute(db);
-  const columns = names.map((name): [Name, unknown] => [name, JSON.parse(result.rows[0][name])]);
+  const columns = names.map((name): [Name, unknown[]] => {
+    const [values, text] = [JSON.parse(result.rows[0][name]) as unknown[], usual[name]];
+    return [name, text === undefined ? values : values.map((value) => value ?? text)];
+  });
   return Object.fromEntries(columns) as Columns<Pick<Selectable<Tables[Table]>, Name>>;
 }

@@ -1,4 +1,5 @@
 import type { Entity, Field, Mark, MarkValue } from '@milestones/protocol/marks';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { anyOf } from './bulk';
 import type { Database, MarksTable } from './schema';
 
@@ -17,6 +18,9 @@ export const rowOfMark = (
   queued_at: queuedAt,
 });
 
+// Spelled out: with a partial index on this column, SQLite plans a statement anew each time that it is bound.
+export const isEntity = (entity: Entity): RawBuilder<SqlBool> => sql<SqlBool>`entity = ${sql.lit(entity)}`;
+
 /** One field's values by id, without the tombstones: for some ids, or for all. */
 export async function readMarks<E extends Entity, F extends Field<E>>(
   db: Database,
@@ -27,7 +31,7 @@ export async function readMarks<E extends Entity, F extends Field<E>>(
   const all = db
     .selectFrom('marks')
     .select(['id', 'value'])
-    .where('entity', '=', entity)
+    .where(isEntity(entity))
     .where('field', '=', field as string)
     .where('value', 'is not', null)
     .$narrowType<{ value: string }>();

@@ -14,12 +14,9 @@ import { sharedFormat } from '../text/shared-format';
 import { localDate, type LocalDate } from '../time/local-time';
 import { recordsNotice, regionNotice } from './notices';
 
-/** Neither rejects: the fix is saved by then, and must not be taken for lost. */
 export interface Alerts {
-  /** Tells the user of this news, and of whatever was held and still stands. */
-  announce(news: News): Promise<void>;
-  /** Keeps news from a fix that is in doubt for the next announcement. */
-  hold(news: News): Promise<void>;
+  /** Tells the user of this news, and of whatever was held and still stands. While in doubt, it holds all of it. */
+  announce(news: News, isInDoubt?: () => Promise<boolean>): Promise<void>;
 }
 
 interface Waiting {
@@ -41,7 +38,7 @@ export function createAlerts(
     settings,
     records,
   }: { ledger: Ledger; atlas: Atlas; settings: Settings; records: Records },
-  { errors, notifications, system }: JournalPorts,
+  { notifications, system }: JournalPorts,
 ): Alerts {
   const { db } = ledger;
 
@@ -84,10 +81,11 @@ export function createAlerts(
       .map((visit) => regionNotice(visit, countRegions(visits), format));
   }
 
-  async function announce(news: News): Promise<void> {
+  async function announce(news: News, isInDoubt?: () => Promise<boolean>): Promise<void> {
     const before = await held.get(db);
     const due = adding(before, news);
     if (isEmpty(due)) return;
+    if (await isInDoubt?.()) return held.set(db, due);
     if (!isEmpty(before)) await held.set(db, NOTHING);
     const { notifyRecords, units, countFlights } = await settings.get();
     if (!notifyRecords) return;
@@ -99,15 +97,10 @@ export function createAlerts(
     for (const notice of notices) await notifications.show(notice);
   }
 
-  async function hold(news: News): Promise<void> {
-    if (!isEmpty(adding(NOTHING, news))) await held.set(db, adding(await held.get(db), news));
-  }
-
   ledger.subscribe(async ({ erased }) => {
     if (!erased) return;
     await Promise.all([notifications.withdrawAll(), held.set(db, NOTHING), lastSounded.set(db, {})]);
   });
 
-  const report = (error: unknown): void => errors.report(error);
-  return { announce: (news) => announce(news).catch(report), hold: (news) => hold(news).catch(report) };
+  return { announce };
 }

@@ -3,7 +3,7 @@ import type { Measurement } from '@milestones/protocol/fix';
 import { admit } from '../fixes/reading';
 import { fixesOfTrack, readTrack, withNeighbours } from '../fixes/stored-track';
 import type { JournalPorts } from '../journal';
-import type { Ledger, News } from '../ledger/ledger';
+import type { Ledger } from '../ledger/ledger';
 import { links } from '../links';
 import { oneAtATime } from '../one-at-a-time';
 import type { Delivery } from '../ports/location';
@@ -43,23 +43,25 @@ export function createDeliveries(
 ): Deliveries {
   let unsaved: Batch[] = [];
 
-  async function save(batches: Batch[]): Promise<News> {
+  async function save(batches: Batch[]): Promise<void> {
     const failedBefore = unsaved.length > 0;
     try {
-      const { news } = await ledger.write(async (write) => {
-        unsaved = [];
-        for (const { track, measurements } of batches) {
-          await write.addFixes(measurements, { source: 'tracked', track, importId: null });
-        }
-      });
-      if (failedBefore) await notifications.withdraw(UNSAVED.id);
-      return news;
+      await ledger.write(
+        async (write) => {
+          unsaved = [];
+          for (const { track, measurements } of batches) {
+            await write.addFixes(measurements, { source: 'tracked', track, importId: null });
+          }
+        },
+        { onCommit: (news) => alerts.announce(news, () => endsInDoubt(batches[batches.length - 1])) },
+      );
     } catch (error) {
       unsaved = batches;
       ledger.announce();
       if (!failedBefore) await notifications.show(UNSAVED);
       throw error;
     }
+    if (failedBefore) await notifications.withdraw(UNSAVED.id);
   }
 
   async function endsInDoubt({ track, measurements }: Batch): Promise<boolean> {
@@ -80,10 +82,7 @@ export function createDeliveries(
       .filter((admitted) => typeof admitted !== 'string');
     const track = receiver === undefined ? ledger.deviceId : `${ledger.deviceId}/${receiver}`;
     const batches = measurements.length > 0 ? [...unsaved, { track, measurements }] : unsaved;
-    if (batches.length === 0) return;
-
-    const news = await save(batches);
-    await ((await endsInDoubt(batches[batches.length - 1])) ? alerts.hold(news) : alerts.announce(news));
+    if (batches.length > 0) await save(batches);
   }
 
   ledger.subscribe(({ erased }) => {

@@ -45,7 +45,7 @@ export function startTracking(
     stopWatching = null;
     if (stopped) return;
     wanted = await isWanted();
-    const { mode, unsaved } = await status();
+    const { access, mode, unsaved } = await status();
     const open = system.isForeground() && mode !== 'off';
     // Banners follow the permission, which may have been changed in the system's settings.
     ledger.announce();
@@ -54,8 +54,8 @@ export function startTracking(
     // Not waited for, and no fault if it fails: indoors there may be no position to be had.
     if (open && !located) location.current().then(take, () => undefined);
     located = open;
-    if (mode !== 'background') await location.stopBackground();
-    // Android refuses to start them from the background, where they are running already.
+    // Location switched off for the whole phone reads as denied. The task stays, and resumes by itself.
+    if (!wanted || access === 'foreground') await location.stopBackground();
     else if (open) await location.startBackground();
     if (open && mode === 'foreground') stopWatching = await location.watch(take);
   });
