@@ -4,7 +4,7 @@ import type { Bundle, Platform } from './expo';
 
 /** Node and Chromium have all of these, so no other test would notice. */
 const NOT_IN_HERMES =
-  /\.(toSorted|modifyEnd)\(|\bIntl\.(DisplayNames|ListFormat|Locale|PluralRules|RelativeTimeFormat|Segmenter)\b|\bTemporal\.[A-Z]|\bcrypto\.(randomUUID|getRandomValues|subtle)\b|\bWebAssembly\.|\bArray\.fromAsync\b|\bnew FinalizationRegistry\b/g;
+  /\.(toSorted|modifyEnd|formatRange|throwIfAborted)\(|\bIntl\.(DisplayNames|ListFormat|Locale|PluralRules|RelativeTimeFormat|Segmenter)\b|\bTemporal\.[A-Z]|\bcrypto\.(randomUUID|getRandomValues|subtle)\b|\bWebAssembly\.|\bArray\.fromAsync\b|\bnew FinalizationRegistry\b|\.(keys|values|entries)\(\)\s*\.(map|filter|find|some|every|reduce|flatMap|toArray)\(/g;
 
 /** Uses that were read, and found to be guarded or never reached. */
 const HARMLESS = [

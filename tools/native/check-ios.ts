@@ -43,6 +43,13 @@ export async function checkIos(project: string): Promise<void> {
     assert.equal(info.NSSupportsLiveActivities, undefined);
   });
 
+  await test('iOS: it adopts scenes, and starts React Native even when none connects', () => {
+    assert.match(JSON.stringify(info.UIApplicationSceneManifest), /EXExpoAppSceneDelegate/);
+    const delegate = read('Milestones/AppDelegate.swift');
+    assert.match(delegate, /ExpoReactNativeFactoryProvider.*initializeReactHost.*return super\.application/s);
+    assert.doesNotMatch(delegate, /startReactNative/);
+  });
+
   await test('iOS: it asks for location and photos in its own words, and for nothing else', () => {
     // The development launcher's, which a build phase takes out of a release.
     const launcher = 'NSLocalNetworkUsageDescription';
@@ -51,6 +58,8 @@ export async function checkIos(project: string): Promise<void> {
     assert.deepEqual(asked.sort(), [
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      // Never asked for. App Store Connect wants it of any app that links expo-location.
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
     for (const key of asked) assert.match(String(info[key]), /Milestones /);

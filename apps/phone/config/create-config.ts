@@ -5,6 +5,7 @@ import { version } from '../package.json';
 import { readBuildSettings } from './build-settings';
 import { androidPermissions, permissionPlugins } from './permissions';
 import { withAndroidBackup } from './plugins/with-android-backup';
+import { withBackgroundLaunch } from './plugins/with-background-launch';
 import { withLocalNotificationsOnly } from './plugins/with-local-notifications-only';
 import { withLocationBackgroundMode } from './plugins/with-location-background-mode';
 import { withPrivateWidgetPictures } from './plugins/with-private-widget-pictures';
@@ -13,6 +14,7 @@ import { widgetPlugins } from './widgets';
 // The plugin that is applied first has the last word, and these correct what the libraries' plugins write.
 const OUR_PLUGINS = [
   withAndroidBackup,
+  withBackgroundLaunch,
   withLocalNotificationsOnly,
   withLocationBackgroundMode,
   withPrivateWidgetPictures,
@@ -54,6 +56,8 @@ export function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
     plugins: [
       ...permissionPlugins,
       ...widgetPlugins(settings.appId, projectRoot),
+      // iOS refuses to launch an app that was built with Xcode 27 and has no scenes.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-dev-client', { addGeneratedScheme: settings.variant === 'development' }],
       ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.light.accent }],
       [

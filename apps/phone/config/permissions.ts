@@ -12,7 +12,8 @@ export const permissionPlugins: NonNullable<ExpoConfig['plugins']> = [
       locationAlwaysAndWhenInUsePermission:
         'With “Always”, Milestones notices new records and countries while your phone is in your pocket.',
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // Never shown, but the library links Core Motion, and App Store Connect refuses such a build without a text.
+      motionUsagePermission: 'Milestones does not use your motion or fitness activity.',
       isIosBackgroundLocationEnabled: true,
       isAndroidBackgroundLocationEnabled: true,
       isAndroidForegroundServiceEnabled: false,
