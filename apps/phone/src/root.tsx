@@ -1,7 +1,7 @@
 import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
 import type { Phone } from './phone';
 
-/** iOS mounts the root even when a fix has woken the app, so the screens load only once someone can see them. */
+/** iOS can mount the root while the app is in the background, so the screens load only once someone can see them. */
 export function createRoot(phone: Phone): ComponentType {
   const { system } = phone;
   const Screens = lazy(async () => {

@@ -34,6 +34,9 @@ export const native = {
   scheduled: new Map<string, Request>(),
   channels: new Set<string>(),
   lastTap: null as object | null,
+  lastUrl: null as string | null,
+  /** When iOS would next reload a widget unasked. */
+  timelineEnd: 0,
   placedWidgets: [] as { widgetName: string }[],
   /** By name: the props handed to iOS, or the views handed to Android. */
   widgets: new Map<string, object>(),
@@ -59,6 +62,7 @@ const EXPO_MODULES = {
       extra: { settings: { variant: 'production', serverUrl: 'https://sync.invalid' } },
     },
   },
+  ExpoLinking: { getLinkingURL: () => native.lastUrl, clearInitialURL: () => (native.lastUrl = null) },
   ExpoLocalization: {
     getLocales: () => [{ languageTag: 'en-US' }],
     getCalendars: () => [{ timeZone: native.timeZone }],
@@ -113,7 +117,10 @@ const EXPO_MODULES = {
     widgetsDirectory: 'file:///mock/group/ExpoWidgets/',
     Widget: class {
       constructor(private readonly name: string) {}
-      updateTimeline = ([{ props }]: { props: object }[]): void => draw(this.name, props);
+      updateTimeline(entries: { timestamp: number; props: object }[]): void {
+        native.timelineEnd = entries[entries.length - 1].timestamp;
+        draw(this.name, entries[0].props);
+      }
     },
   },
 } satisfies Record<string, object>;

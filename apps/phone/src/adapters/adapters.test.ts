@@ -123,33 +123,39 @@ describe('notifications', () => {
 
 describe('system', () => {
   const system = createSystem();
-  const [[, openUrl]] = Linking.addEventListener.mock.calls;
   const tap = (link) => ({
     notification: {
       request: { content: ios ? { data: { link } } : { dataString: JSON.stringify({ link }) } },
     },
   });
 
-  test('a cold start gives the link of its widget or its notification, the latter only once', async () => {
-    Linking.getInitialURL.mockResolvedValueOnce('milestones://regions').mockResolvedValue(null);
+  test('a start gives the link of its widget or its notification, once', async () => {
+    native.lastUrl = 'milestones://regions';
     expect(await system.launchLink()).toBe('milestones://regions');
+    expect(await system.launchLink()).toBeNull();
+
+    // Android starts a closed activity with its old link again.
+    native.lastUrl = 'milestones://regions';
     native.lastTap = tap('milestones://year/2026');
     expect(await system.launchLink()).toBe('milestones://year/2026');
     expect(await system.launchLink()).toBeNull();
   });
 
-  test('a tap on an app that runs without screens waits for them, and later ones go straight there', async () => {
-    openUrl({ url: 'milestones://records' });
-    expect(await system.launchLink()).toBe('milestones://records');
-
+  test('a tap while the screens are loading waits for them, and later ones go straight there', async () => {
     const listener = jest.fn();
+    native.lastUrl = 'milestones://records';
     system.onLink(listener);
-    emit(
-      'ExpoNotificationsEmitter',
-      'onDidReceiveNotificationResponse',
-      (native.lastTap = tap('milestones://regions')),
-    );
-    expect(listener.mock.calls).toEqual([['milestones://regions']]);
+
+    native.lastTap = tap('milestones://year/2026');
+    emit('ExpoNotificationsEmitter', 'onDidReceiveNotificationResponse', native.lastTap);
+    native.lastUrl = 'milestones://regions';
+    Linking.addEventListener.mock.lastCall[1]({ url: native.lastUrl });
+
+    expect(listener.mock.calls.flat()).toEqual([
+      'milestones://records',
+      'milestones://year/2026',
+      'milestones://regions',
+    ]);
     expect(await system.launchLink()).toBeNull();
   });
 

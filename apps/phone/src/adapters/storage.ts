@@ -7,6 +7,9 @@ import { createSqlConnection } from './sql-connection';
 /** The bundler's id of each file of the atlas. */
 export type AtlasAssets = Record<'borders' | 'shapes' | 'gazetteer', number>;
 
+// Otherwise a retry would share the first try's connection, which Android frees once that one is collected.
+const OWN_CONNECTION = { useNewConnection: true };
+
 const nameOf = ({ name, hash, type }: Asset): string => `${name}-${hash}.${type}`;
 
 export function createStorage(assets: AtlasAssets): Storage {
@@ -34,12 +37,12 @@ export function createStorage(assets: AtlasAssets): Storage {
   }
 
   return {
-    openDatabase: async () => createSqlConnection(await openDatabaseAsync('journal.db')),
+    openDatabase: async () => createSqlConnection(await openDatabaseAsync('journal.db', OWN_CONNECTION)),
     readAsset: async (name) => (await unpack(name)).bytes(),
     async openGazetteer() {
       const file = await unpack('gazetteer');
       const connection = createSqlConnection(
-        await openDatabaseAsync(file.name, {}, file.parentDirectory.uri),
+        await openDatabaseAsync(file.name, OWN_CONNECTION, file.parentDirectory.uri),
       );
       await connection.all('pragma query_only = on', []);
       return connection;

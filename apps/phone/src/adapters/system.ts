@@ -1,5 +1,6 @@
 import type { System } from '@milestones/core/ports/system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, type AppStateStatus } from 'react-native';
@@ -7,28 +8,20 @@ import { AppState, Linking, type AppStateStatus } from 'react-native';
 // iOS calls an app inactive while one of the system's dialogs lies over it.
 const isShowing = (state: AppStateStatus): boolean => state === 'active' || state === 'inactive';
 
-/** The library keeps the last tap until it is cleared, and Android can mount the screens again in one process. */
-function takeLink(response: Notifications.NotificationResponse | null): string | null {
-  if (!response) return null;
+/**
+ * Both libraries keep their last link until it is cleared, so one that comes before the screens waits there.
+ * React Native's `getInitialURL` knows only the link that the process or activity was first started with.
+ */
+function takeLink(): string | null {
+  const tapped = Notifications.getLastNotificationResponse()?.notification.request.content.data?.link;
+  const opened = getLinkingURL();
   Notifications.clearLastNotificationResponse();
-  const link = response.notification.request.content.data?.link;
-  return typeof link === 'string' ? link : null;
+  clearInitialURL();
+  return typeof tapped === 'string' ? tapped : opened;
 }
 
 export function createSystem(): System {
-  const linkListeners = new Set<(link: string) => void>();
-  // An app that a fix woke has no screens yet when a tap brings it forward, so the link waits for them.
-  let waitingLink: string | null = null;
   let holds = 0;
-
-  function open(link: string | null): void {
-    if (link === null) return;
-    if (linkListeners.size === 0) waitingLink = link;
-    linkListeners.forEach((listener) => listener(link));
-  }
-
-  Linking.addEventListener('url', ({ url }) => open(url));
-  Notifications.addNotificationResponseReceivedListener((response) => open(takeLink(response)));
 
   return {
     locale: () => getLocales()[0].languageTag,
@@ -42,15 +35,18 @@ export function createSystem(): System {
       });
       return () => changes.remove();
     },
-    async launchLink() {
-      const initial = await Linking.getInitialURL();
-      const link = waitingLink ?? takeLink(Notifications.getLastNotificationResponse()) ?? initial;
-      waitingLink = null;
-      return link;
-    },
+    launchLink: async () => takeLink(),
     onLink(listener) {
-      linkListeners.add(listener);
-      return () => void linkListeners.delete(listener);
+      function forward(): void {
+        const link = takeLink();
+        if (link) listener(link);
+      }
+      const sources = [
+        Linking.addEventListener('url', forward),
+        Notifications.addNotificationResponseReceivedListener(forward),
+      ];
+      forward();
+      return () => sources.forEach((source) => source.remove());
     },
     openSettings: () => Linking.openSettings(),
     keepAwake() {

@@ -100,6 +100,10 @@ function onIos() {
     );
   });
 
+  test('the timeline runs far ahead, so that iOS has no cause to reload it', () => {
+    expect(native.timelineEnd - Date.now()).toBeGreaterThan(300 * 86_400_000);
+  });
+
   test('a photo leaves the app group with its record', async () => {
     await widgets.show(EMPTY, WIDGET_NAMES);
     expect(shared.list()).toEqual([]);
