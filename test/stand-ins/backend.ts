@@ -35,6 +35,7 @@ export function createBackend(): BackendStandIn {
     reasonToRefuse: () => null,
     push: (_, facts) =>
       answer('push', () => {
+        const before = head();
         backend.pushes.push(facts);
         const refused = (['fixes', 'marks'] as const).flatMap((list) =>
           facts[list].flatMap((row, index) => {
@@ -42,7 +43,7 @@ export function createBackend(): BackendStandIn {
             return reason ? [{ list, index, reason }] : [];
           }),
         );
-        return { cursor: head(), head: head(), refused };
+        return { before, head: head(), refused };
       }),
     pull: () => answer('pull', () => ({ cursor: head(), head: head(), remaining: 0, fixes: [], marks: [] })),
     wipe: () => answer('wipe', head),

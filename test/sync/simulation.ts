@@ -1,6 +1,8 @@
 /** Three phones with the real client share one account on the real server, while everything between them goes wrong. */
+import { gunzipSync } from 'node:zlib';
 import { InputError } from '@milestones/core/input-error';
 import { DAY_MS, MINUTE_MS } from '@milestones/core/time/local-time';
+import type { Facts } from '@milestones/protocol/api/sync';
 import type { Fix } from '@milestones/protocol/fix';
 import type { Mark } from '@milestones/protocol/marks';
 import { newEmail } from '../servers/api-client';
@@ -36,12 +38,19 @@ function rolling(seed: number): Roll {
   return (sides) => Math.floor(random() * sides);
 }
 
+function rowsIn({ body }: RequestInit): number {
+  const { fixes, marks } = JSON.parse(gunzipSync(body as Uint8Array).toString()) as Facts;
+  return fixes.length + marks.length;
+}
+
 function unreliable(roll: Roll): SyncingPhone['network']['transport'] {
   const pushes: [string, RequestInit][] = [];
   const sendUnheard = async (url: string, init: RequestInit): Promise<unknown> =>
     (await fetch(url, { ...init, signal: null })).arrayBuffer();
   return async (url, init) => {
     const fault = ['lost request', 'lost reply', 'repeat', 'late repeat'].at(roll(24));
+    // The small batches that follow travel side by side.
+    if (url.endsWith('/push') && rowsIn(init) > roll(12) + 1) return new Response(null, { status: 413 });
     if (fault === 'lost request') throw new TypeError(fault);
     if (url.endsWith('/push')) pushes.push([url, init]);
     if (fault === 'lost reply' || fault === 'repeat') await sendUnheard(url, init);
@@ -108,7 +117,8 @@ export async function simulate({ server, time }: World, seed: number): Promise<O
     await phone.signIn(email);
     phone.network.transport = unreliable(rolling(roll(2 ** 30)));
   }
-  let restoreServer = await backUp(server.database);
+  // With two, a restore can also move the server forward, or onto a history that it had left.
+  const backups = [await backUp(server.database, 0), await backUp(server.database, 1)];
 
   const EVENTS: Record<string, [weight: number, (phone: SyncingPhone) => Promise<unknown>]> = {
     write: [20, doSomething],
@@ -147,8 +157,14 @@ export async function simulate({ server, time }: World, seed: number): Promise<O
         await phone.sync.syncNow();
       },
     ],
-    backUpServer: [1, async () => (restoreServer = await backUp(server.database))],
-    restoreServer: [2, () => restoreServer()],
+    backUpServer: [
+      2,
+      async () => {
+        const slot = roll(backups.length);
+        backups[slot] = await backUp(server.database, slot);
+      },
+    ],
+    restoreServer: [2, () => backups[roll(backups.length)]()],
   };
   const deck = Object.keys(EVENTS).flatMap((name) => Array<string>(EVENTS[name][0]).fill(name));
 

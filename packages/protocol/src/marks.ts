@@ -28,7 +28,7 @@ const dismissal = z.object({
   skipped: z.boolean(),
 });
 
-/** Every entity, with the value of each of its fields. */
+/** Every entity, with the value of each of its fields. An addition raises `FACTS_VERSION`. */
 export const MARK_FIELDS = {
   settings: {
     home,

@@ -100,6 +100,13 @@ test('replies are the same for a known address and an unknown one', async () => 
   expect(await repliesFor(known)).toEqual(await repliesFor(newEmail()));
 });
 
+test('an address that the mail server refuses is a mistake of the user, not an outage', async () => {
+  expect(await call('POST /auth/request-code', { email: 'ada..lovelace@example.test' })).toMatchObject({
+    status: 400,
+    body: { message: expect.stringContaining('Check its spelling') },
+  });
+});
+
 test.each([
   'nobody',
   'a@b',

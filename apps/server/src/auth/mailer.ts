@@ -9,6 +9,12 @@ export interface Mailer {
 // Under the app's 15 s, so that it hears why a request failed.
 const TIMEOUT_MS = 10_000;
 
+/** SMTP's 4xx replies are for now, and its 5xx replies for good. */
+function refusesAddress(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && responseCode >= 500;
+}
+
 export function createMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
@@ -31,10 +37,9 @@ export function createMailer(url: string, from: string): Mailer {
         });
       } catch (cause) {
         throw new ProblemError(
-          {
-            code: 'unavailable',
-            message: 'The code could not be mailed. Check the address, or try again later.',
-          },
+          refusesAddress(cause)
+            ? { code: 'invalid_request', message: 'Mail to that address was refused. Check its spelling.' }
+            : { code: 'unavailable', message: 'The code could not be mailed. Try again later.' },
           { cause },
         );
       }

@@ -14,6 +14,15 @@ const running = (statements: string): Migration => ({
 
 const MIGRATIONS = { '0001-accounts': running(accounts), '0002-facts': running(facts) };
 
+/** SQL_ASCII stores any bytes. Any other encoding would fail a whole push over one letter in a note. */
+async function checkEncoding(db: Database): Promise<void> {
+  const [{ server_encoding }] = (await sql<{ server_encoding: string }>`SHOW server_encoding`.execute(db))
+    .rows;
+  if (!['UTF8', 'SQL_ASCII'].includes(server_encoding)) {
+    throw new Error(`its encoding is ${server_encoding}, and has to be UTF8`);
+  }
+}
+
 /** Connects and migrates. The migrator takes a lock, so several instances can start at once. */
 export async function openDatabase(url: string, onLost: (error: Error) => void): Promise<Database> {
   // Our bigints are counters and milliseconds, which a number holds exactly.
@@ -35,7 +44,10 @@ export async function openDatabase(url: string, onLost: (error: Error) => void):
 
   const db: Database = new Kysely({ dialect: new PostgresDialect({ pool }) });
   const migrator = new Migrator({ db, provider: { getMigrations: () => Promise.resolve(MIGRATIONS) } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await checkEncoding(db).then(
+    () => migrator.migrateToLatest(),
+    (error: unknown) => ({ error }),
+  );
   if (error) {
     await db.destroy();
     throw new Error('The database at DATABASE_URL cannot be used', { cause: error });

@@ -27,7 +27,8 @@ export async function createApp(settings: Settings, context: Context, log: Log):
   await app.register(compress, {
     encodings: ['gzip'],
     requestEncodings: ['gzip'],
-    zlibOptions: { level: 3 },
+    // Each chunk is a trip to another thread, and this size takes a whole push or page in one.
+    zlibOptions: { level: 3, chunkSize: 128 * 1024 },
   });
 
   app.setErrorHandler<FastifyError>((error, request, reply) => {
@@ -38,8 +39,9 @@ export async function createApp(settings: Settings, context: Context, log: Log):
   app.setNotFoundHandler((_, reply) =>
     sendProblem(reply, { code: 'not_found', message: 'There is no such endpoint. See /openapi.json.' }),
   );
-  // A connection that was busy when the shutdown began would otherwise hold it up until it timed out.
   app.addHook('onSend', (_, reply, payload, done) => {
+    reply.headers({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+    // A connection that was busy when the shutdown began would otherwise hold it up until it timed out.
     if (!app.server.listening) reply.header('Connection', 'close');
     done(null, payload);
   });

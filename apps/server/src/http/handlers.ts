@@ -6,13 +6,14 @@ import {
   type Reply,
 } from '@milestones/protocol/api/endpoints';
 import { ProblemError } from '@milestones/protocol/api/problem';
+import type { UncheckedPush } from '@milestones/protocol/api/sync';
 import { sql } from 'kysely';
 import { redeemCode, sendCode } from '../auth/codes';
 import { endSession, refreshSession, startSession } from '../auth/sessions';
 import type { Context } from '../context';
 import { spend } from '../rate-limits';
 import { pull } from '../sync/pull';
-import { push, type UncheckedPush } from '../sync/push';
+import { push } from '../sync/push';
 import { deleteAccount, wipe } from '../sync/wipe';
 import { readThumbnail, storeThumbnail } from '../thumbnails';
 

@@ -1,6 +1,7 @@
 import { ENDPOINTS, jpegSchema, type Endpoint, type EndpointName } from '@milestones/protocol/api/endpoints';
 import { API_LIMITS } from '@milestones/protocol/api/limits';
 import { ProblemError } from '@milestones/protocol/api/problem';
+import { uncheckedPushSchema } from '@milestones/protocol/api/sync';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import type { z } from 'zod';
@@ -8,7 +9,6 @@ import { authenticate } from '../auth/sessions';
 import type { Context } from '../context';
 import { explain } from '../explain';
 import { spend } from '../rate-limits';
-import { uncheckedPushSchema } from '../sync/push';
 import { HANDLERS } from './handlers';
 
 const BODY_BYTES: Partial<Record<EndpointName, number>> = {
@@ -59,7 +59,6 @@ export function addRoutes(app: FastifyInstance, context: Context): void {
           query: check(endpoint.query, request, 'query'),
           body: check(name === 'push' ? uncheckedPushSchema : endpoint.body, request, 'body'),
         });
-        reply.headers({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
         if (endpoint.reply === jpegSchema) reply.type('image/jpeg');
         return result;
       },

@@ -1,8 +1,9 @@
 /**
- * A cursor names a point in an account's history: the last wipe, the counter, and the random token of the push
+ * A cursor names a point in an account's history: the last wipe, the counter, and the token of the push
  * that brought the counter there. The token tells a server that was restored from a backup from one that was not,
  * even after other devices have moved the counter past the same value.
  */
+import { randomInt } from 'node:crypto';
 import { ProblemError, unauthorized } from '@milestones/protocol/api/problem';
 import type { Position } from '@milestones/protocol/api/sync';
 import type { Database } from '../database/tables';
@@ -20,6 +21,14 @@ export interface Head extends Point {
   createdAt: number;
   wipeRepeated: boolean;
 }
+
+const TOKENS_A_SECOND = 2 ** 18;
+
+/** Random, but for its upper digits, which hold the second of its push. */
+export const newToken = (now: number): number =>
+  Math.floor(now / 1000) * TOKENS_A_SECOND + randomInt(TOKENS_A_SECOND);
+
+const pushedAt = ({ token }: Point): number => Math.floor(token / TOKENS_A_SECOND) * 1000;
 
 export const formatCursor = ({ wipedAt, version, token }: Point): string =>
   [wipedAt, version, token].map((part) => part.toString(36)).join('.');
@@ -77,16 +86,16 @@ export async function checkPosition(
   now: number,
 ): Promise<number> {
   const cursor = startCursor(head.wipedAt);
-  for (const given of new Set([seen, since])) {
-    if (!given) continue;
-    const point = parseCursor(given);
+  const points = [...new Set([...(seen ? seen.split(',') : []), ...(since ? [since] : [])])].map(parseCursor);
+  for (const point of points) {
     if (point.wipedAt < head.wipedAt) {
       throw new ProblemError({
         code: 'wiped',
         message: 'All data was deleted from this account.',
         cursor,
         agoMs: Math.max(0, now - head.wipedAt),
-        repeated: head.wipeRepeated,
+        // A push that is later than the wipe, yet knows nothing of it, went to a server running on an older backup.
+        repeated: head.wipeRepeated || points.some((each) => pushedAt(each) > head.wipedAt),
       });
     }
     if (knowsLostWipe(point, head)) {

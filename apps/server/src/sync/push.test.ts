@@ -2,7 +2,7 @@ import { MARK_FIELDS } from '@milestones/protocol/marks';
 import { mergeFix } from '@milestones/protocol/merge-fix';
 import { signInOverHttp } from '@milestones/test/servers/api-client';
 import { startTestServer } from '@milestones/test/servers/test-server';
-import { fixOf, idOf, noteOf, PHOTO, stampOf } from '@milestones/test/sync/facts';
+import { fixOf, idOf, noteOf, PHOTO, photoOf, stampOf } from '@milestones/test/sync/facts';
 import fc from 'fast-check';
 
 let server, call;
@@ -110,14 +110,26 @@ test('a bad row is refused alone, with its reason', async () => {
   expect(await pull()).toMatchObject({ fixes: [fixOf(2)], marks: [noteOf(3, 'Fine')] });
 });
 
-test('a device is spared its own rows only when it has missed none, and a repeat changes nothing', async () => {
+test("a newer app's row is refused, not stored without the keys that this server does not know", async () => {
+  const { refused } = await push({
+    fixes: [fixOf(1, { headingDeg: 90 }), fixOf(2, { floor: null })],
+    marks: [photoOf(1, { ...PHOTO, crop: { x: 1 } }), photoOf(2)],
+  });
+  expect(refused.map(({ reason }) => reason)).toEqual(
+    Array(3).fill(expect.stringContaining('does not know')),
+  );
+  expect(await pull()).toMatchObject({ fixes: [], marks: [photoOf(2)] });
+});
+
+test('a receipt shows whether the device has missed anything, and a repeat changes nothing', async () => {
+  const { cursor } = await pull();
   const first = await push({ fixes: [fixOf(1)] });
-  expect(first.cursor).toBe(first.head);
+  expect(first.before).toBe(cursor);
   expect((await push({ fixes: [fixOf(1)] })).head).toBe(first.head);
 
-  await push({ fixes: [fixOf(2)] });
-  const behind = await push({ since: first.cursor, fixes: [fixOf(3)] });
-  expect((await pull(behind.cursor)).fixes).toEqual([fixOf(2), fixOf(3)]);
+  const missed = await push({ fixes: [fixOf(2)] });
+  expect((await push({ since: first.head, fixes: [fixOf(3)] })).before).toBe(missed.head);
+  expect((await pull(first.head)).fixes).toEqual([fixOf(2), fixOf(3)]);
 });
 
 test('a reader beside three writers misses no row, and a long history comes in pages', async () => {

@@ -1,24 +1,18 @@
-import { randomInt } from 'node:crypto';
 import { API_LIMITS } from '@milestones/protocol/api/limits';
 import { ProblemError } from '@milestones/protocol/api/problem';
-import { pushSchema, type Facts, type Receipt } from '@milestones/protocol/api/sync';
+import type { Facts, Receipt, UncheckedPush } from '@milestones/protocol/api/sync';
 import { fixSchema } from '@milestones/protocol/fix';
 import { markSchema } from '@milestones/protocol/marks';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Context } from '../context';
 import { explain } from '../explain';
 import { dropRemovedThumbnails } from '../thumbnails';
-import { checkPosition, formatCursor, readHead, startCursor } from './cursors';
+import { checkPosition, formatCursor, newToken, readHead } from './cursors';
 import { mergeFixes } from './fix-table';
 import { mergeMarks } from './mark-tables';
 
-const rows = z.custom<unknown[]>(Array.isArray, 'must be a list').default([]);
-
-/** A push whose rows are yet to be checked, so that a bad one can be refused alone. */
-export const uncheckedPushSchema = pushSchema.extend({ fixes: rows, marks: rows });
-export type UncheckedPush = z.infer<typeof uncheckedPushSchema>;
-
 const ROW_LENGTH = 500;
+const UNKNOWN = 'The server does not know this kind of change';
 
 /** Pages are cut by the counter, so a long note raises it by as many rows as it would fill. */
 const weigh = ({ fixes, marks }: Facts): number =>
@@ -26,9 +20,15 @@ const weigh = ({ fixes, marks }: Facts): number =>
 
 /** An entity or field that matches none of ours most likely comes from a newer app. */
 const reasonFor = (error: z.ZodError): string =>
-  error.issues[0].code === 'invalid_union'
-    ? 'The server does not know this kind of change'
-    : explain(error, 'row');
+  error.issues[0].code === 'invalid_union' ? UNKNOWN : explain(error, 'row');
+
+/** Parsing drops the keys that a newer app has added, and a row must not be acknowledged without them. */
+const isWhole = (parsed: unknown, sent: unknown): boolean =>
+  parsed === sent ||
+  (typeof parsed === 'object' &&
+    Object.entries(sent as object).every(([key, value]) =>
+      isWhole((parsed as Record<string, unknown>)[key], value),
+    ));
 
 function checkRows(body: UncheckedPush): Facts & Pick<Receipt, 'refused'> {
   if (body.fixes.length + body.marks.length > API_LIMITS.pushRows) {
@@ -41,8 +41,8 @@ function checkRows(body: UncheckedPush): Facts & Pick<Receipt, 'refused'> {
   const accepted = <Row>(list: keyof Facts, schema: z.ZodType<Row>): Row[] =>
     body[list].flatMap((row, index) => {
       const parsed = schema.safeParse(row);
-      if (parsed.success) return [parsed.data];
-      refused.push({ list, index, reason: reasonFor(parsed.error) });
+      if (parsed.success && isWhole(parsed.data, row)) return [parsed.data];
+      refused.push({ list, index, reason: parsed.success ? UNKNOWN : reasonFor(parsed.error) });
       return [];
     });
   return { fixes: accepted('fixes', fixSchema), marks: accepted('marks', markSchema), refused };
@@ -52,9 +52,9 @@ export function push(context: Context, userId: number, body: UncheckedPush): Pro
   const { refused, ...facts } = checkRows(body);
   return context.db.transaction().execute(async (db) => {
     const before = await readHead(db, userId, { lock: true });
-    const pulled = await checkPosition(db, before, body, context.now());
+    await checkPosition(db, before, body, context.now());
 
-    const commit = { userId, version: before.version + weigh(facts), token: randomInt(2 ** 47) };
+    const commit = { userId, version: before.version + weigh(facts), token: newToken(context.now()) };
     const changes = [await mergeFixes(db, commit, facts.fixes), await mergeMarks(db, commit, facts.marks)];
     const changed = changes.includes(true);
     if (changed) {
@@ -69,8 +69,6 @@ export function push(context: Context, userId: number, body: UncheckedPush): Pro
     }
 
     const head = formatCursor(changed ? { ...before, ...commit } : before);
-    // A device that held everything before its push holds everything after it, and is spared its own echo.
-    const cursor = pulled === before.version ? head : body.since || startCursor(before.wipedAt);
-    return { cursor, head, refused };
+    return { before: formatCursor(before), head, refused };
   });
 }

@@ -96,7 +96,9 @@ test('a restore from backup is noticed, even once another device has moved the c
   const lost = (await user.call('POST /sync/push', { fixes: [fixOf(2)] })).body.head;
   await restore();
   for (const step of [3, 4, 5]) {
-    expect(await user.pull(`since=${user.head}&seen=${lost}`)).toMatchObject({ code: 'restored' });
+    expect(await user.pull(`since=${user.head}&seen=${user.head},${lost}`)).toMatchObject({
+      code: 'restored',
+    });
     await user.call('POST /sync/push', { fixes: [fixOf(step)] });
   }
   expect((await user.pull(`since=${user.head}`)).fixes).toHaveLength(3);

@@ -7,7 +7,9 @@ import {
   type Reply,
 } from '@milestones/protocol/api/endpoints';
 import { ProblemError, problemSchema, type Problem } from '@milestones/protocol/api/problem';
+import { uncheckedPageSchema, type UncheckedPage } from '@milestones/protocol/api/sync';
 import { gzipSync, strToU8 } from 'fflate';
+import { z } from 'zod';
 import type { Clock } from '../ports/clock';
 import type { Network } from '../ports/network';
 import { UnreachableError } from '../sync/backend';
@@ -19,13 +21,21 @@ const NOT_UNDERSTOOD: Problem = {
   message: 'The app did not understand the answer. Check the server’s address, or update the app.',
 };
 
+const laterProblemSchema = z.object({ code: z.string(), message: z.string().max(300) });
+
 export interface Target {
   serverUrl: string;
   sessionToken?: string;
   signal?: AbortSignal;
 }
 
-export type Request = <N extends EndpointName>(target: Target, name: N, input: Input<N>) => Promise<Reply<N>>;
+export type Answer<N extends EndpointName> = N extends 'pull' ? UncheckedPage : Reply<N>;
+
+export type Request = <N extends EndpointName>(
+  target: Target,
+  name: N,
+  input: Input<N>,
+) => Promise<Answer<N>>;
 
 interface Parts {
   params?: Record<string, string>;
@@ -65,7 +75,10 @@ function failureOf(status: number, body: unknown): Error {
   if (problem) return new ProblemError(problem);
   if (status === 413)
     return new ProblemError({ code: 'too_large', message: 'It is too large for the server.' });
-  return status >= 500 ? new UnreachableError() : new ProblemError(NOT_UNDERSTOOD);
+  if (status >= 500) return new UnreachableError();
+  // A newer server may have more codes, and its words for them still serve.
+  const { message } = laterProblemSchema.safeParse(body).data ?? NOT_UNDERSTOOD;
+  return new ProblemError({ code: 'unavailable', message });
 }
 
 export function createRequest({ network, clock }: { network: Network; clock: Clock }): Request {
@@ -103,8 +116,8 @@ export function createRequest({ network, clock }: { network: Network; clock: Clo
     const endpoint: Endpoint = ENDPOINTS[name];
     const [response, body] = await send(target, endpoint, input);
     if (!response.ok) throw failureOf(response.status, body);
-    const reply = endpoint.reply.safeParse(body);
+    const reply = (name === 'pull' ? uncheckedPageSchema : endpoint.reply).safeParse(body);
     if (!reply.success) throw new ProblemError(NOT_UNDERSTOOD);
-    return reply.data as Reply<typeof name>;
+    return reply.data as Answer<typeof name>;
   };
 }

@@ -1,10 +1,10 @@
 import type { Tokens } from '@milestones/protocol/api/auth';
-import type { EndpointName, Input, Reply } from '@milestones/protocol/api/endpoints';
+import type { EndpointName, Input } from '@milestones/protocol/api/endpoints';
 import { isProblem, unauthorized } from '@milestones/protocol/api/problem';
 import type { Keychain } from '../ports/keychain';
 import type { Account } from '../sync/sync';
 import { isSameAccount } from './account-input';
-import type { Request } from './request';
+import type { Answer, Request } from './request';
 
 /** Tokens are kept with their server's address, and go nowhere else. */
 interface Credentials extends Account, Tokens {
@@ -17,7 +17,7 @@ export interface Session {
   /** Forgets the tokens. Gives a function that tells the server, and does not mind if that fails. */
   end(): Promise<() => Promise<void>>;
   /** Refreshes the tokens once if they are refused. If that is refused too, the session is over. */
-  call<N extends EndpointName>(name: N, input: Input<N>, signal?: AbortSignal): Promise<Reply<N>>;
+  call<N extends EndpointName>(name: N, input: Input<N>, signal?: AbortSignal): Promise<Answer<N>>;
 }
 
 const KEY = 'session.v1';

@@ -1,9 +1,9 @@
-import type { Facts, Page, Position, Receipt } from '@milestones/protocol/api/sync';
+import type { Facts, Position, Receipt, UncheckedPage } from '@milestones/protocol/api/sync';
 
 /** One account on a server. A refusal rejects with a `ProblemError`, and silence with an `UnreachableError`. */
 export interface Backend {
   push(position: Position, facts: Facts): Promise<Receipt>;
-  pull(position: Position): Promise<Page>;
+  pull(position: Position): Promise<UncheckedPage>;
   /** Gives the cursor at which the emptied account starts again. */
   wipe(repeat?: string): Promise<string>;
   /** Gives its `thumbUrl`. */

@@ -213,6 +213,22 @@ describe('deleting all data', () => {
     expect([await stepsOn(phone), await stepsOn(tablet)]).toEqual([[2], [2]]);
   });
 
+  test('spares what was pushed while an older backup ran, when a newer one brings the wipe back', async () => {
+    const tablet = await joining();
+    const restoreOlder = await backUp(server.database);
+    await phone.sync.deleteAllData();
+    await phone.sync.syncNow();
+    const restoreNewer = await backUp(server.database, 1);
+    await restoreOlder();
+    now += 2000;
+    tablet.clock.advance(2000);
+    await walk(tablet.journal, 2);
+    await tablet.sync.syncNow();
+    await restoreNewer();
+    for (const each of [tablet, phone]) await each.sync.syncNow();
+    expect([await stepsOn(phone), await stepsOn(tablet)]).toEqual([[2], [2]]);
+  });
+
   test('when repeated, spares the older history of a device that joined since', async () => {
     const tablet = await newPhone();
     await walk(tablet.journal, 1);

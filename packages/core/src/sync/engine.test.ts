@@ -58,6 +58,7 @@ test('rows go 200 at a time and only once, with marks ahead of fixes', async () 
   await walk(journal, 0, 450);
   await note(1, 'Windy');
   await engine.syncNow();
+  expect(backend.calls).toEqual(['push', 'push', 'push']);
   await engine.syncNow();
   expect(backend.pushes.map(({ marks, fixes }) => [marks.length, fixes.length])).toEqual([
     [1, 199],
@@ -137,7 +138,7 @@ test('a failed thumbnail holds up no record, and is retried until it sets `thumb
   await attachPhoto(1);
   await engine.syncNow();
   await walk(journal, 0);
-  await engine.syncNow();
+  await wait(1000);
   expect([pushed('marks').length, pushed('fixes').length, engine.state().pendingCount]).toEqual([1, 1, 1]);
 
   backend.during = () => undefined;

@@ -37,7 +37,10 @@ export async function startEngine(
   const status = createStatus(ledger.db, { clock, thumbnails }, () => connect() !== null);
   await status.reload({ status: 'idle' });
 
-  async function exchange(backend: Backend): Promise<Pick<SyncState, 'status' | 'error'>> {
+  async function exchange(
+    backend: Backend,
+    onLevel: () => void,
+  ): Promise<Pick<SyncState, 'status' | 'error'>> {
     try {
       await runExchange({
         ledger,
@@ -46,6 +49,7 @@ export async function startEngine(
         clock,
         onPushed: (rows) => status.update({ pendingCount: Math.max(0, status.state().pendingCount - rows) }),
         onPage: (restoring) => status.update({ restoring }),
+        onLevel,
       });
       return { status: 'idle', error: null };
     } catch (failure) {
@@ -60,11 +64,13 @@ export async function startEngine(
     if (!backend) return 'skipped';
     try {
       status.update({ status: 'syncing', error: null });
-      const result = await exchange(backend);
+      // A thumbnail that fails is tried again with the next attempt, but must not put that off.
+      let outcome: Outcome = 'failed';
+      const result = await exchange(backend, () => (outcome = 'done'));
       if (signal.aborted) return 'skipped';
       await status.countThumbnails();
       await status.reload(result);
-      return result.error ? 'failed' : 'done';
+      return outcome;
     } catch (fault) {
       errors.report(fault);
       status.update({

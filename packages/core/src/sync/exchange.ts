@@ -1,4 +1,5 @@
 import { isProblem, type Problem } from '@milestones/protocol/api/problem';
+import { FACTS_VERSION } from '@milestones/protocol/api/sync';
 import type { Ledger } from '../ledger/ledger';
 import type { Clock } from '../ports/clock';
 import type { Thumbnails } from '../ports/thumbnails';
@@ -8,6 +9,7 @@ import { FROM_THE_START, readLink, updateLink, type Link } from './link';
 import { pullAll } from './pull';
 import { pushAll } from './push';
 import { requeueAll } from './queue';
+import { headsOf } from './receipts';
 import { forgetOldWrites } from './recent-writes';
 import {
   downloadThumbnails,
@@ -24,6 +26,8 @@ export interface Exchange {
   clock: Clock;
   onPushed: (rows: number) => void;
   onPage: (restoring: Link['restoring']) => void;
+  /** The facts are level, and only thumbnails are left. */
+  onLevel: () => void;
 }
 
 const THUMBNAILS_AT_ONCE = 6;
@@ -31,8 +35,11 @@ const THUMBNAILS_AT_ONCE = 6;
 const MAX_RECOVERIES = 4;
 
 async function exchangeFacts({ ledger, backend, onPushed, onPage }: Exchange): Promise<void> {
-  // A whole pull goes first: it takes out of the queue all that the server turns out to have.
-  const restoring = (await readLink(ledger.db)).restoring !== null;
+  const link = await readLink(ledger.db);
+  const updated = link.factsVersion !== FACTS_VERSION;
+  if (updated) await ledger.db.transaction().execute((db) => updateLink(db, FROM_THE_START));
+  // A whole pull goes first: it takes out of the queue the fixes that the server turns out to have.
+  const restoring = updated || link.restoring !== null;
   if (restoring) await pullAll(ledger, backend, onPage);
   const heard = (await pushAll(ledger.db, backend, onPushed)) || restoring;
   const { since, seen } = await readLink(ledger.db);
@@ -62,17 +69,21 @@ async function recover({ ledger, backend }: Exchange, problem: Problem, askedAt:
       await updateLink(db, { ...FROM_THE_START, seen: problem.cursor });
     });
   }
-  const { seen } = await readLink(ledger.db);
-  if (seen) await backend.wipe(seen);
+  const head = headsOf(await readLink(ledger.db)).at(0);
+  if (head) await backend.wipe(head);
 }
 
 /** Brings the device and the server level. It can be cut off at any point and run again. */
 export async function runExchange(given: Exchange): Promise<void> {
   const { ledger, backend, clock } = given;
-  let askedAt = 0;
-  const ask = <T>(request: () => T): T => {
-    askedAt = clock.now();
-    return request();
+  // For each failure, when its own request left: others may have left since.
+  const askedAt = new Map<unknown, number>();
+  const ask = <T>(request: () => Promise<T>): Promise<T> => {
+    const now = clock.now();
+    return request().catch((error: unknown) => {
+      askedAt.set(error, now);
+      throw error;
+    });
   };
   const exchange: Exchange = {
     ...given,
@@ -86,11 +97,12 @@ export async function runExchange(given: Exchange): Promise<void> {
   for (let recoveries = 0; ; recoveries++) {
     try {
       await exchangeFacts(exchange);
+      exchange.onLevel();
       await exchangeThumbnails(exchange);
       break;
     } catch (error) {
       if (!isProblem(error, 'wiped', 'restored', 'wipe_lost') || recoveries === MAX_RECOVERIES) throw error;
-      await recover(exchange, error.problem, askedAt);
+      await recover(exchange, error.problem, askedAt.get(error) ?? clock.now());
     }
   }
   await ledger.db.transaction().execute(async (db) => {

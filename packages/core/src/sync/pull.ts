@@ -1,8 +1,8 @@
-import type { Page } from '@milestones/protocol/api/sync';
 import type { Ledger, Write } from '../ledger/ledger';
 import type { Database } from '../storage/schema';
 import type { Backend } from './backend';
 import { readLink, updateLink, type Link } from './link';
+import { readPage, type Page } from './read-page';
 
 const isLast = (page: Page): boolean => page.cursor === page.head;
 const sizeOf = (page: Page): number => page.fixes.length + page.marks.length;
@@ -33,6 +33,7 @@ async function movePast(db: Database, page: Page): Promise<Link['restoring']> {
     since: page.cursor,
     seen: page.head,
     restoring,
+    updateNeeded: link.updateNeeded || page.incomplete,
     ...(link.joinedAt && isLast(page) && { joinedAt: null, askTracking: done > 0 }),
   });
   return restoring;
@@ -55,9 +56,9 @@ export async function pullAll(
   backend: Backend,
   onPage: (restoring: Link['restoring']) => void,
 ): Promise<void> {
-  let coming: Promise<Page> | null = backend.pull(await readLink(ledger.db));
+  let coming: ReturnType<Backend['pull']> | null = backend.pull(await readLink(ledger.db));
   while (coming) {
-    const page: Page = await coming;
+    const page: Page = readPage(await coming);
     // The next page travels while this one is stored. Its failure waits for its turn.
     coming = isLast(page) ? null : backend.pull({ since: page.cursor, seen: page.head });
     coming?.catch(() => undefined);

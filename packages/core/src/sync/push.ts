@@ -1,30 +1,35 @@
 import { API_LIMITS } from '@milestones/protocol/api/limits';
 import { isProblem } from '@milestones/protocol/api/problem';
-import type { Position, Receipt } from '@milestones/protocol/api/sync';
+import type { Receipt } from '@milestones/protocol/api/sync';
 import type { Database } from '../storage/schema';
 import type { Backend } from './backend';
 import { readLink, updateLink } from './link';
 import { dequeue, factsOf, nextBatch, type Batch } from './queue';
+import { followReceipts, type Position } from './receipts';
 import { rememberWrites } from './recent-writes';
+
+/** Enough for the device, the network and the server each to have one in hand. */
+const PUSHES_AT_ONCE = 3;
+
+interface Sent {
+  batch: Batch;
+  asked: Position;
+  receipt?: Receipt;
+  /** Missing if the batch has to be split, as where a proxy takes less than the server does. */
+  refused?: Receipt['refused'];
+}
 
 const sizeOf = ({ fixes, marks }: Batch): number => fixes.length + marks.length;
 
-async function takeBatch(db: Database, limit: number): Promise<Batch> {
-  const batch = await nextBatch(db, limit);
-  await rememberWrites(db, batch);
-  return batch;
-}
-
-/** Gives null if the batch has to be split, as where a proxy takes less than the server does. */
-async function send(backend: Backend, position: Position, batch: Batch): Promise<Partial<Receipt> | null> {
+async function send(backend: Backend, asked: Position, batch: Batch): Promise<Sent> {
   try {
-    return await backend.push(position, factsOf(batch));
+    const receipt = await backend.push(asked, factsOf(batch));
+    return { batch, asked, receipt, refused: receipt.refused };
   } catch (error) {
     if (!isProblem(error, 'too_large')) throw error;
-    if (sizeOf(batch) > 1) return null;
-    return {
-      refused: [{ list: batch.fixes.length > 0 ? 'fixes' : 'marks', index: 0, reason: error.message }],
-    };
+    if (sizeOf(batch) > 1) return { batch, asked };
+    const list = batch.fixes.length > 0 ? 'fixes' : 'marks';
+    return { batch, asked, refused: [{ list, index: 0, reason: error.message }] };
   }
 }
 
@@ -34,21 +39,42 @@ export async function pushAll(
   backend: Backend,
   onPushed: (rows: number) => void,
 ): Promise<boolean> {
+  const travelling = new Map<Batch, Promise<Sent>>();
+  const movePast = followReceipts();
   let limit: number = API_LIMITS.pushRows;
   let heard = false;
-  let batch = await takeBatch(db, limit);
-  while (sizeOf(batch) > 0) {
-    const sent = batch;
-    const receipt = await send(backend, await readLink(db), sent);
-    limit = receipt ? Math.min(limit * 2, API_LIMITS.pushRows) : Math.ceil(sizeOf(sent) / 2);
-    // One transaction closes this batch and opens the next, since each costs a flush to disk.
-    batch = await db.transaction().execute(async (db) => {
-      if (receipt) await dequeue(db, sent, receipt.refused ?? []);
-      if (receipt?.head) await updateLink(db, { since: receipt.cursor, seen: receipt.head });
-      return takeBatch(db, limit);
-    });
-    heard ||= receipt?.head !== undefined;
-    if (receipt) onPushed(sizeOf(sent));
+
+  async function settle(db: Database, { batch, asked, receipt, refused }: Sent): Promise<void> {
+    limit = refused ? Math.min(limit * 2, API_LIMITS.pushRows) : Math.ceil(sizeOf(batch) / 2);
+    if (refused) await dequeue(db, batch, refused);
+    if (receipt) await updateLink(db, movePast(await readLink(db), asked, receipt));
   }
-  return heard;
+
+  async function takeBatches(db: Database): Promise<Batch[]> {
+    const taken: Batch[] = [];
+    for (let more = true; more && travelling.size + taken.length < PUSHES_AT_ONCE;) {
+      const batch = await nextBatch(db, limit, [...travelling.keys(), ...taken]);
+      if (sizeOf(batch) === 0) break;
+      await rememberWrites(db, batch);
+      taken.push(batch);
+      more = sizeOf(batch) === limit;
+    }
+    return taken;
+  }
+
+  for (let sent: Sent | undefined; ;) {
+    // One transaction closes a batch and opens the next, since each costs a flush to disk.
+    const { batches, position } = await db.transaction().execute(async (db) => {
+      if (sent) await settle(db, sent);
+      return { batches: await takeBatches(db), position: await readLink(db) };
+    });
+    if (sent?.refused) onPushed(sizeOf(sent.batch));
+    for (const batch of batches) travelling.set(batch, send(backend, position, batch));
+    if (travelling.size === 0) return heard;
+
+    // If one fails, the others go unheard and their rows stay queued, as after a lost reply.
+    sent = await Promise.race(travelling.values());
+    travelling.delete(sent.batch);
+    heard ||= sent.receipt !== undefined;
+  }
 }

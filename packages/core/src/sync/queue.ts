@@ -1,6 +1,7 @@
 /** The push queue is no table of its own: it is the fixes and marks whose `queued_at` is set. */
 import type { Facts, Receipt } from '@milestones/protocol/api/sync';
 import { sql } from 'kysely';
+import { anyOf } from '../storage/bulk';
 import { fixOfRow, type FixRow } from '../storage/fix-rows';
 import { markOfRow } from '../storage/marks';
 import type { Database, MarksTable } from '../storage/schema';
@@ -34,19 +35,26 @@ const FIX_VERSION = sql.raw(`fixes.id || stamp || json_array(${MEASURED.join()})
 /** One JSON text crosses from SQLite much faster than its values one by one. */
 const FIX_PAIRS = sql.raw([...MEASURED, ...ENTERED].map((name) => `'${name}', ${name}`).join());
 
-/** Marks go first, so that a note does not wait behind an import, and a restore meets home before the fixes. */
-export async function nextBatch(db: Database, limit: number): Promise<Batch> {
+/**
+ * Marks go first, so that a note does not wait behind an import, and a restore meets home before the fixes.
+ * @param taken Batches that are on their way, whose rows are passed over.
+ */
+export async function nextBatch(db: Database, limit: number, taken: Batch[]): Promise<Batch> {
+  const takenMarks = taken.flatMap(({ marks }) => marks.map(({ entity, id, field }) => entity + id + field));
+  const lastTakenRow = Math.max(0, ...taken.map(({ fixes }) => fixes.at(-1)?.row ?? 0));
   const marks = await db
     .selectFrom('marks')
     .selectAll()
     .where('queued_at', 'is not', null)
+    .where(sql`entity || id || field`, 'not in', anyOf(takenMarks))
     .orderBy('queued_at')
     .limit(limit)
     .$narrowType<Queued>()
     .execute();
   const { rows } = await sql<{ fixes: string }>`
     select json_group_array(json_object(${FIX_PAIRS}, 'version', ${FIX_VERSION})) as fixes from (
-      select * from fixes where queued_at is not null order by row limit ${limit - marks.length}
+      select * from fixes where queued_at is not null and row > ${lastTakenRow}
+      order by row limit ${limit - marks.length}
     ) as fixes`.execute(db);
   return { marks, fixes: JSON.parse(rows[0].fixes) as Batch['fixes'] };
 }

@@ -12,11 +12,15 @@ import { withSync } from './sync-tables';
 const REMEMBERED_MS = 90 * DAY_MS;
 
 export async function rememberWrites(db: Database, { fixes, marks }: Batch): Promise<void> {
-  const rows = JSON.stringify([...fixes, ...marks].map(({ queued_at, stamp, id }) => [queued_at, stamp, id]));
+  const runs = new Map<string, [writtenAt: number, stamp: string, firstId: string, lastId: string]>();
+  for (const { queued_at, stamp, id } of [...fixes, ...marks]) {
+    const key = `${stamp}${queued_at}`;
+    const [, , first = id, last = id] = runs.get(key) ?? [];
+    runs.set(key, [queued_at, stamp, id < first ? id : first, id > last ? id : last]);
+  }
   await sql`
-    insert or ignore into sync_writes
-    select value ->> 0, value ->> 1, min(value ->> 2), max(value ->> 2) from json_each(${rows})
-    group by 1, 2`.execute(db);
+    insert or ignore into sync_writes select value ->> 0, value ->> 1, value ->> 2, value ->> 3
+    from json_each(${JSON.stringify([...runs.values()])})`.execute(db);
 }
 
 export async function forgetOldWrites(db: Database, now: number): Promise<void> {

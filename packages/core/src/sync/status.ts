@@ -14,6 +14,7 @@ const OFF: SyncState = {
   status: 'off',
   account: null,
   signInNeeded: false,
+  updateNeeded: false,
   pendingCount: 0,
   refusedCount: 0,
   lastSyncedAt: null,
@@ -63,12 +64,14 @@ export function createStatus(
     // Holding the connection keeps an older reading from landing after a newer one.
     reload: (changes) =>
       db.connection().execute(async (db) => {
-        const { signedIn, account, restoring, askTracking, lastSyncedAt, wipe } = await readLink(db);
+        const { signedIn, account, restoring, askTracking, updateNeeded, lastSyncedAt, wipe } =
+          await readLink(db);
         if (!signedIn) return update(OFF);
         update({
           account,
           restoring,
           askTracking,
+          updateNeeded,
           lastSyncedAt,
           wipedAt: wipe && clock.now() - wipe.noticedAt < WIPE_SHOWN_MS ? wipe.at : null,
           pendingCount: (await countQueued(db)) + thumbnailCount,

@@ -9,6 +9,8 @@ export interface SyncState {
   account: Account | null;
   /** The session ended. Changes stay queued until the user signs in again. */
   signInNeeded: boolean;
+  /** The account holds changes that only a later version of the app can read. They arrive after the update. */
+  updateNeeded: boolean;
   /** Rows and thumbnails that wait to go up. */
   pendingCount: number;
   refusedCount: number;

@@ -11,6 +11,7 @@ const startingAt = (cursor: string): Partial<Link> => ({
   since: cursor,
   seen: cursor,
   restoring: null,
+  updateNeeded: false,
   joinedAt: null,
 });
 

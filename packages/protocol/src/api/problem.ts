@@ -29,7 +29,7 @@ export const problemSchema = z.discriminatedUnion('code', [
       agoMs: z.int().min(0),
       repeated: z
         .boolean()
-        .describe('The wipe was lost and repeated, which also took what was pushed between.'),
+        .describe('For a while a backup had undone the wipe, and what was pushed then is gone too.'),
     })
     .describe('All data was deleted `agoMs` ago: drop what was written before then.'),
   z

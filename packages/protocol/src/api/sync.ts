@@ -3,19 +3,25 @@ import { fixSchema } from '../fix';
 import { markSchema } from '../marks';
 import { API_LIMITS } from './limits';
 
+/**
+ * Raise it whenever a fix or a mark can hold something new. An updated device then pulls everything again, and so
+ * gets what it had to pass over before.
+ */
+export const FACTS_VERSION = 1;
+
 /** An opaque point in one account's history. */
 export const cursorSchema = z.string().max(100);
 
 export const positionSchema = z.object({
   since: cursorSchema.nullish().describe('The last `cursor` received. Leave it out to start from nothing.'),
-  seen: cursorSchema
+  seen: z
+    .string()
+    .max(1000)
     .nullish()
-    .describe('The last `head` received. It lets the server notice that it has lost something.'),
-});
-
-const cursorsSchema = z.object({
-  cursor: cursorSchema.describe('The caller now holds everything up to here.'),
-  head: cursorSchema.describe("The account's latest change. While `cursor` differs, there is more to pull."),
+    .describe(
+      'The last `head` received, which lets the server notice that it has lost something. ' +
+        'After pushes that overlapped, their heads joined by commas.',
+    ),
 });
 
 const factsSchema = z.object({ fixes: z.array(fixSchema), marks: z.array(markSchema) });
@@ -24,17 +30,28 @@ export const pushSchema = z
   .strictObject({ ...positionSchema.shape, ...factsSchema.partial().shape })
   .describe(`At most ${API_LIMITS.pushRows} rows in all.`);
 
-export const receiptSchema = cursorsSchema.extend({
+export const receiptSchema = z.object({
+  before: cursorSchema.describe(
+    'A caller that held everything up to here now holds everything up to `head`.',
+  ),
+  head: cursorSchema.describe("The account's latest change."),
   refused: z
     .array(z.object({ list: factsSchema.keyof(), index: z.int().min(0), reason: z.string() }))
     .describe('Every row not named here is stored, exactly as sent or joined with a later version.'),
 });
 
 export const pageSchema = z.object({
-  ...cursorsSchema.shape,
+  cursor: cursorSchema.describe('The caller now holds everything up to here.'),
+  head: cursorSchema.describe("The account's latest change. While `cursor` differs, there is more to pull."),
   remaining: z.int().min(0).describe('About how many rows follow this page.'),
   ...factsSchema.shape,
 });
+
+const rows = z.custom<unknown[]>(Array.isArray, 'must be a list');
+
+// Each side checks the other's rows one by one, so that a row which it cannot read holds up no other.
+export const uncheckedPushSchema = pushSchema.extend({ fixes: rows.default([]), marks: rows.default([]) });
+export const uncheckedPageSchema = pageSchema.extend({ fixes: rows, marks: rows });
 
 export const wipeSchema = z.strictObject({
   repeat: cursorSchema
@@ -44,10 +61,13 @@ export const wipeSchema = z.strictObject({
     ),
 });
 
-export const wipedSchema = cursorsSchema.pick({ cursor: true });
+export const wipedSchema = z.object({
+  cursor: cursorSchema.describe('Where the emptied account starts again.'),
+});
 
 export type Position = z.infer<typeof positionSchema>;
-export type Cursors = z.infer<typeof cursorsSchema>;
 export type Facts = z.infer<typeof factsSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type Page = z.infer<typeof pageSchema>;
+export type UncheckedPush = z.infer<typeof uncheckedPushSchema>;
+export type UncheckedPage = z.infer<typeof uncheckedPageSchema>;

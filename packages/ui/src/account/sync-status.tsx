@@ -19,7 +19,7 @@ const LOOKS = {
 };
 
 export function SyncStatus({ state }: { state: SyncState }): ReactElement {
-  const { status, pendingCount, lastSyncedAt, wipedAt, error } = state;
+  const { status, pendingCount, lastSyncedAt, wipedAt, updateNeeded, error } = state;
   const { clock } = useApp().ports;
   const format = useFormat();
 
@@ -34,6 +34,7 @@ export function SyncStatus({ state }: { state: SyncState }): ReactElement {
     error,
     status === 'offline' && pendingCount > 0 && 'Your changes are safe on this device.',
     lastSyncedAt === null ? 'Not synced yet.' : `Last synced ${when(lastSyncedAt)}.`,
+    updateNeeded && 'Update the app to see everything from your other devices.',
     wipedAt !== null && `All earlier data was deleted from this account ${when(wipedAt)}.`,
   ];
   return (
