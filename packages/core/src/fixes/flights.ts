@@ -1,5 +1,6 @@
 /** Finds flights by speed. Positions here are places in `order`, which lists a track's fixes without its spikes. */
 import type { Borders } from '@milestones/atlas/atlas';
+import { isImpossibleJump } from './spikes';
 import { AIRBORNE, hoursBetween, kmAtMost, kmBetween, kmhBetween, reportedKmh, type Track } from './track';
 
 export type Airports = Pick<Borders, 'airportAt'>;
@@ -9,7 +10,13 @@ export const FLIGHT_KMH = 400;
 export const TAKEOFF_KMH = 150;
 const FLIGHT_HOURS = 10 / 60;
 const FLIGHT_KM = 100;
+// A speed measured over a single minute needs a margin for scatter.
+const BRIEF_FLIGHT_KMH = 500;
 const CLIMB_HOURS = 0.5;
+/** An aircraft that waits its turn can circle for this long and get nowhere. */
+export const HOLDING_HOURS = 1;
+// Half the slope of an approach, and more than a fast railway keeps up over such a height.
+const SLOPE = { mPerKm: 25, leastM: 250 };
 // Over less time, the scatter of two positions can pass for speed.
 const STEADY_HOURS = 1 / 60;
 const LINGERING_KM = 5;
@@ -18,7 +25,9 @@ const TURNAROUND_HOURS = 1 / 3;
 const CRUISE_KMH = 800;
 const FAST_CRUISE_KMH = 1000;
 const ABOVE_ANY_AIRPORT_M = 5000;
-const ABOVE_THE_RUNWAY_M = 120;
+const ABOVE_ANY_ROAD_M = 6000;
+const ROAD_KMH = 30;
+export const ABOVE_THE_RUNWAY_M = 120;
 
 interface Run {
   first: number;
@@ -47,6 +56,10 @@ const spareHours = (track: Track, a: number, b: number, cruiseKmh: number): numb
 export const hadTimeToLand = (track: Track, from: number, to: number): boolean =>
   spareHours(track, from, to, FAST_CRUISE_KMH) >= TURNAROUND_HOURS;
 
+/** Too near sea level to be in the air. Exactly 0 is what many files write for no altitude. */
+export const isLow = ({ altitudeM }: Track, fix: number): boolean =>
+  altitudeM[fix] !== 0 && altitudeM[fix] < ABOVE_THE_RUNWAY_M;
+
 /** Speed is taken across ten minutes at a time, so that neither scatter nor rounded times make a train fly. */
 function fastRuns(track: Track, order: Int32Array): Run[] {
   const runs: (Run & { km: number })[] = [];
@@ -66,15 +79,44 @@ function fastRuns(track: Track, order: Int32Array): Run[] {
 
 /** Follows the climb back, or the approach on, from one end of a fast run. */
 function groundward(track: Track, order: Int32Array, end: number, step: Step): number {
+  const isNear = (at: number): boolean => hoursBetween(track, order[end], order[at]) < CLIMB_HOURS;
   let at = end;
-  while (hoursBetween(track, order[end], order[at]) < CLIMB_HOURS) {
+  for (let next = at + step; next >= 0 && next < order.length; at = next, next += step) {
+    if (!isNear(at) || isLow(track, order[at])) break;
     const steady = steadyNeighbour(track, order, at, step);
-    const other = steady < 0 ? at + step : steady;
-    if (other < 0 || other >= order.length || !(kmhBetween(track, order[at], order[other]) > TAKEOFF_KMH))
-      break;
-    at += step;
+    const measured = kmhBetween(track, order[at], order[steady < 0 ? next : steady]);
+    // Through a turn, positions understate the speed.
+    if (!(measured > TAKEOFF_KMH || (isNear(next) && reportedKmh(track, order[next]) > TAKEOFF_KMH))) break;
   }
   return at;
+}
+
+/** Whether a fix next to a gap is plainly in the air. `step` leads away from the gap. */
+function isAloft(track: Track, order: Int32Array, at: number, step: Step): boolean {
+  const fix = order[at];
+  if (reportedKmh(track, fix) > FLIGHT_KMH) return true;
+  if (track.altitudeM[fix] > ABOVE_ANY_ROAD_M && kmhBetween(track, fix, order[at - step]) > ROAD_KMH)
+    return true;
+  const steady = steadyNeighbour(track, order, at, step);
+  if (steady >= 0 && kmhBetween(track, fix, order[steady]) > BRIEF_FLIGHT_KMH)
+    return !isImpossibleJump(track, fix, order[steady]);
+  const foot = order[groundward(track, order, at, step)];
+  const height = track.altitudeM[fix] - track.altitudeM[foot];
+  return height > Math.max(SLOPE.leastM, SLOPE.mPerKm * kmBetween(track, fix, foot));
+}
+
+/**
+ * A phone in a cabin sees the sky only now and then, and the wait at the gate pulls its average speed down. So a long
+ * gap is a flight too, where the fix on either side of it is in the air.
+ */
+function unseenRuns(track: Track, order: Int32Array): Run[] {
+  const runs: Run[] = [];
+  for (let first = 0, last = 1; last < order.length; first++, last++) {
+    if (kmAtMost(track, order[first], order[last]) < FLIGHT_KM) continue;
+    if (kmBetween(track, order[first], order[last]) < FLIGHT_KM) continue;
+    if (isAloft(track, order, first, -1) || isAloft(track, order, last, 1)) runs.push({ first, last });
+  }
+  return runs;
 }
 
 function isLingering(track: Track, order: Int32Array, at: number, step: Step): boolean {
@@ -109,17 +151,42 @@ function isOnTheGround(track: Track, order: Int32Array, run: Run, at: number, ai
 
   // In a sparse track, the fix next to a flight may be at a home or a hotel.
   if (at !== run.first && at !== run.last) return false;
-  return spareHours(track, fix, order[at === run.first ? at + 1 : at - 1], CRUISE_KMH) >= TURNAROUND_HOURS;
+  const inward = order[at === run.first ? at + 1 : at - 1];
+  if (isLow(track, fix) && kmBetween(track, fix, inward) >= FLIGHT_KM)
+    return !isImpossibleJump(track, fix, inward);
+  return spareHours(track, fix, inward, CRUISE_KMH) >= TURNAROUND_HOURS;
+}
+
+/** From one end of a flight towards a runway that is reached soon, the fixes that stay above it. */
+function circling(track: Track, order: Int32Array, end: number, step: Step, airports: Airports): number[] {
+  const between: number[] = [];
+  for (let at = end; at >= 0 && at < order.length; at += step) {
+    const fix = order[at];
+    if (hoursBetween(track, order[end], fix) > HOLDING_HOURS) break;
+    if (isAtAirport(track, fix, airports)) {
+      const down = between.findIndex(
+        (each) => !(track.altitudeM[each] > track.altitudeM[fix] + ABOVE_THE_RUNWAY_M),
+      );
+      return down < 0 ? between : between.slice(0, down);
+    }
+    between.push(fix);
+  }
+  return [];
 }
 
 export function markFlights(track: Track, order: Int32Array, airports: Airports, verdicts: Uint8Array): void {
-  for (const fast of fastRuns(track, order)) {
+  for (const fast of [...fastRuns(track, order), ...unseenRuns(track, order)]) {
     const run = {
       first: groundward(track, order, fast.first, -1),
       last: groundward(track, order, fast.last, 1),
     };
     for (let at = run.first; at <= run.last; at++) {
       if (!isOnTheGround(track, order, run, at, airports)) verdicts[order[at]] = AIRBORNE;
+    }
+    for (const step of [-1, 1] as const) {
+      const end = step < 0 ? run.first : run.last;
+      if (verdicts[order[end]] !== AIRBORNE && hadTimeToLand(track, order[end - step], order[end])) continue;
+      for (const fix of circling(track, order, end, step, airports)) verdicts[fix] = AIRBORNE;
     }
   }
 }

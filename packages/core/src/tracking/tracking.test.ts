@@ -272,4 +272,20 @@ describe('updates', () => {
     location.state.access = 'always';
     expect(await northAfterGoingTo(40.9)).toEqual(['off', 40.6]);
   });
+
+  test('they resume by themselves after location was switched off for a while', async () => {
+    const { journal, location, system, clock, values } = await open();
+    for (const [access, foreground] of [
+      ['always', true],
+      ['denied', true],
+      ['denied', false],
+    ]) {
+      location.state.access = access;
+      system.setForeground(foreground);
+      await journal.tracking.refresh();
+    }
+    location.state.access = 'always';
+    await location.travel([at({ lat: 41, lon: -105 }, clock.now())]);
+    expect(await values('north')).toEqual([41]);
+  });
 });
