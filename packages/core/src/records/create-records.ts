@@ -1,6 +1,7 @@
 import type { PlaceLookup } from '@milestones/atlas/atlas';
 import { LIMITS } from '@milestones/protocol/limits';
 import { sql } from 'kysely';
+import type { JudgedFix } from '../fixes/counted';
 import { eventId } from '../ids';
 import { InputError } from '../input-error';
 import type { Ledger, Write } from '../ledger/ledger';
@@ -8,7 +9,9 @@ import { setUndoably } from '../ledger/undoable';
 import { readScope, reading, type Scope } from '../settings/account-settings';
 import { fixOfRow, fromHundredths } from '../storage/fix-rows';
 import { typedText } from '../text/typed-text';
-import { ALL_KINDS, TOLERANCE, byKind, type Kind } from './kinds';
+import { readStays } from './dismissed-stays';
+import { isDismissed } from './judge';
+import { ALL_KINDS, KINDS, TOLERANCE, byKind, type Kind } from './kinds';
 import { nextGoal } from './next-goal';
 import { readPeaks, readPeriodBests } from './period-bests';
 import { eventsOfRows, findEventRow } from './read-events';
@@ -37,7 +40,17 @@ async function dismiss(write: Write, id: string): Promise<Dismissal> {
   // An outdone event has no place for a twin to take, and its stay may hold the record that outdid it.
   if (event.outdone) return { ...dismissal, threshold: TOLERANCE };
   const stay = stayOf(fix.id, event.kind, dismissal, scope.home);
-  const [start, end] = [await findStayEdge(scope, stay, 'from'), await findStayEdge(scope, stay, 'to')];
+  // What was deleted before does not part the way out from the way back.
+  const stays = await readStays(scope);
+  const isGone = (other: JudgedFix): boolean =>
+    isDismissed(
+      stays,
+      stay.kind,
+      other,
+      KINDS[stay.kind].value(other.lat, other.lon, other.altitudeM, scope.home),
+    );
+  const start = await findStayEdge(scope, stay, 'from', isGone);
+  const end = await findStayEdge(scope, stay, 'to', isGone);
   return { ...dismissal, from: start.at, to: end.at };
 }
 

@@ -23,6 +23,8 @@ export function nextGoal(
   const start = settings.home ?? record.spot;
   let nearest: NextGoal['place'] = null;
   for (const place of wellKnown) {
+    // A pole has no longitude.
+    if (rules.measures === 'longitude' && Math.abs(place.lat) === 90) continue;
     const value = rules.value(place.lat, place.lon, place.elevationM ?? NaN, settings.home);
     if (!beats(value, record.value, threshold)) continue;
     const km = distanceKm(start.lat, start.lon, place.lat, place.lon);

@@ -183,6 +183,24 @@ describe('what the user types', () => {
   });
 });
 
+test('a deletion does not reach a visit years later, though no fix lies between', async () => {
+  const { journal, addPhotos, deliver, values } = await openTraveller(BERLIN);
+  await addPhotos(at(BERLIN, '2018-01-05T12:00Z'), at(TROMSO, '2019-01-05T12:00Z'));
+  await journal.records.remove(await currentId(journal));
+  await addPhotos(at(TROMSO, '2019-02-20T12:00Z'));
+  expect(await values('north')).toEqual([BERLIN.lat]);
+  await deliver(at(TROMSO, T));
+  expect(await values('north')).toEqual([BERLIN.lat, TROMSO.lat]);
+});
+
+test('deleting the records of a drive one by one leaves no twin from the way back', async () => {
+  const { journal, deliver, values } = await openTraveller(BOULDER);
+  await deliver(...walkNorth(40, 40.2, 40.4, 40.2, 40));
+  await journal.records.remove(await currentId(journal));
+  await journal.records.remove(await currentId(journal));
+  expect(await values('north')).toEqual([40]);
+});
+
 test('a period has its own bests, which follow deletions and say when they pass the record', async () => {
   const { journal, addPhotos } = await openTraveller(BERLIN);
   await addPhotos(

@@ -10,6 +10,9 @@ import { coversTrack, isFromImport } from '../fixes/track-names';
 import { DAY_MS } from '../time/local-time';
 import { KINDS, TOLERANCE, type Kind } from './kinds';
 
+/** After this long with no fix, being at the same place is another visit. */
+const LONGEST_SILENCE_MS = 90 * DAY_MS;
+
 export type Dismissal = MarkValue<'record_events', 'dismissal'>;
 
 export interface Stay extends Dismissal {
@@ -77,7 +80,8 @@ export function followStay(stay: Stay, end: 'from' | 'to', home: Position | null
       if (fix.takenAt === edge.at || Number.isNaN(value)) return true;
       const own = fix.track === stay.track;
       const near = isNear(stay, value);
-      if ((own && !near) || (interrupted && Math.abs(fix.takenAt - edge.at) > DAY_MS)) {
+      const patience = interrupted ? DAY_MS : LONGEST_SILENCE_MS;
+      if ((own && !near) || Math.abs(fix.takenAt - edge.at) > patience) {
         edge.endedBy = fix.takenAt;
         return false;
       }
@@ -89,15 +93,16 @@ export function followStay(stay: Stay, end: 'from' | 'to', home: Position | null
   return edge;
 }
 
-/** Follows one end of a stay through the stored fixes. */
+/** Follows one end of a stay through the stored fixes, but for those that it `passesOver`. */
 export async function findStayEdge(
   counting: Counting & { home: Position | null },
   stay: Stay,
   end: 'from' | 'to',
+  passesOver?: (fix: JudgedFix) => boolean,
 ): Promise<StayEdge> {
   const edge = followStay(stay, end, counting.home);
   for await (const page of scanCounted(counting, stay[end], end === 'to' ? FOREVER : -FOREVER)) {
-    if (!page.every((fix) => edge.take(fix))) break;
+    if (!page.every((fix) => passesOver?.(fix) === true || edge.take(fix))) break;
   }
   return edge;
 }
