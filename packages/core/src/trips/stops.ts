@@ -3,6 +3,7 @@ import { distanceKm, type Position } from '@milestones/atlas/distance';
 import type { Span } from '../replay/spans';
 import { areaOfText } from '../storage/fix-rows';
 import { listOf } from '../text/list';
+import { extentOf } from './extent';
 
 /** Where some of a trip's days were spent. */
 export interface Stop extends Position {
@@ -33,17 +34,36 @@ function dailySpans(spans: readonly Span[]): Span[] {
   ];
 }
 
+const kmApart = (a: Position, b: Position): number => distanceKm(a.lat, a.lon, b.lat, b.lon);
+
+/** The one of some positions that is nearest to their average. */
+function mostCentral(positions: readonly Position[]): Position {
+  const mean = (axis: keyof Position): number =>
+    positions.reduce((sum, each) => sum + each[axis], 0) / positions.length;
+  const middle = { lat: mean('lat'), lon: mean('lon') };
+  const { lat, lon } = positions.reduce((best, each) =>
+    kmApart(each, middle) < kmApart(best, middle) ? each : best,
+  );
+  return { lat, lon };
+}
+
 /** The longest first. */
 export function stopsOf(spans: readonly Span[]): Stop[] {
-  const stops: Stop[] = [];
-  for (const { lat, lon, area } of dailySpans(spans)) {
+  const stops: { area: string; days: Position[] }[] = [];
+  dailySpans(spans).forEach((span, day, { length }) => {
+    // A span lies where it was farthest from home. That suits a day on the road, but in a city it is a suburb.
+    const extent = extentOf(span);
+    const position = day > 0 && day < length - 1 && extent.acrossKm < SAME_STOP_KM ? extent : span;
     const stop = stops.find(
-      (each) => each.area === area && distanceKm(each.lat, each.lon, lat, lon) < SAME_STOP_KM,
+      ({ area, days }) => area === span.area && kmApart(days[0], position) < SAME_STOP_KM,
     );
-    if (stop) stop.days++;
-    else stops.push({ lat, lon, area, days: 1 });
-  }
-  return stops.sort((a, b) => b.days - a.days).slice(0, MOST_STOPS);
+    if (stop) stop.days.push(position);
+    else stops.push({ area: span.area, days: [position] });
+  });
+  return stops
+    .sort((a, b) => b.days.length - a.days.length)
+    .slice(0, MOST_STOPS)
+    .map(({ area, days }) => ({ ...mostCentral(days), area, days: days.length }));
 }
 
 /** Names with their days added up, the most first, without those that had under a quarter of the most. */

@@ -68,6 +68,40 @@ test('a tablet left at home neither ends a trip nor adds home days, fix by fix t
   expect(await daysOf(journal)).toEqual({ DE: 4, IT: 3 });
 });
 
+test('a tablet adds no home days between the last fix away and the return', async () => {
+  const { journal, deliver } = await openTraveller(BERLIN);
+  await journal.tracking.deliver({ readings: daily(BERLIN, 1, 20, 12), receiver: 'tablet' });
+  await deliver(...daily(TOKYO, 2, 6));
+  expect(await daysOf(journal)).toEqual({ DE: 15, JP: 5 });
+  await deliver(at(BERLIN, may(9)));
+  expect(await daysOf(journal)).toEqual({ DE: 13, JP: 5 });
+});
+
+test('a phone that is carried about at home, or a day there added by hand, parts two trips', async () => {
+  const office = { lat: 52.5, lon: 13.3 };
+  for (const comeHome of [
+    ({ deliver }) => deliver(at(BERLIN, may(4, 6)), at(office, may(4, 7))),
+    ({ journal }) => journal.fixes.addByHand({ ...BERLIN, date: '2026-05-04' }),
+  ]) {
+    const traveller = await openTraveller(BERLIN);
+    await traveller.addPhotos(at(ROME, may(1)), at(PARIS, may(7)));
+    await comeHome(traveller);
+    expect(await tripsOf(traveller.journal)).toEqual(['Rome 01–01', 'Paris 07–07']);
+    expect(await daysOf(traveller.journal)).toEqual({ DE: 1, FR: 1, IT: 1 });
+  }
+});
+
+test('days spent all over a city are named after it, and not its suburb farthest from home', async () => {
+  const { journal, deliver } = await openTraveller(BERLIN);
+  const [hotel, west, east] = [
+    { lat: 38.714, lon: -9.14 },
+    { lat: 38.7, lon: -9.23 },
+    { lat: 38.768, lon: -9.097 },
+  ];
+  await deliver(...daily(hotel, 1, 5, 8), ...daily(west, 1, 5, 11), ...daily(east, 2, 4, 16));
+  expect(await tripsOf(journal)).toEqual(['Lisbon 01–05']);
+});
+
 test('years at a past home are no trip, and a visit from there to the present one is', async () => {
   const { journal, addPhotos } = await openTraveller(BERLIN);
   await addPhotos(
