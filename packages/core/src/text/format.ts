@@ -1,7 +1,7 @@
 import type { RegionCatalog } from '@milestones/atlas/atlas';
 import type { Position } from '@milestones/atlas/distance';
 import type { Spot } from '../fixes/spot';
-import { KINDS, type Kind } from '../records/kinds';
+import { KINDS, TOLERANCE, type Kind } from '../records/kinds';
 import { offsetFromHomeKm } from '../records/offset-from-home';
 import type { RegionCounts } from '../regions/regions';
 import type { Units } from '../settings/settings';
@@ -31,6 +31,8 @@ export interface Format extends DateFormat {
   distance(km: number): string;
   quantity(kind: Kind, value: number): Quantity;
   value(kind: Kind, value: number): string;
+  /** `value` rounded up to the last digit shown, so that reaching what it says is enough. */
+  atLeast(kind: Kind, value: number): string;
   /** "2,680 km north of home", "310 km from home" or "At home". */
   offsetFromHome(kind: Kind, spot: Position, home: Position): string;
   /** "Tour Eiffel" over "Paris, France"; with no name, the coordinates over the region. `line` joins them. */
@@ -41,6 +43,9 @@ export interface Format extends DateFormat {
 
 const SIDES = { latitude: ['north', 'south'], longitude: ['east', 'west'] } as const;
 const AT_HOME_KM = 0.1;
+const DEGREE_DECIMALS = 2;
+/** Shorter distances are shown to a tenth. */
+const WHOLE_DISTANCE = 100;
 
 const quantityOf = (number: string, unit: string): Quantity => ({ number, unit, text: `${number} ${unit}` });
 
@@ -65,14 +70,22 @@ export function createFormat(locale: string, units: Units): Format {
   const inUnit = (value: number, { size, symbol }: Unit, decimalsBelow: number): Quantity =>
     quantityOf(number(value / size, Math.abs(value / size) < decimalsBelow ? 1 : 0), symbol);
   const altitude = (metres: number): Quantity => inUnit(metres, UNITS[units].altitude, 0);
-  const distance = (km: number): Quantity => inUnit(km, UNITS[units].distance, 100);
+  const distance = (km: number): Quantity => inUnit(km, UNITS[units].distance, WHOLE_DISTANCE);
   const coordinates = ({ lat, lon }: Position): string =>
     `${degrees('latitude', lat, 4).text}, ${degrees('longitude', lon, 4).text}`;
 
   function quantity(kind: Kind, value: number): Quantity {
     const { measures, sign } = KINDS[kind];
     if (measures === 'altitude') return altitude(value * sign);
-    return measures === 'distance' ? distance(value) : degrees(measures, value * sign, 2);
+    return measures === 'distance' ? distance(value) : degrees(measures, value * sign, DEGREE_DECIMALS);
+  }
+
+  /** What the last digit of a value stands for. */
+  function stepOf(kind: Kind, value: number): number {
+    const { measures } = KINDS[kind];
+    if (measures === 'latitude' || measures === 'longitude') return 10 ** -DEGREE_DECIMALS;
+    const { size } = UNITS[units][measures];
+    return measures === 'distance' && value / size < WHOLE_DISTANCE ? size / 10 : size;
   }
 
   return {
@@ -87,11 +100,20 @@ export function createFormat(locale: string, units: Units): Format {
     distance: (km) => distance(km).text,
     value: (kind, value) => quantity(kind, value).text,
 
+    atLeast(kind, value) {
+      const step = stepOf(kind, value);
+      return quantity(kind, Math.ceil((value - TOLERANCE) / step) * step).text;
+    },
+
     offsetFromHome(kind, spot, home) {
-      if (offsetFromHomeKm('farthest', spot, home) < AT_HOME_KM) return 'At home';
+      const direct = offsetFromHomeKm('farthest', spot, home);
+      if (direct < AT_HOME_KM) return 'At home';
       const { measures, sign } = KINDS[kind];
       const km = offsetFromHomeKm(kind, spot, home);
-      if (measures === 'altitude' || measures === 'distance') return `${distance(km).text} from home`;
+      // Nobody would say that the Cook Islands lie 30,000 km west of Auckland.
+      const longWayRound = measures === 'longitude' && Math.abs(spot.lon - home.lon) > 180;
+      if (measures === 'altitude' || measures === 'distance' || longWayRound)
+        return `${distance(direct).text} from home`;
       if (Math.abs(km) < AT_HOME_KM) return `At home’s ${measures}`;
       return `${distance(Math.abs(km)).text} ${SIDES[measures][km * sign < 0 ? 1 : 0]} of home`;
     },

@@ -32,12 +32,26 @@ test('values read as people say them', () => {
   const home = { lat: 40, lon: -105 };
   expect(metric.offsetFromHome('north', { lat: 64.1, lon: -21 }, home)).toBe('2,680 km north of home');
   expect(metric.offsetFromHome('south', { lat: 64.1, lon: -21 }, home)).toBe('2,680 km north of home');
+  expect(metric.offsetFromHome('west', { lat: -21.2, lon: -159.8 }, { lat: -36.85, lon: 174.76 })).toBe(
+    '3,008 km from home',
+  );
   expect(metric.offsetFromHome('west', home, home)).toBe('At home');
   expect(metric.date({ takenAt: Date.parse('2019-12-31T14:00Z'), utcOffsetMin: 660 })).toBe('Jan 1, 2020');
   expect(metric.regionCounts({ countries: 1, territories: 2, usStates: 0, continents: 3 }).country).toBe(
     '1 country, 2 territories',
   );
   expect(listOf(['A', 'B', 'C', 'D'], 3)).toBe('A, B and 2 more');
+});
+
+test.each([
+  ['north', 69.754, 'metric', '69.76° N'],
+  ['north', 69.65 + 0.1, 'metric', '69.75° N'],
+  ['south', -39.906, 'metric', '39.90° N'],
+  ['highest', 1700, 'imperial', '5,578 ft'],
+  ['farthest', 12.31, 'metric', '12.4 km'],
+  ['farthest', 14_553.5, 'imperial', '9,044 mi'],
+])('a %s goal of %d is rounded up', (kind, value, units, text) => {
+  expect(createFormat('en-US', units).atLeast(kind, value)).toBe(text);
 });
 
 test.each([

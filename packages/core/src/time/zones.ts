@@ -58,12 +58,16 @@ export function offsetInZone(timeZone: string | null, lon: number, time: number)
   return Math.round(lon / 15) * 60 + 0;
 }
 
-/** Reads a time with no zone as local time at a place. `wallTime` is that time as if it were UTC. */
+/** When clocks with these offsets show `wallTime`, which is written as if it were UTC. */
+export function whenClocksShow(wallTime: number, offsetAt: (time: number) => number): LocalTime {
+  const utcOffsetMin = offsetAt(wallTime - offsetAt(wallTime) * MINUTE_MS);
+  return { takenAt: wallTime - utcOffsetMin * MINUTE_MS, utcOffsetMin };
+}
+
+/** Reads a time with no zone as local time at a place. */
 export function fromWallTime(borders: Borders, lat: number, lon: number, wallTime: number): LocalTime {
   const { timeZone } = borders.locate(lat, lon);
-  const guess = wallTime - offsetInZone(timeZone, lon, wallTime) * MINUTE_MS;
-  const utcOffsetMin = offsetInZone(timeZone, lon, guess);
-  return { takenAt: wallTime - utcOffsetMin * MINUTE_MS, utcOffsetMin };
+  return whenClocksShow(wallTime, (time) => offsetInZone(timeZone, lon, time));
 }
 
 /** The date on the device's own calendar. */
