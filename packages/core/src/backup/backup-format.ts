@@ -1,5 +1,5 @@
 /**
- * A backup is JSON Lines: a header, then marks, fixes and thumbnails, then a line that counts them. It holds facts
+ * A backup is JSON Lines: a header, then marks, fixes and thumbnails, then a closing line. It holds facts
  * only, with their stamps and tombstones, so restoring one is the same merge as a sync. docs/backup.md has an example.
  *
  * Every later release must open what this one writes. A change of shape takes a new version, and the reader keeps
@@ -50,8 +50,6 @@ export const headerSchema = z.object({
   createdAt: timeSchema,
 });
 
-const countsSchema = z.object({ marks: z.int(), fixes: z.int(), thumbnails: z.int() });
-
 export const entrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('marks'), rows: z.array(markSchema) }),
   z.object({
@@ -59,8 +57,7 @@ export const entrySchema = z.discriminatedUnion('type', [
     rows: z.array(z.array(z.unknown()).transform(nameColumns).pipe(fixSchema)),
   }),
   z.object({ type: z.literal('thumbnail'), id: idSchema, jpeg: z.base64() }),
-  z.object({ type: z.literal('end'), counts: countsSchema }),
+  z.object({ type: z.literal('end') }),
 ]);
 
-export type BackupCounts = z.infer<typeof countsSchema>;
 export type BackupEntry = z.output<typeof entrySchema>;

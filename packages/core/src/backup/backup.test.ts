@@ -4,11 +4,14 @@ import { fillWithHistory } from '@milestones/test/histories/seeded-history';
 import { openTestApp } from '@milestones/test/node/open-test-app';
 import { startTestServer } from '@milestones/test/servers/test-server';
 import { fileOf } from '@milestones/test/stand-ins/files';
+import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { InputError } from '../input-error';
 import { fixOfRow } from '../storage/fix-rows';
 import { markOfRow } from '../storage/marks';
 import { FIX_COLUMNS } from './backup-format';
+import { checkedLines } from './checked-lines';
+import { readBackup } from './read-backup';
 
 const VERSION_1 = readFileSync(`${__dirname}/fixtures/version-1.jsonl`, 'utf8');
 
@@ -154,17 +157,40 @@ describe('the backup that version 1 wrote', () => {
     expect(photos.map(({ thumbnail }) => thumbnail)).toEqual([expect.any(String), expect.any(String)]);
   });
 
+  test('is refused with any one character changed', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.nat(VERSION_1.length - 2), async (at) => {
+        const text = VERSION_1.slice(0, at) + (VERSION_1[at] === '1' ? '2' : '1') + VERSION_1.slice(at + 1);
+        await expect(readBackup(fileOf('backup.jsonl', text), async () => undefined)).rejects.toThrow(
+          InputError,
+        );
+      }),
+      { seed: 8 },
+    );
+  });
+
   const lines = VERSION_1.trimEnd().split('\n');
+  /** As another program might write it, with checksums that agree. */
+  function rewritten(pattern, replacement) {
+    const checked = checkedLines();
+    const values = VERSION_1.replace(pattern, replacement).trimEnd().split('\n');
+    return values.map((line) => checked.write({ ...JSON.parse(line), crc: undefined })).join('');
+  }
   test.each([
     ['emptied', '', /is empty/],
     ['of another kind', '{"locations":[]}', /is not a backup/],
     ['cut within a line', VERSION_1.slice(0, -90), /is cut off/],
     ['cut after a line', `${lines.slice(0, -1).join('\n')}\n`, /is cut off/],
-    ['short of a line', lines.filter((_, index) => index !== 2).join('\n'), /lines are missing/],
-    ['with a latitude off the Earth', VERSION_1.replace('",69.6492,', '",99.6492,'), /line 3 cannot be read/],
+    ['short of a line', lines.filter((_, index) => index !== 2).join('\n'), /line 3 is not as it was saved/],
+    [
+      'with one digit changed',
+      VERSION_1.replace('",69.6492,', '",79.6492,'),
+      /line 3 is not as it was saved/,
+    ],
+    ['with a latitude off the Earth', rewritten('",69.6492,', '",99.6492,'), /line 3 cannot be read/],
     [
       'with a path for a thumbnail’s name',
-      VERSION_1.replace(/("thumbnail","id":")[^"]+/, '$1../x'),
+      rewritten(/("thumbnail","id":")[^"]+/, '$1../x'),
       /line 4 cannot be read/,
     ],
     ['with an endless line', `${lines[0]}\n${'x'.repeat(8_100_000)}`, /line 2 is too long/],

@@ -1,13 +1,8 @@
 import { eachChunk, lineSplitter } from '../imports/chunks';
 import { InputError } from '../input-error';
 import type { ReadableFile } from '../ports/files';
-import {
-  BACKUP_VERSION,
-  entrySchema,
-  headerSchema,
-  type BackupCounts,
-  type BackupEntry,
-} from './backup-format';
+import { BACKUP_VERSION, entrySchema, headerSchema, type BackupEntry } from './backup-format';
+import { checkedLines } from './checked-lines';
 import { isBackup } from './is-backup';
 
 /** A line of a hundred notes, each of the greatest length and wholly of escapes, comes to 6 million. */
@@ -29,7 +24,7 @@ export async function readBackup(
   if (!(await isBackup(file)))
     throw fault('is not a backup made by this app. Tracks go in through Import from files.');
 
-  const counts: BackupCounts = { marks: 0, fixes: 0, thumbnails: 0 };
+  const checked = checkedLines();
   const lines = lineSplitter();
   let createdAt: number | undefined;
   let ended = false;
@@ -45,30 +40,31 @@ export async function readBackup(
   }
 
   async function takeLine(line: string, isLast = false): Promise<void> {
-    if (line.trim() === '') return;
+    if (line === '') return;
     lineNumber += 1;
     if (ended) throw damaged('something follows its end');
-    if (createdAt === undefined) {
-      const { version } = parse(headerSchema.pick({ version: true }), line, isLast);
-      if (version > BACKUP_VERSION)
-        throw fault('was made by a newer version of the app. Update the app to restore it.');
+    if (
+      lineNumber === 1 &&
+      parse(headerSchema.pick({ version: true }), line, isLast).version > BACKUP_VERSION
+    )
+      throw fault('was made by a newer version of the app. Update the app to restore it.');
+    if (!checked.isIntact(line))
+      throw isLast ? cutOff() : damaged(`line ${lineNumber} is not as it was saved`);
+    if (lineNumber === 1) {
       createdAt = parse(headerSchema, line, isLast).createdAt;
       return;
     }
     const entry = parse(entrySchema, line, isLast);
-    if (entry.type === 'thumbnail') counts.thumbnails += 1;
-    else if (entry.type !== 'end') counts[entry.type] += entry.rows.length;
-    else if (JSON.stringify(entry.counts) === JSON.stringify(counts)) ended = true;
-    else throw damaged('lines are missing');
+    ended = entry.type === 'end';
     await take(entry, bytesRead / file.size);
   }
 
   await eachChunk(file, async (bytes) => {
     bytesRead += bytes.length;
-    for (const line of lines.write(bytes)) await takeLine(line);
+    for (const line of lines.write(bytes)) await takeLine(line.trim());
     if (lines.rest().length > LONGEST_LINE) throw damaged(`line ${lineNumber + 1} is too long`);
   });
-  await takeLine(lines.rest(), true);
+  await takeLine(lines.rest().trim(), true);
   if (!ended || createdAt === undefined) throw cutOff();
   return createdAt;
 }

@@ -4,16 +4,16 @@ import type { ExportJob } from '../exports/export-job';
 import { livePhotoRefIds } from '../photos/cleanup';
 import { fixOfRow } from '../storage/fix-rows';
 import { markOfRow } from '../storage/marks';
-import { BACKUP_FORMAT, BACKUP_VERSION, listFix, type BackupCounts } from './backup-format';
+import { BACKUP_FORMAT, BACKUP_VERSION, listFix } from './backup-format';
+import { checkedLines } from './checked-lines';
 
 const FIXES_PER_LINE = 250;
 /** Fewer, since a note can be long. */
 const MARKS_PER_LINE = 100;
 
-const writeLine = (job: ExportJob, line: object): Promise<void> => job.write(`${JSON.stringify(line)}\n`);
+type WriteLine = (line: object) => Promise<void>;
 
-async function writeMarks(job: ExportJob): Promise<number> {
-  let count = 0;
+async function writeMarks(job: ExportJob, writeLine: WriteLine): Promise<void> {
   let after = ['', '', ''];
   for (;;) {
     const rows = await job.journal.ledger.db
@@ -25,16 +25,14 @@ async function writeMarks(job: ExportJob): Promise<number> {
       .orderBy(sql`entity, id, field`)
       .limit(MARKS_PER_LINE)
       .execute();
-    if (rows.length === 0) return count;
-    await writeLine(job, { type: 'marks', rows: rows.map(markOfRow) });
-    count += rows.length;
+    if (rows.length === 0) return;
+    await writeLine({ type: 'marks', rows: rows.map(markOfRow) });
     const { entity, field, id } = rows[rows.length - 1];
     after = [entity, id, field];
   }
 }
 
-async function writeFixes(job: ExportJob): Promise<number> {
-  let count = 0;
+async function writeFixes(job: ExportJob, writeLine: WriteLine): Promise<void> {
   let after = '';
   for (;;) {
     const rows = await job.journal.ledger.db
@@ -44,35 +42,28 @@ async function writeFixes(job: ExportJob): Promise<number> {
       .orderBy('id')
       .limit(FIXES_PER_LINE)
       .execute();
-    if (rows.length === 0) return count;
-    await writeLine(job, { type: 'fixes', rows: rows.map((row) => listFix(fixOfRow(row))) });
-    count += rows.length;
+    if (rows.length === 0) return;
+    await writeLine({ type: 'fixes', rows: rows.map((row) => listFix(fixOfRow(row))) });
     job.wroteFixes(rows.length);
     after = rows[rows.length - 1].id;
   }
 }
 
-async function writeThumbnails(job: ExportJob): Promise<number> {
-  let count = 0;
+async function writeThumbnails(job: ExportJob, writeLine: WriteLine): Promise<void> {
   for (const id of await livePhotoRefIds(job.journal.ledger.db)) {
     const jpeg = await job.thumbnails.read(id);
-    if (!jpeg) continue;
-    await writeLine(job, { type: 'thumbnail', id, jpeg: base64.fromByteArray(jpeg) });
-    count += 1;
+    if (jpeg) await writeLine({ type: 'thumbnail', id, jpeg: base64.fromByteArray(jpeg) });
   }
-  return count;
 }
 
 export async function writeBackup(job: ExportJob): Promise<void> {
-  await writeLine(job, {
+  const lines = checkedLines();
+  const writeLine: WriteLine = (line) => job.write(lines.write(line));
+  await writeLine({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     createdAt: job.journal.ports.clock.now(),
   });
-  const counts: BackupCounts = {
-    marks: await writeMarks(job),
-    fixes: await writeFixes(job),
-    thumbnails: await writeThumbnails(job),
-  };
-  await writeLine(job, { type: 'end', counts });
+  for (const writePart of [writeMarks, writeFixes, writeThumbnails]) await writePart(job, writeLine);
+  await writeLine({ type: 'end' });
 }
