@@ -82,6 +82,9 @@ test('falls back from the asset id to time and position, to the thumbnail, to no
   const [photo] = await list();
   expect(photo).toMatchObject({ original: null, thumbnail: expect.stringContaining('image/jpeg') });
 
+  jest.spyOn(photoLibrary, 'takenBetween').mockRejectedValueOnce(new Error('The library is busy.'));
+  expect(await list()).toEqual([photo]);
+
   await thumbnails.remove(photo.ref.id);
   expect([await list(), await app.photos.cover(subject)]).toMatchObject([
     [{ original: null, thumbnail: null }],

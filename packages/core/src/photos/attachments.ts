@@ -14,6 +14,8 @@ const PICKED_AT_ONCE = 30;
 
 type Capture = Pick<PhotoRef, 'takenAt' | 'lat' | 'lon'>;
 
+const secondOf = ({ takenAt }: Capture): number => Math.floor((takenAt ?? NaN) / 1000);
+
 export function createAttachments(
   { ledger, atlas, ports: { clock } }: Journal,
   { photoLibrary, thumbnails }: PhotoPorts,
@@ -26,6 +28,17 @@ export function createAttachments(
     // With no position of its own, its clock most likely showed the time at the record's place.
     const dated = admit({ ...reading, lat: spot.lat, lon: spot.lon }, 'photo', atlas.borders, clock.now());
     return typeof dated === 'string' ? unknown : { ...unknown, takenAt: dated.takenAt };
+  }
+
+  /** Android's picker names no asset, which leaves the capture time to go by. */
+  async function isOriginalOf(
+    { db }: Write,
+    ref: PhotoRef,
+    { assetId }: PickedPhoto,
+    capture: Capture,
+  ): Promise<boolean> {
+    if (assetId !== null) return (await findOriginal(db, photoLibrary, ref))?.assetId === assetId;
+    return secondOf(capture) === secondOf(ref);
   }
 
   /** False if the record has this photo already. */
@@ -52,8 +65,7 @@ export function createAttachments(
 
     if (held.some((ref) => ref.id === id)) return false;
     const source = held.find((ref) => ref.eventId === null);
-    if (source && (await findOriginal(write.db, photoLibrary, source))?.assetId === picked.assetId)
-      return false;
+    if (source && (await isOriginalOf(write, source, picked, capture))) return false;
 
     // Later than the others even within one millisecond, so that photos keep the order they were picked in.
     const addedAt = Math.max(clock.now(), ...held.map((ref) => ref.addedAt + 1));

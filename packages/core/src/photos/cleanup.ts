@@ -7,7 +7,7 @@ import { forgetAssets } from './photo-tables';
 
 const sweptRemovals = deviceState('photos.sweptRemovals', '');
 
-/** Changes whenever references are removed or erased, and costs far less than listing the thumbnails after every fix. */
+/** Changes whenever references are removed or erased, and costs far less than listing the thumbnails. */
 async function summariseRemovals(db: Database): Promise<string> {
   const { rows } = await sql<{ summary: string }>`
     select coalesce(sum(value is null) || ':' || max(iif(value is null, stamp, '')), '') as summary
@@ -41,8 +41,8 @@ export function startPhotoCleanup(ledger: Ledger, thumbnails: Thumbnails): () =>
   const { db } = ledger;
   // The first change of any kind is checked, in case the app was killed before it could tidy up.
   let checked = false;
-  return ledger.subscribe(async ({ facts, erased }) => {
-    if (checked && !facts) return;
+  return ledger.subscribe(async ({ marks, erased }) => {
+    if (checked && !erased && !marks.has('photo_refs')) return;
     checked = true;
     if (erased) await forgetAssets(db);
     if (erased || (await summariseRemovals(db)) !== (await sweptRemovals.get(db))) {

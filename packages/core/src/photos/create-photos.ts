@@ -26,17 +26,19 @@ export async function createPhotos(journal: Journal, imports: Imports, ports: Ph
   function onForegroundChange(foreground: boolean): void {
     if (!foreground) return;
     queue.retry();
-    if (scans === 0) catchUp.request();
+    if (scans === 0) catchUp.look();
   }
 
   const stops = [
     system.onForegroundChange(onForegroundChange),
-    ledger.subscribe(async ({ facts, erased }) => {
-      if (erased) await catchUp.markReviewed();
-      if (!facts || !system.isForeground()) return;
-      queue.request();
-      // Tracking or a sync may have brought what the prompt offers.
-      if (catchUp.found() && scans === 0) catchUp.request();
+    ledger.subscribe(async ({ marks, erased }) => {
+      if (erased) {
+        await catchUp.markReviewed();
+        // Again, since the scan that this stopped may have saved some.
+        await forgetAssets(ledger.db);
+      }
+      // A fix alone seldom makes a photo a milestone. Where it does, the original shows until the next opening.
+      if (system.isForeground() && [...marks].some((entity) => entity !== 'photo_refs')) queue.request();
     }),
   ];
   onForegroundChange(system.isForeground());
@@ -69,7 +71,7 @@ export async function createPhotos(journal: Journal, imports: Imports, ports: Ph
     },
     async close() {
       stops.forEach((stop) => stop());
-      await Promise.all([catchUp.cancel(), queue.cancel()]);
+      await Promise.all([catchUp.cancel(), queue.close()]);
     },
   };
 }

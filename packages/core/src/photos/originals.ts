@@ -48,7 +48,8 @@ export async function findOriginal(
     const uri = await library.uri(assetId);
     if (uri) return { assetId, uri };
   }
-  const assetId = await searchLibrary(library, ref);
+  // A library that will not answer must not keep the thumbnail from showing.
+  const assetId = await searchLibrary(library, ref).catch(() => null);
   const uri = assetId && (await library.uri(assetId));
   return uri ? { assetId, uri } : null;
 }

@@ -33,7 +33,7 @@ export interface Photos {
    */
   draft(scope: PhotoScope, options?: DraftOptions): Promise<Draft>;
   /** What importing the new photos would add. It is looked for whenever the app opens. The ledger announces a change. */
-  catchUp(): Gains | null;
+  catchUp(): Promise<Gains | null>;
   /** Those photos are not offered again unasked. A scan of the library still finds them. */
   dismissCatchUp(): Promise<void>;
   /** The address of the one picture that stands for a record or a fix. */

@@ -171,9 +171,19 @@ describe('catching up', () => {
     expect(codes(await app.regions.visits())).toEqual(['EU', 'FR']);
 
     const { importId, report } = await (await app.photos.draft('new')).commit();
-    expect([report.newFixes, app.photos.catchUp()]).toEqual([2, null]);
+    expect([report.newFixes, await app.photos.catchUp()]).toEqual([2, null]);
     await app.imports.undo(importId);
     expect(await reopenWith([])).toBeNull();
+  });
+
+  test('a tracked fix takes from the prompt what it brings, and asks the library nothing', async () => {
+    const { app, clock, photoLibrary } = await open();
+    await reopenWith([{ ...PARIS, altitudeM: undefined, time: clock.now() - HOUR_MS }]);
+    const access = jest.spyOn(photoLibrary, 'access');
+    await app.tracking.deliver({ readings: [{ lat: PARIS.lat, lon: PARIS.lon, time: clock.now() }] });
+    await app.photos.settled();
+    expect(await app.photos.catchUp()).toBeNull();
+    expect(access).not.toHaveBeenCalled();
   });
 
   test('before a first scan it reads recent photos only, and a dismissal lasts', async () => {

@@ -1,4 +1,5 @@
 import { openTestApp } from '@milestones/test/node/open-test-app';
+import { fixId } from '../ids';
 import { DAY_MS, MINUTE_MS } from '../time/local-time';
 import { coverPhotoId } from './cover';
 
@@ -48,9 +49,12 @@ test('only milestones get thumbnails, current records first, and any other photo
   expect(await phone.app.photos.cover(spots[10])).toBe('original:Snapshot');
 });
 
-test('a photo that becomes the record after a delete gets its thumbnail then', async () => {
+test('a photo that becomes the record after a delete gets its thumbnail then, even if it was once taken off', async () => {
   await importAll([stop(0), stop(1, { name: 'A friend’s', lat: 66 }), stop(2)]);
   expect(await thumbnailed()).not.toContain('Day 2');
+  const [{ ref }] = await phone.app.photos.list({ fixId: fixId(stop(2).time, stop(2).lat, stop(2).lon) });
+  const putBack = await phone.app.photos.remove(ref);
+  await putBack();
 
   await phone.app.records.remove((await north()).id);
   await phone.app.photos.settled();
@@ -85,6 +89,10 @@ test('a photo that the user takes off its record stays off', async () => {
 test('attaching the photo that a record came from does not double it', async () => {
   await importAll([stop(0)]);
   phone.photoLibrary.choose = async () => phone.photoLibrary.state.photos;
+  expect(await phone.app.photos.attach(await north())).toMatchObject({ added: 0, alreadyThere: 1 });
+
+  const [picked] = await phone.photoLibrary.pick(1);
+  phone.photoLibrary.pick = async () => [{ ...picked, assetId: null }];
   expect(await phone.app.photos.attach(await north())).toMatchObject({ added: 0, alreadyThere: 1 });
 });
 

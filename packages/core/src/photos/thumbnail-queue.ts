@@ -5,13 +5,13 @@
 import { sql } from 'kysely';
 import { createPace } from '../imports/pace';
 import type { Journal } from '../journal';
+import { oneAtATime } from '../one-at-a-time';
 import { canRead } from '../ports/photo-library';
 import type { Database } from '../storage/schema';
 import type { PhotoRef } from './cover';
 import { findOriginal } from './originals';
 import { addPhotoRef } from './photo-refs';
 import type { PhotoPorts } from './photos';
-import { createRepeatedJob, type RepeatedJob } from './repeated-job';
 import { sourcePhoto } from './source-photo';
 
 const CURRENT_RECORD = 0;
@@ -32,6 +32,7 @@ interface Made {
   thumbnail: Uint8Array;
 }
 
+/** A reference with no `addedAt` was stored by an Undo, and never had a thumbnail. */
 async function milestonesWithoutPhoto(db: Database): Promise<Wanted[]> {
   const { rows } = await sql<Wanted>`
     with milestones (fix_id, urgency) as (
@@ -44,15 +45,18 @@ async function milestonesWithoutPhoto(db: Database): Promise<Wanted[]> {
     from milestones cross join fixes on fixes.id = fix_id
     where source = 'photo' and fix_id not in (
       select value ->> 'fixId' from marks
-      where entity = 'photo_refs' and field = 'photo' and value is not null and value ->> 'eventId' is null
+      where entity = 'photo_refs' and field = 'photo' and value ->> 'addedAt' > 0 and value ->> 'eventId' is null
     )
     group by fix_id order by 2, fix_id desc`.execute(db);
   return rows;
 }
 
-export interface ThumbnailQueue extends RepeatedJob {
+interface ThumbnailQueue {
+  request(): void;
   /** Like `request`, but also tries the photos that were missing, out of reach or put off. */
   retry(): void;
+  settled(): Promise<void>;
+  close(): Promise<void>;
 }
 
 export function createThumbnailQueue(
@@ -62,7 +66,9 @@ export function createThumbnailQueue(
   const { ledger } = journal;
   const { clock, errors } = journal.ports;
   const passedOver = new Set<string>();
+  const closing = new AbortController();
   let downloads = 0;
+  let working = Promise.resolve();
 
   async function make({ fixId, urgency }: Wanted): Promise<Made | null> {
     const ref = await sourcePhoto(ledger.db, fixId);
@@ -86,9 +92,9 @@ export function createThumbnailQueue(
     });
   }
 
-  const job = createRepeatedJob(async (signal) => {
+  const makeMissing = oneAtATime(async () => {
     if (!canRead(await photoLibrary.access())) return;
-    const pace = createPace(clock, signal);
+    const pace = createPace(clock, closing.signal);
     const batch: Made[] = [];
     for (const wanted of await milestonesWithoutPhoto(ledger.db)) {
       const key = `${wanted.fixId} ${wanted.urgency}`;
@@ -100,14 +106,25 @@ export function createThumbnailQueue(
       if (batch.length === WRITTEN_AT_ONCE) await save(batch.splice(0));
     }
     if (batch.length > 0) await save(batch);
-  }, errors);
+  });
+
+  function request(): void {
+    working = makeMissing().catch((error: unknown) => {
+      if (!closing.signal.aborted) errors.report(error);
+    });
+  }
 
   return {
-    ...job,
+    request,
     retry() {
       passedOver.clear();
       downloads = 0;
-      job.request();
+      request();
+    },
+    settled: () => working,
+    close() {
+      closing.abort();
+      return working;
     },
   };
 }
