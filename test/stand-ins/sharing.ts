@@ -1,7 +1,7 @@
 import type { Sharing } from '@milestones/core/ports/sharing';
 
 export interface SharingStandIn extends Sharing {
-  /** Every file that was offered, oldest first. */
+  /** Every file offered since the last `clear`, oldest first. */
   readonly shared: File[];
 }
 
@@ -10,6 +10,7 @@ export function createSharing(offer?: (file: File) => void): SharingStandIn {
   const shared: File[] = [];
   return {
     shared,
+    clear: () => void shared.splice(0),
     async share({ name, mimeType }, produce) {
       const pieces: Blob[] = [];
       await produce(async (bytes) => void pieces.push(new Blob([bytes.slice()])));

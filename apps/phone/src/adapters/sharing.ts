@@ -5,14 +5,15 @@ import { shareAsync } from 'expo-sharing';
 export function createSharing(): Sharing {
   const folder = new Directory(Paths.cache, 'shared');
 
-  // On Android the receiving app may still be reading when the sheet closes, so a file stays until the next share
-  // or start.
+  // On Android the receiving app may still be reading when the sheet closes, so a file stays until the next share,
+  // start or wipe.
   function clear(): void {
     if (folder.exists) folder.delete();
   }
   clear();
 
   return {
+    clear,
     async share({ name, mimeType }, produce) {
       clear();
       folder.create();

@@ -27,6 +27,7 @@ export function createExports(
   { sharing, thumbnails }: { sharing: Sharing; thumbnails: Thumbnails },
 ): Exports {
   const { clock } = journal.ports;
+  journal.ledger.subscribe(({ erased }) => (erased ? sharing.clear() : undefined));
 
   async function share(format: ExportFormat, { onProgress, signal }: WriteOptions = {}): Promise<void> {
     const { ending, mimeType, write } = FORMATS[format];
@@ -41,6 +42,7 @@ export function createExports(
       await write({
         journal,
         thumbnails,
+        pace,
         async write(text) {
           await append(encoder.encode(text));
           await pace();

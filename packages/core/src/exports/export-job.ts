@@ -1,3 +1,4 @@
+import type { Pace } from '../imports/pace';
 import type { Journal } from '../journal';
 import type { Thumbnails } from '../ports/thumbnails';
 
@@ -5,6 +6,7 @@ import type { Thumbnails } from '../ports/thumbnails';
 export interface ExportJob {
   journal: Journal;
   thumbnails: Thumbnails;
+  pace: Pace;
   /** Appends to the file. Rejects after Cancel. */
   write(text: string): Promise<void>;
   /** Moves the progress bar on. */

@@ -1,20 +1,51 @@
+import { distanceKm } from '@milestones/atlas/distance';
+import { FLIGHT_KMH } from '../fixes/flights';
 import type { Spot } from '../fixes/spot';
 import type { HistoryEntry, HistoryPage } from '../history/history';
 import type { Journal } from '../journal';
 import { KINDS } from '../records/kinds';
 import type { RecordEvent } from '../records/records';
-import { MINUTE_MS, type LocalTime } from '../time/local-time';
+import { inChunks } from '../storage/bulk';
+import { HOUR_MS } from '../time/local-time';
 import type { ExportJob } from './export-job';
 
 /** A record, a first visit or a crossing of a parallel. */
-export interface Milestone {
+interface Milestone {
   type: HistoryEntry['type'];
   title: string;
   spot: Spot;
   event?: RecordEvent;
 }
 
+export interface Point {
+  spot: Spot;
+  /** Points that share this number can be joined by a line on the ground. */
+  track: number;
+  milestone?: Milestone;
+}
+
 const ENTRIES_AT_ONCE = 100;
+/** Two fixes of the worst accuracy that counts can be this far apart with nobody moving. */
+const SCATTER_KM = 1;
+
+const isWithinReach = (a: Spot, b: Spot): boolean =>
+  distanceKm(a.lat, a.lon, b.lat, b.lon) <=
+  Math.max(SCATTER_KM, (FLIGHT_KMH * Math.abs(a.takenAt - b.takenAt)) / HOUR_MS);
+
+/**
+ * Numbers each device and import apart, and starts a new number after a jump. Whoever reads the file, this app
+ * included, would otherwise take a second phone or a friend's photo for a glitch of the receiver.
+ */
+function trackNumbers(): (origin: string, spot: Spot) => number {
+  const latest = new Map<string, Point>();
+  let count = 0;
+  return (origin, spot) => {
+    const last = latest.get(origin);
+    const track = last && isWithinReach(last.spot, spot) ? last.track : ++count;
+    latest.set(origin, { spot, track });
+    return track;
+  };
+}
 
 async function milestonesOf({ history }: Journal, entry: HistoryEntry): Promise<Milestone[]> {
   const { type, spot } = entry;
@@ -24,54 +55,31 @@ async function milestonesOf({ history }: Journal, entry: HistoryEntry): Promise<
   return events.map((event) => ({ type, title: KINDS[event.kind].title, spot: event.spot, event }));
 }
 
-/** Writes all that History shows, newest first. */
-export async function writeMilestones(
-  job: ExportJob,
-  textOf: (milestones: Milestone[]) => string,
-): Promise<void> {
+async function readMilestones({ journal, pace }: ExportJob): Promise<Milestone[]> {
+  const milestones: Milestone[][] = [];
   let page: HistoryPage | undefined;
   do {
-    page = await job.journal.history.list({ to: page?.next ?? undefined }, ENTRIES_AT_ONCE);
-    for (const entry of page.entries) await job.write(textOf(await milestonesOf(job.journal, entry)));
+    page = await journal.history.list({ to: page?.next ?? undefined }, ENTRIES_AT_ONCE);
+    for (const entry of page.entries) {
+      milestones.push(await milestonesOf(journal, entry));
+      await pace();
+    }
   } while (page.next !== null);
+  return milestones.flat().sort((a, b) => b.spot.takenAt - a.spot.takenAt);
 }
 
-/** Writes every counted fix, oldest first. */
-export function writePositions(
-  job: ExportJob,
-  textOf: (spots: (Spot & { track: string })[]) => string,
-): Promise<void> {
-  return job.journal.fixes.eachCounted(async (spots) => {
-    await job.write(textOf(spots));
+/** Writes all that History shows, newest first, and then every counted fix, oldest first. No page holds both. */
+export async function writePoints(job: ExportJob, textOf: (page: Point[]) => string): Promise<void> {
+  const trackOf = trackNumbers();
+  for (const page of inChunks(await readMilestones(job))) {
+    await job.write(
+      textOf(
+        page.map((milestone) => ({ spot: milestone.spot, track: trackOf('', milestone.spot), milestone })),
+      ),
+    );
+  }
+  await job.journal.fixes.eachCounted(async (spots) => {
+    await job.write(textOf(spots.map((spot) => ({ spot, track: trackOf(spot.track, spot) }))));
     job.wroteFixes(spots.length);
   });
 }
-
-/** Such as 2024-05-01T14:30:00+05:45. */
-function withOffset({ takenAt, utcOffsetMin }: LocalTime): string {
-  const twoDigits = (value: number): string => String(Math.floor(value)).padStart(2, '0');
-  const minutes = Math.abs(utcOffsetMin);
-  const wallTime = new Date(takenAt + utcOffsetMin * MINUTE_MS).toISOString().slice(0, 19);
-  return `${wallTime}${utcOffsetMin < 0 ? '-' : '+'}${twoDigits(minutes / 60)}:${twoDigits(minutes % 60)}`;
-}
-
-type Column = (spot: Spot, milestone?: Milestone) => string | number | null | undefined;
-
-/** The columns of a CSV row, and the properties of a GeoJSON feature. */
-export const COLUMNS: readonly [name: string, valueOf: Column][] = Object.entries<Column>({
-  type: (_, milestone) => milestone?.type ?? 'position',
-  title: (_, milestone) => milestone?.title,
-  standing: (_, milestone) => milestone?.event?.standing,
-  time: withOffset,
-  latitude: (spot) => spot.lat,
-  longitude: (spot) => spot.lon,
-  altitude: (spot) => spot.altitudeM,
-  accuracy: (spot) => spot.accuracyM,
-  // Other fixes have a name only if they happen to have been shown, which would make two exports differ.
-  place: (spot, milestone) => milestone && spot.placeName,
-  country: (spot) => spot.country,
-  us_state: (spot) => spot.usState,
-  continent: (spot) => spot.continent,
-  source: (spot) => spot.source,
-  note: (_, milestone) => milestone?.event?.note,
-});

@@ -1,7 +1,9 @@
 import type { Spot } from '../fixes/spot';
 import { HOUR_MS } from '../time/local-time';
 import type { ExportJob } from './export-job';
-import { writeMilestones, writePositions, type Milestone } from './exported-points';
+import { writePoints, type Point } from './exported-points';
+
+export const GPX_CREATOR = 'Location Milestone Tracker';
 
 /** Nothing is known of the way taken in a longer gap, so no line should be drawn across it. */
 const LONGEST_GAP_MS = 2 * HOUR_MS;
@@ -18,32 +20,34 @@ const point = (name: string, spot: Spot, details = ''): string =>
   (spot.altitudeM === null ? '' : `<ele>${spot.altitudeM}</ele>`) +
   `<time>${new Date(spot.takenAt).toISOString()}</time>${details}</${name}>\n`;
 
-const waypoint = ({ type, title, spot, event }: Milestone): string =>
-  point(
-    'wpt',
-    spot,
-    element('name', spot.placeName ? `${title}: ${spot.placeName}` : title) +
-      element('desc', event?.note) +
-      element('type', type),
-  );
-
 export async function writeGpx(job: ExportJob): Promise<void> {
-  const last = { track: null as string | null, takenAt: 0 };
-  const closeTrack = (): string => (last.track === null ? '' : '</trkseg></trk>\n');
+  let last: Point | undefined;
+  const closeTrack = (): string => (last ? '</trkseg></trk>\n' : '');
 
-  function trackPoint(spot: Spot & { track: string }): string {
-    let before = spot.takenAt - last.takenAt > LONGEST_GAP_MS ? '</trkseg><trkseg>\n' : '';
-    if (spot.track !== last.track) before = `${closeTrack()}<trk><src>${spot.source}</src><trkseg>\n`;
-    last.track = spot.track;
-    last.takenAt = spot.takenAt;
+  function textOf(next: Point): string {
+    const { spot, track, milestone } = next;
+    if (milestone) {
+      const { type, title, event } = milestone;
+      const name = spot.placeName ? `${title}: ${spot.placeName}` : title;
+      return point('wpt', spot, element('name', name) + element('desc', event?.note) + element('type', type));
+    }
+    let before = '';
+    if (track !== last?.track) before = `${closeTrack()}<trk><src>${spot.source}</src><trkseg>\n`;
+    else if (spot.takenAt - last.spot.takenAt > LONGEST_GAP_MS) before = '</trkseg><trkseg>\n';
+    last = next;
     return before + point('trkpt', spot);
   }
 
   await job.write(
     '<?xml version="1.0" encoding="UTF-8"?>\n' +
-      '<gpx version="1.1" creator="Location Milestone Tracker" xmlns="http://www.topografix.com/GPX/1/1">\n',
+      `<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="http://www.topografix.com/GPX/1/1">\n`,
   );
-  await writeMilestones(job, (milestones) => milestones.map(waypoint).join(''));
-  await writePositions(job, (spots) => spots.map(trackPoint).join(''));
+  // Two devices that track at once would otherwise take turns, in tracks of one point each.
+  await writePoints(job, (page) =>
+    page
+      .sort((a, b) => a.track - b.track)
+      .map(textOf)
+      .join(''),
+  );
   await job.write(`${closeTrack()}</gpx>\n`);
 }

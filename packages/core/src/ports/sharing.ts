@@ -7,4 +7,6 @@ export interface Sharing {
     file: { name: string; mimeType: string },
     produce: (append: (bytes: Uint8Array) => Promise<void>) => Promise<void>,
   ): Promise<void>;
+  /** Deletes the app's own copy of whatever it has offered. */
+  clear(): void;
 }
