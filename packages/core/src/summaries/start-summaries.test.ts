@@ -117,6 +117,18 @@ test('one that the system let pass is shown when the app next runs', async () =>
   expect(app.sent()).toMatchObject([{ id: 'summary-2027-06' }]);
 });
 
+test('one that could not be scheduled again is still withdrawn when its switch goes off', async () => {
+  const app = await start();
+  await app.visit(ROME, '2027-06-10');
+  jest.spyOn(app.notifications, 'schedule').mockRejectedValueOnce(new Error('Failed to schedule'));
+  await app.visit(REYKJAVIK, '2027-06-12');
+  expect(app.errors.reported).toHaveLength(1);
+
+  await app.set({ notifyMonthly: false });
+
+  expect(await app.notifications.pending()).toEqual(['summary-2027']);
+});
+
 test('deleting all data cancels them, and a new history gets its own', async () => {
   const app = await start();
   await app.visit(ROME, '2027-06-10');

@@ -6,6 +6,7 @@
 import type { Journal } from '../journal';
 import { follow } from '../ledger/follow';
 import type { Notice } from '../ports/notifications';
+import type { SettingsValues } from '../settings/settings';
 import { deviceState } from '../storage/device-state';
 import type { Period } from '../time/period';
 import { instantOf } from '../time/wall-time';
@@ -13,73 +14,69 @@ import { today } from '../time/zones';
 import { dueAt, isYear, recentPeriods } from './periods';
 import { readSummary, summaryId } from './summary';
 
-interface SummaryLog {
-  /** When each period's summary was found to have been shown. */
-  sentAt: Record<Period, number>;
-  /** The device whose system holds each summary. A restored backup brings this log, but not the notices. */
-  scheduledOn: Record<Period, string>;
-}
+/** When it was found to have been shown, or the device that holds it: a restored backup brings no notices. */
+type Fate = { sentAt: number } | { scheduledOn: string } | undefined;
 
-const stored = deviceState<SummaryLog | null>('summaries', null);
+type SummaryLog = Record<Period, Fate>;
+
+const stored = deviceState<SummaryLog>('summary-log', {});
 
 /** Returns a function that stops it. */
 export function startSummaries(journal: Journal): () => void {
   const { ledger } = journal;
   const { clock, notifications } = journal.ports;
   // Not stored, so that each start schedules again: Android drops an app's alarms when it is force-stopped.
-  const settled = new Map<Period, string>();
+  const plans = new Map<Period, string>();
+  let settings: SettingsValues | undefined;
+  let log: SummaryLog | undefined;
 
   async function settle(
-    log: SummaryLog,
     period: Period,
+    wasScheduled: boolean,
     notice: Notice | null,
     isDue: boolean,
-  ): Promise<void> {
+  ): Promise<Fate> {
     const id = summaryId(period);
-    const wasScheduled = log.scheduledOn[period] === ledger.deviceId;
-    delete log.scheduledOn[period];
-
-    if (wasScheduled && !(await notifications.pending()).includes(id)) {
-      log.sentAt[period] = clock.now();
-    } else if (!notice) {
-      if (wasScheduled) await notifications.withdraw(id);
-    } else if (!isDue) {
+    if (wasScheduled && !(await notifications.pending()).includes(id)) return { sentAt: clock.now() };
+    if (notice && !isDue) {
       await notifications.schedule(notice, dueAt(period));
-      log.scheduledOn[period] = ledger.deviceId;
-    } else if (wasScheduled) {
-      // The system is late, or a flight eastwards skipped nine o'clock.
-      await notifications.show(notice);
-      log.sentAt[period] = clock.now();
+      return { scheduledOn: ledger.deviceId };
     }
+    if (!wasScheduled) return undefined;
+    // With a notice, the system is late, or a flight eastwards skipped nine o'clock.
+    await (notice ? notifications.show(notice) : notifications.withdraw(id));
+    return notice ? { sentAt: clock.now() } : undefined;
   }
 
-  return follow(ledger, async (erased) => {
-    const settings = await journal.settings.get();
-    const log = (await stored.get(ledger.db)) ?? { sentAt: {}, scheduledOn: {} };
+  return follow(ledger, async ({ erased, onlyFixes }) => {
+    if (!onlyFixes) settings = undefined;
+    settings ??= await journal.settings.get();
+    log ??= await stored.get(ledger.db);
     if (erased) {
-      for (const period of Object.keys({ ...log.sentAt, ...log.scheduledOn })) {
-        await notifications.withdraw(summaryId(period));
-      }
-      log.sentAt = {};
-      log.scheduledOn = {};
-      settled.clear();
-      await stored.set(ledger.db, log);
+      for (const period of Object.keys(log)) await notifications.withdraw(summaryId(period));
+      plans.clear();
+      await stored.set(ledger.db, (log = {}));
     }
 
-    // iOS can refuse to schedule without permission.
-    const permitted = (await notifications.permission()) === 'granted';
-    for (const period of new Set([...Object.keys(log.scheduledOn), ...recentPeriods(today(clock))])) {
-      if (period in log.sentAt) continue;
-      const wanted = permitted && (isYear(period) ? settings.notifyYearly : settings.notifyMonthly);
+    for (const period of new Set([...Object.keys(log), ...recentPeriods(today(clock))])) {
+      const before: Fate = log[period];
+      if (before && 'sentAt' in before) continue;
+      const isOn = isYear(period) ? settings.notifyYearly : settings.notifyMonthly;
+      // iOS can refuse to schedule without permission.
+      const wanted = isOn && (await notifications.permission()) === 'granted';
       const notice = wanted ? await readSummary(journal, period, settings.units) : null;
       const due = instantOf(dueAt(period), clock.timeZone());
       const isDue = clock.now() >= due;
 
       const plan = JSON.stringify([notice, due, isDue]);
-      if (settled.get(period) === plan) continue;
-      await settle(log, period, notice, isDue);
-      await stored.set(ledger.db, log);
-      settled.set(period, plan);
+      if (plans.get(period) === plan) continue;
+      const fate = await settle(period, before?.scheduledOn === ledger.deviceId, notice, isDue);
+      if (JSON.stringify(fate) !== JSON.stringify(before)) {
+        const changed: SummaryLog = { ...log, [period]: fate };
+        await stored.set(ledger.db, changed);
+        log = changed;
+      }
+      plans.set(period, plan);
     }
   });
 }

@@ -1,12 +1,17 @@
 import type { RegionLevel } from '@milestones/atlas/atlas';
+import { onFirstUse } from '@milestones/atlas/on-first-use';
+import { readSpots } from '../fixes/spots';
+import { eventId } from '../ids';
 import type { Journal } from '../journal';
 import { links } from '../links';
 import { coverPhotoId } from '../photos/cover';
 import type { Thumbnails } from '../ports/thumbnails';
 import type { WidgetCount, WidgetRecord, WidgetSnapshot } from '../ports/widgets';
-import { ALL_KINDS, byKind } from '../records/kinds';
-import type { RecordEvent } from '../records/records';
+import { ALL_KINDS, byKind, type Kind } from '../records/kinds';
+import { standingEvents, type EventRow } from '../records/stored-events';
 import { countRegions, type RegionCounts } from '../regions/regions';
+import type { Database } from '../storage/schema';
+import type { Format } from '../text/format';
 import { sharedFormat } from '../text/shared-format';
 
 async function readCounts({ regions, atlas }: Journal): Promise<WidgetSnapshot['regions']> {
@@ -22,14 +27,22 @@ async function readCounts({ regions, atlas }: Journal): Promise<WidgetSnapshot['
   };
 }
 
-export async function readSnapshot(journal: Journal, thumbnails: Thumbnails): Promise<WidgetSnapshot> {
-  const { units } = await journal.settings.get();
-  const format = sharedFormat(journal.ports.system.locale(), units);
+/** A reader describes each record once, so it serves only for as long as nothing but fixes change. */
+export function createSnapshotReader(
+  journal: Journal,
+  thumbnails: Thumbnails,
+): () => Promise<WidgetSnapshot> {
+  const { atlas, ledger } = journal;
+  const settings = onFirstUse(() => journal.settings.get());
+  const known: Partial<Record<Kind, EventRow & { record: WidgetRecord }>> = {};
 
-  async function describe({ id, kind, value, spot }: RecordEvent): Promise<WidgetRecord> {
-    const photoId = await coverPhotoId(journal.ledger.db, { fixId: spot.fixId, eventId: id });
+  async function describe(db: Database, event: EventRow, format: Format): Promise<WidgetRecord> {
+    const { kind, value, fix_id: fixId } = event;
+    const id = eventId(fixId, kind);
+    const spot = (await readSpots(db, atlas.places, [fixId]))(fixId);
+    const photoId = await coverPhotoId(db, { fixId, eventId: id });
     const uri = photoId && (await thumbnails.uri(photoId));
-    const place = format.place(spot, journal.atlas.regions);
+    const place = format.place(spot, atlas.regions);
     return {
       value: format.value(kind, value),
       place: place.title,
@@ -40,8 +53,20 @@ export async function readSnapshot(journal: Journal, thumbnails: Thumbnails): Pr
     };
   }
 
-  const current = await journal.records.current();
-  const records = byKind<WidgetRecord | null>(() => null);
-  for (const kind of ALL_KINDS) records[kind] = current[kind] && (await describe(current[kind]));
-  return { records, regions: await readCounts(journal) };
+  async function readRecords(db: Database, format: Format): Promise<WidgetSnapshot['records']> {
+    const standing = await standingEvents(db);
+    for (const kind of ALL_KINDS) {
+      const event = standing[kind];
+      if (event?.fix_id === known[kind]?.fix_id && event?.value === known[kind]?.value) continue;
+      known[kind] = event && { ...event, record: await describe(db, event, format) };
+    }
+    return byKind((kind) => known[kind]?.record ?? null);
+  }
+
+  return async () => {
+    const format = sharedFormat(journal.ports.system.locale(), (await settings()).units);
+    // Holding the connection, so that no write can take a fix away from under its event.
+    const records = await ledger.db.connection().execute((db) => readRecords(db, format));
+    return { records, regions: await readCounts(journal) };
+  };
 }

@@ -77,6 +77,21 @@ test('they follow the units, a correction, and a thumbnail that arrives after it
   expect((await shown()).records.highest.photo).toEqual({ id: PHOTO, uri: await thumbnails.uri(PHOTO) });
 });
 
+test('a record that later fixes withdraw leaves them, and a setting changed among fixes reaches them', async () => {
+  const { journal, clock, shown, goTo } = await start();
+  const aMinuteLater = (place) => (clock.advance(MINUTE_MS), goTo(place));
+  await goTo(DENVER);
+  expect((await aMinuteLater({ ...DENVER, lat: 45 })).records.north.value).toBe('45.00° N');
+  expect((await aMinuteLater(DENVER)).records.north.value).toBe('39.74° N');
+
+  await Promise.all([
+    aMinuteLater(DENVER),
+    journal.settings.update({ units: 'imperial' }),
+    aMinuteLater(DENVER),
+  ]);
+  expect((await shown()).records.highest.value).toBe('5,279 ft');
+});
+
 test('only a widget whose content changed is redrawn, also after a restart in the background', async () => {
   const { clock, system, widgets, restart, shown, goTo } = await start({ foreground: false });
   await goTo(DENVER);

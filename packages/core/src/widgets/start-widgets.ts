@@ -1,15 +1,17 @@
 import type { Journal } from '../journal';
-import { follow } from '../ledger/follow';
+import { follow, type Changes } from '../ledger/follow';
 import type { Thumbnails } from '../ports/thumbnails';
 import type { WidgetName, Widgets, WidgetSnapshot } from '../ports/widgets';
 import { deviceState } from '../storage/device-state';
 import { FULL_PURSE, spend, waitMs, type Purse } from './ration';
-import { readSnapshot } from './snapshot';
+import { createSnapshotReader } from './snapshot';
 
-const stored = deviceState<{ shown: WidgetSnapshot | null; purse: Purse }>('widgets', {
-  shown: null,
-  purse: FULL_PURSE,
-});
+interface HomeScreen {
+  shown: WidgetSnapshot | null;
+  purse: Purse;
+}
+
+const stored = deviceState<HomeScreen>('widgets', { shown: null, purse: FULL_PURSE });
 
 const same = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
@@ -20,14 +22,18 @@ export function startWidgets(
 ): () => void {
   const { ledger } = journal;
   const { clock, system } = journal.ports;
+  let readSnapshot = createSnapshotReader(journal, thumbnails);
+  let homeScreen: HomeScreen | undefined;
   let latest: { records: WidgetSnapshot['records']; since: number } | undefined;
   let cancelRetry: (() => void) | undefined;
   let allRedrawn = false;
 
-  async function update(erased: boolean): Promise<void> {
+  async function update({ erased, onlyFixes }: Changes): Promise<void> {
     cancelRetry?.();
-    const snapshot = await readSnapshot(journal, thumbnails);
-    let { shown, purse } = await stored.get(ledger.db);
+    if (!onlyFixes) readSnapshot = createSnapshotReader(journal, thumbnails);
+    const snapshot = await readSnapshot();
+    homeScreen ??= await stored.get(ledger.db);
+    let { shown, purse } = homeScreen;
     const now = clock.now();
     if (!latest || !same(latest.records, snapshot.records))
       latest = { records: snapshot.records, since: now };
@@ -35,13 +41,8 @@ export function startWidgets(
     // An update or a restored backup can leave the widgets behind the database. In the foreground a redraw is free.
     if (system.isForeground() && !allRedrawn) shown = null;
 
-    if (
-      shown &&
-      !same(shown.records, snapshot.records) &&
-      widgets.rationed &&
-      !system.isForeground() &&
-      !erased
-    ) {
+    const isRationed = widgets.rationed && !system.isForeground() && !erased;
+    if (isRationed && shown && !same(shown.records, snapshot.records)) {
       const wait = waitMs(purse, now, latest.since);
       if (wait === 0) purse = spend(purse, now);
       else {
@@ -56,7 +57,8 @@ export function startWidgets(
     if (changed.length === 0) return;
     await widgets.show(snapshot, changed);
     allRedrawn ||= shown === null;
-    await stored.set(ledger.db, { shown: snapshot, purse });
+    homeScreen = { shown: snapshot, purse };
+    await stored.set(ledger.db, homeScreen);
   }
 
   const stop = follow(ledger, update);
