@@ -1,5 +1,5 @@
 import { heifFile, jpegFile } from '@milestones/test/node/photo-file';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Asset, Query } from 'expo-media-library';
@@ -37,7 +37,7 @@ function save(folder, name, bytes) {
 
 /** Has the library hold one asset, and answer about it as each platform's native module does. */
 function holdAsset({ location = null, bytes = null }) {
-  const uri = bytes && save(Paths.document, 'original', bytes).uri;
+  const uri = bytes && save(Paths.document, 'Summit #2 at 100%.jpg', bytes).uri;
   const calls = { downloads: 0 };
   Asset.mockImplementation((id) => {
     const answer = (reply) => async () => {
@@ -52,7 +52,7 @@ function holdAsset({ location = null, bytes = null }) {
     };
   });
   legacy.getAssetInfoAsync.mockImplementation(async (id) =>
-    id === '42' ? { id, ...(uri && { localUri: uri, location }) } : null,
+    id === '42' ? { id, ...(uri && { localUri: decodeURIComponent(uri), location }) } : null,
   );
   return calls;
 }
@@ -149,7 +149,9 @@ test.each([
 });
 
 test('takes what it can from each picked photo, and deletes the picker’s copies', async () => {
-  const copies = [save(Paths.cache, 'picked', jpegFile(ZERMATT)), save(Paths.cache, 'broken', [0, 1, 2])];
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  folder.create();
+  const copies = [save(folder, 'picked', jpegFile(ZERMATT)), save(folder, 'broken', [0, 1, 2])];
   const calls = holdManipulator(800, 600);
   launchImageLibraryAsync.mockResolvedValueOnce({
     canceled: false,
@@ -166,4 +168,12 @@ test('takes what it can from each picked photo, and deletes the picker’s copie
 
   launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   expect(await library.pick(30)).toEqual([]);
+});
+
+test('copies that a kill left behind go at the next start', () => {
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  folder.create();
+  const copy = save(folder, 'picked', jpegFile(ZERMATT));
+  createPhotoLibrary();
+  expect(copy.exists).toBe(false);
 });

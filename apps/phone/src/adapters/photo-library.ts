@@ -1,6 +1,6 @@
 import type { Position } from '@milestones/atlas/distance';
 import type { Asset, PhotoLibrary, PickedPhoto } from '@milestones/core/ports/photo-library';
-import { File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { Asset as NativeAsset, AssetField, MediaType, Query } from 'expo-media-library';
 import {
@@ -44,23 +44,45 @@ async function openOnAndroid(assetId: string): Promise<AssetInfo & { localUri: s
   return { ...info, localUri: info.localUri };
 }
 
+/** The library puts a bare path after `file://`, in which `#`, `%` or `[` would be misread. */
+const escaped = (localUri: string): string =>
+  `file://${localUri.slice('file://'.length).split('/').map(encodeURIComponent).join('/')}`;
+
 const androidReader: Reader = {
   locate: async (assetId) => positionOf((await openOnAndroid(assetId)).location),
-  readHeader: async (assetId) => readExif((await openOnAndroid(assetId)).localUri),
+  readHeader: async (assetId) => readExif(escaped((await openOnAndroid(assetId)).localUri)),
 };
 
-async function takePicked({ assetId, uri }: ImagePickerAsset): Promise<PickedPhoto> {
-  const picked = {
-    assetId: assetId ? idPrefix() + assetId : null,
-    reading: await readExif(uri).catch(() => null),
-    thumbnail: await makeThumbnail(uri).catch(() => null),
-  };
-  // The picker hands over a copy in the app's cache. Anything else is not ours to delete.
-  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+const takePicked = async ({ assetId, uri }: ImagePickerAsset): Promise<PickedPhoto> => ({
+  assetId: assetId ? idPrefix() + assetId : null,
+  reading: await readExif(uri).catch(() => null),
+  thumbnail: await makeThumbnail(uri).catch(() => null),
+});
+
+/** Each of these libraries writes copies of photos to a folder of its own, and never deletes them. */
+function deleteCopies(library: 'ImagePicker' | 'ImageManipulator'): void {
+  const folder = new Directory(Paths.cache, library);
+  if (folder.exists) folder.delete();
+}
+
+async function pick(limit: number): Promise<PickedPhoto[]> {
+  // At full quality the picker copies the file as it is, EXIF included.
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: ['images'],
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    selectionLimit: limit,
+    quality: 1,
+  });
+  const picked: PickedPhoto[] = [];
+  for (const asset of assets ?? []) picked.push(await takePicked(asset));
   return picked;
 }
 
 export function createPhotoLibrary(): PhotoLibrary {
+  // In case the app was killed while it held some.
+  deleteCopies('ImagePicker');
+  deleteCopies('ImageManipulator');
   return {
     async access() {
       const { granted, canAskAgain, accessPrivileges } = await getPermissionsAsync(false, ['photo']);
@@ -80,18 +102,6 @@ export function createPhotoLibrary(): PhotoLibrary {
         () => null,
       ),
     thumbnail: makeThumbnail,
-    async pick(limit) {
-      // At full quality the picker copies the file as it is, EXIF included.
-      const { assets } = await launchImageLibraryAsync({
-        mediaTypes: ['images'],
-        allowsMultipleSelection: true,
-        orderedSelection: true,
-        selectionLimit: limit,
-        quality: 1,
-      });
-      const picked: PickedPhoto[] = [];
-      for (const asset of assets ?? []) picked.push(await takePicked(asset));
-      return picked;
-    },
+    pick: (limit) => pick(limit).finally(() => deleteCopies('ImagePicker')),
   };
 }

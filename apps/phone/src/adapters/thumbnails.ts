@@ -13,15 +13,12 @@ export function createThumbnails(): Thumbnails {
   }
 
   return {
-    list: async () =>
-      (folder.exists ? folder.list() : []).flatMap(({ name }) =>
-        name.endsWith(ENDING) ? name.slice(0, -ENDING.length) : [],
-      ),
+    list: async () => (folder.exists ? folder.list() : []).map(({ name }) => name.slice(0, -ENDING.length)),
     read: async (photoRefId) => existing(photoRefId)?.bytes() ?? null,
     async write(photoRefId, jpeg) {
       folder.create({ idempotent: true });
-      // A kill or a full disk leaves half a file under this name only, and the next write reuses it.
-      const unfinished = new File(folder, 'unfinished');
+      // A kill or a full disk leaves half a file under this name only, which no reference keeps from being swept.
+      const unfinished = fileOf('unfinished');
       unfinished.write(jpeg);
       unfinished.moveSync(fileOf(photoRefId), { overwrite: true });
     },
