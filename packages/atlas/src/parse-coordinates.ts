@@ -65,7 +65,7 @@ function tidy(text: string): string {
     .replace(/[−–—]/g, '-')
     .replace(/DEG(?:REES)?/g, '°')
     .replace(/NORTH|SOUTH|EAST|WEST/g, (word) => word[0])
-    .replace(/"?\b(?:LAT(?:ITUDE)?|LON(?:G|GITUDE)?|LNG)\b"? ?[:=.]?|[()[\]{}]/g, ' ')
+    .replace(/"?\b(?:LAT(?:ITUDE)?|LON(?:G|GITUDE)?|LNG|POINT)\b"? ?[:=.]?|[()[\]{}]|[.,;]\s*$/g, ' ')
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -89,7 +89,7 @@ export function parseCoordinates(pasted: string): Position | null {
   if (text.length > MAX_LENGTH) return null;
 
   // A comma or a space may part the two angles or lie within one, so every cut is tried.
-  const lonFirst = /\b(?:lon|lng).*\blat/i.test(pasted);
+  const lonFirst = /\b(?:lon|lng).*\blat|\bpoint ?\(/i.test(pasted);
   const marked = /[°NS]/.test(text);
   const readings = new Map<string, Position>();
   for (let cut = 1; cut < text.length; cut += 1) {

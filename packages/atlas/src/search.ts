@@ -12,8 +12,11 @@ const MAX_QUALIFIER_WORDS = 6;
 
 // Ten points of score are worth a tenfold population.
 const WHOLE_NAME_BONUS = 15;
-const QUALIFIER_COST = 12;
-const WHOLE_QUALIFIER_BONUS = 10;
+const QUALIFIER_COST = 32;
+const WHOLE_QUALIFIER_BONUS = 30;
+
+/** What people add to a name: "the Louvre", "Mount Denali", "CDG airport", a postcode. */
+const ADDED_WORDS = /^\s*(?:the|mount|mt\.?)\s|\s(?:airport|np|national park|volcano)\b|\b\d[\d-]+\b/gi;
 
 type Match = PlaceRow & { score: number };
 
@@ -74,9 +77,11 @@ export async function search(gazetteer: Gazetteer, text: string, limit: number):
   const position = parseCoordinates(text);
   if (position) return [await spotAt(gazetteer, position)];
 
-  const places = await findByName(gazetteer, text, limit);
+  const bare = text.replace(ADDED_WORDS, ' ');
   // States are known by their English names only, and "Zermatt, Wallis" should still find Zermatt.
-  return places.length === 0 && text.includes(',')
-    ? findByName(gazetteer, text.split(',')[0], limit)
-    : places;
+  for (const attempt of new Set([text, bare, text.split(',')[0], bare.split(',')[0]])) {
+    const places = await findByName(gazetteer, attempt, limit);
+    if (places.length > 0) return places;
+  }
+  return [];
 }

@@ -26,6 +26,17 @@ const SPELLINGS = new Map([
   ['ft', ['fort']],
 ]);
 
+/** Postal codes that are neither the start of a state's name nor its initials. */
+const STATE_CODES: Record<string, string> = {
+  Alberta: 'AB',
+  Manitoba: 'MB',
+  'Newfoundland and Labrador': 'NL',
+  Quebec: 'QC',
+  Queensland: 'QLD',
+  Saskatchewan: 'SK',
+  Yukon: 'YT',
+};
+
 function spellingsOf(words: string[]): string[][] {
   const respelled = words.flatMap((word, at) =>
     (SPELLINGS.get(word) ?? []).map((other) => words.map((each, index) => (index === at ? other : each))),
@@ -67,6 +78,8 @@ export function qualifierTerms({ city, state, usState, country }: Entry): string
   const countryTerms = country
     ? [country, isoCountries.alpha2ToAlpha3(country), ...usualCountryNames(country)]
     : [];
-  const words = foldWords([city, state, initials, usState, ...countryTerms].join(' '));
+  const words = foldWords(
+    [city, state, STATE_CODES[state ?? ''] ?? initials, usState, ...countryTerms].join(' '),
+  );
   return ` ${[...new Set(words)].join(' ')} `;
 }
