@@ -3,13 +3,11 @@
  * of each outing, and more only where those show a climb or a flight.
  */
 import { distanceKm } from '@milestones/atlas/distance';
-import pMap from 'p-map';
 import { ABOVE_ANY_SUMMIT_M } from '../fixes/vet';
 import { addTo } from '../imports/job';
 import { eachPaced, type Pace } from '../imports/pace';
-import { inChunks } from '../storage/bulk';
 import { MINUTE_MS, localDay } from '../time/local-time';
-import { LIBRARY_CALLS, type ScanJob } from './scan';
+import { runPass, type ScanJob } from './scan-job';
 import { saveAltitudes, type PendingPhoto } from './scanned-photos';
 
 /** The photos of one place and day, oldest first. */
@@ -24,7 +22,6 @@ const SAMPLED_AT = [0.5, 0, 1, 0.25, 0.75, 0.125, 0.375, 0.625, 0.875];
 const CLIMB_M = 30;
 /** No aircraft gets from above every summit to the ground in this time, nor farther than this. */
 const SAME_FLIGHT = { ms: 10 * MINUTE_MS, km: 200 };
-const SAVED_AT_ONCE = 500;
 
 const altitudeOf = (photo: PendingPhoto): number => photo.altitudeM ?? -Infinity;
 const isAloft = (photo: PendingPhoto): boolean => altitudeOf(photo) > ABOVE_ANY_SUMMIT_M;
@@ -110,13 +107,13 @@ export interface AltitudeFindings {
 
 /** Fills in `altitudeM` on the photos that it opens, and saves it so that none is opened twice. */
 export async function readAltitudes(
-  { journal, library, stage }: ScanJob,
+  job: ScanJob,
   photos: readonly PendingPhoto[],
 ): Promise<AltitudeFindings> {
+  const { journal, library, stage } = job;
   const outings = [...(await groupBy(photos, placeAndDay, stage.pace)).values()];
   const elsewhere = new Set<PendingPhoto>();
   const unsaved: PendingPhoto[] = [];
-  let done = 0;
   let inCloud = 0;
 
   async function open(photo: PendingPhoto): Promise<void> {
@@ -130,17 +127,16 @@ export async function readAltitudes(
   }
 
   async function visit(outing: Outing): Promise<void> {
-    stage.progress({ step: 'Reading altitudes', done: done++, total: outings.length });
     await sample(outing, open);
     if (outing.some((photo) => elsewhere.has(photo)) && outing.every((photo) => photo.altitudeM === null)) {
       inCloud += outing.length;
     }
   }
 
-  for (const batch of inChunks(outings, SAVED_AT_ONCE)) {
-    await pMap(batch, visit, { concurrency: LIBRARY_CALLS });
-    await saveAltitudes(journal.ledger.db, unsaved.splice(0));
-    await stage.pace();
-  }
+  await runPass(job, outings, {
+    read: visit,
+    save: () => saveAltitudes(journal.ledger.db, unsaved.splice(0)),
+    onProgress: (done) => stage.progress({ step: 'Reading altitudes', done, total: outings.length }),
+  });
   return { inFlight: await findInFlight(photos, stage.pace), inCloud };
 }

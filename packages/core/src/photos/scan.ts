@@ -1,27 +1,13 @@
-import pMap from 'p-map';
 import { admit } from '../fixes/reading';
-import type { Stage } from '../imports/imports';
 import { InputError } from '../input-error';
-import type { Journal } from '../journal';
 import { canRead, type Asset, type PhotoLibrary } from '../ports/photo-library';
-import { inChunks } from '../storage/bulk';
 import { DAY_MS } from '../time/local-time';
 import { libraryScanned } from './photo-tables';
+import { runPass, type ScanJob } from './scan-job';
 import { forgetScanned, saveScanned, scannedRows, type ScannedPhoto } from './scanned-photos';
 
-/** How many calls to the library may be under way at once. On Android each holds a file open. */
-export const LIBRARY_CALLS = 8;
-
 const LISTED_AT_ONCE = 2000;
-/** An interrupted scan loses no more than this many. */
-const SAVED_AT_ONCE = 1000;
 const RECENT_MS = 30 * DAY_MS;
-
-export interface ScanJob {
-  journal: Journal;
-  library: PhotoLibrary;
-  stage: Stage;
-}
 
 async function requireAccess(library: PhotoLibrary): Promise<void> {
   if (!canRead(await library.access())) {
@@ -48,28 +34,26 @@ async function readAsset({ journal, library }: ScanJob, asset: Asset, now: numbe
 async function scanAssets(job: ScanJob, unseen: readonly Asset[], total: number): Promise<void> {
   const { journal, library, stage } = job;
   const now = journal.ports.clock.now();
-  let done = total - unseen.length;
-
-  async function readOrSkip(asset: Asset): Promise<ScannedPhoto | null> {
-    stage.progress({ step: 'Scanning photos', done: done++, total, unit: 'photos' });
-    await stage.pace();
-    try {
-      return await readAsset(job, asset, now);
-    } catch {
-      return null;
-    }
-  }
-
-  for (const batch of inChunks(unseen, SAVED_AT_ONCE)) {
-    const read = (await pMap(batch, readOrSkip, { concurrency: LIBRARY_CALLS })).filter(
-      (photo) => photo !== null,
-    );
-    // Replies given after access was taken away say nothing about the photos.
-    await requireAccess(library);
-    // The cause may pass, so an unreadable photo is not saved and the next scan tries it again.
-    if (read.length < batch.length) stage.setAside('unreadable', batch.length - read.length);
-    await saveScanned(journal.ledger.db, read);
-  }
+  const unsaved: ScannedPhoto[] = [];
+  await runPass(job, unseen, {
+    async read(asset) {
+      await stage.pace();
+      try {
+        unsaved.push(await readAsset(job, asset, now));
+      } catch {
+        // The cause may pass, so an unreadable photo is not saved and the next scan tries it again.
+        stage.setAside('unreadable');
+      }
+    },
+    async save() {
+      const read = unsaved.splice(0);
+      // Replies given after access was taken away say nothing about the photos.
+      await requireAccess(library);
+      await saveScanned(journal.ledger.db, read);
+    },
+    onProgress: (done) =>
+      stage.progress({ step: 'Scanning photos', done: total - unseen.length + done, total, unit: 'photos' }),
+  });
 }
 
 /** Reads every asset not seen before, however old, and forgets those that have left the library. */

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Refusal } from '../fixes/reading';
 import { fixId } from '../ids';
 import type { Pace } from '../imports/pace';
-import { ROWS_AT_ONCE, anyOf } from '../storage/bulk';
+import { ROWS_AT_ONCE, anyOf, inChunks } from '../storage/bulk';
 import { E7, fromHundredths } from '../storage/fix-rows';
 import type { Database } from '../storage/schema';
 import { withPhotoTables } from './photo-tables';
@@ -27,33 +27,50 @@ export type ScannedPhoto = PlacedPhoto | { assetId: string; refusal: Refusal };
 const centimetres = ({ altitudeM }: PlacedPhoto): number | null =>
   altitudeM === null ? null : Math.round(altitudeM * 100);
 
-export async function saveScanned(db: Database, photos: readonly ScannedPhoto[]): Promise<void> {
-  const rows = photos.map((photo) =>
-    'refusal' in photo
-      ? [photo.assetId, false, photo.refusal]
-      : [
-          photo.assetId,
-          photo.headerRead,
-          null,
-          fixId(photo.takenAt, photo.lat, photo.lon),
-          Math.round(photo.lat * E7),
-          Math.round(photo.lon * E7),
-          photo.takenAt,
-          centimetres(photo),
-        ],
-  );
-  await sql`
-    insert into photo_assets (asset_id, header_read, refusal, fix_id, lat_e7, lon_e7, taken_at, altitude_cm)
-    select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
-    from json_each(${JSON.stringify(rows)})`.execute(db);
+const valuesOf = (photo: ScannedPhoto): unknown[] =>
+  'refusal' in photo
+    ? [photo.assetId, false, photo.refusal]
+    : [
+        photo.assetId,
+        photo.headerRead,
+        null,
+        fixId(photo.takenAt, photo.lat, photo.lon),
+        Math.round(photo.lat * E7),
+        Math.round(photo.lon * E7),
+        photo.takenAt,
+        centimetres(photo),
+      ];
+
+/** In one transaction, since each commit waits for the disk. */
+async function saveAll<Photo>(
+  db: Database,
+  photos: readonly Photo[],
+  statementOf: (chunk: Photo[]) => RawBuilder<unknown>,
+): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    for (const chunk of inChunks(photos)) await statementOf(chunk).execute(transaction);
+  });
 }
 
-export async function saveAltitudes(db: Database, photos: readonly PendingPhoto[]): Promise<void> {
-  const altitudes = photos.map((photo) => [photo.row, centimetres(photo)]);
-  await sql`
-    update photo_assets set header_read = 1, altitude_cm = value ->> 1
-    from json_each(${JSON.stringify(altitudes)}) where row = value ->> 0`.execute(db);
-}
+export const saveScanned = (db: Database, photos: readonly ScannedPhoto[]): Promise<void> =>
+  saveAll(
+    db,
+    photos,
+    (chunk) => sql`
+      insert into photo_assets (asset_id, header_read, refusal, fix_id, lat_e7, lon_e7, taken_at, altitude_cm)
+      select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
+      from json_each(${JSON.stringify(chunk.map(valuesOf))})`,
+  );
+
+export const saveAltitudes = (db: Database, photos: readonly PendingPhoto[]): Promise<void> =>
+  saveAll(
+    db,
+    photos,
+    (chunk) => sql`
+      update photo_assets set header_read = 1, altitude_cm = value ->> 1
+      from json_each(${JSON.stringify(chunk.map((photo) => [photo.row, centimetres(photo)]))})
+      where row = value ->> 0`,
+  );
 
 export async function forgetScanned(db: Database, rows: readonly number[]): Promise<void> {
   await withPhotoTables(db).deleteFrom('photo_assets').where('row', 'in', anyOf(rows)).execute();
