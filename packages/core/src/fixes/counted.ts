@@ -22,6 +22,18 @@ export interface CountedFix extends JudgedFix, LocalTime {
   area: string;
 }
 
+/** What a `CountedFix` is made from, beside its id. */
+export const COUNTED_COLUMNS = [
+  'taken_at',
+  'utc_offset_min',
+  'lat_e7',
+  'lon_e7',
+  'altitude_cm',
+  'track',
+  'area',
+  'thresholds',
+] as const;
+
 /** A database, with the one setting that decides which of its fixes count. */
 export interface Counting {
   db: Database;
@@ -61,18 +73,7 @@ export async function* scanCounted(
       .orderBy('taken_at', direction)
       .orderBy('id', direction)
       .limit(sql.lit(size));
-    const names = [
-      'id',
-      'taken_at',
-      'utc_offset_min',
-      'lat_e7',
-      'lon_e7',
-      'altitude_cm',
-      'track',
-      'area',
-      'thresholds',
-    ] as const;
-    const columns = await readColumns(counting.db, query, names);
+    const columns = await readColumns(counting.db, query, ['id', ...COUNTED_COLUMNS]);
     const page = columns.id.map((id, at): CountedFix => ({
       id,
       takenAt: columns.taken_at[at],

@@ -3,7 +3,7 @@ import { LIMITS } from '@milestones/protocol/limits';
 import { eventId, fixId } from '../ids';
 import { InputError } from '../input-error';
 import type { JournalPorts } from '../journal';
-import type { Ledger, Write } from '../ledger/ledger';
+import type { Ledger, Undo, Write } from '../ledger/ledger';
 import { setUndoably } from '../ledger/undoable';
 import { ALL_KINDS } from '../records/kinds';
 import { readScope, reading } from '../settings/account-settings';
@@ -19,6 +19,7 @@ import { isPresent } from './counted';
 import type { Correction, Fixes, ManualEntry } from './fixes';
 import { eachCounted, listSetAside } from './list-fixes';
 import { admit } from './reading';
+import { rememberFix } from './remember-fix';
 import type { Spot } from './spot';
 import { readSpots } from './spots';
 import { checkedAltitude, timeOnDate } from './typed-fix';
@@ -77,7 +78,7 @@ export function createFixes(
     return checkedAltitude(typed, countFlights, sharedFormat(system.locale(), units));
   }
 
-  async function add(write: Write, entry: ManualEntry): Promise<string> {
+  async function add(write: Write, entry: ManualEntry): Promise<{ fixId: string; undo: Undo }> {
     const { lat, lon, date, placeName } = entry;
     const altitudeM = await altitudeOf(write.db, entry.altitudeM ?? null);
     const located = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
@@ -86,15 +87,18 @@ export function createFixes(
     if (typeof measured === 'string') throw new InputError('Those coordinates are not a place.', 'place');
 
     const id = fixId(measured.takenAt, measured.lat, measured.lon);
-    await write.addFixes([measured], {
+    const putBack = await rememberFix(write.db, id);
+    const isRepeat = (await findSpot(write.db, id)) !== null;
+    // A repeat's altitude goes in as a correction alone, since a measurement cannot be taken back.
+    await write.addFixes([isRepeat ? { ...measured, altitudeM: null } : measured], {
       source: 'manual',
       track: handTrack(write.stamp()),
       importId: null,
     });
     await clearDismissals(write, id);
     // The same place on the same date is the same fix, which may hold other values from before.
-    await correct(write, id, { date, placeName, altitudeM: altitudeM ?? undefined });
-    return id;
+    await correct(write, id, { date, placeName, altitudeM: altitudeM ?? (isRepeat ? undefined : null) });
+    return { fixId: id, undo: async () => void (await ledger.write(putBack)) };
   }
 
   return {
@@ -102,7 +106,7 @@ export function createFixes(
       // Filling in the past is as quiet as an import.
       const onCommit = entry.date >= today(clock) ? alerts.announce : undefined;
       const { result, news } = await ledger.write((write) => add(write, entry), { onCommit });
-      return { ...news, fixId: result };
+      return { ...news, ...result };
     },
 
     get: (id) => reading(ledger.db, ({ db }) => findSpot(db, id)),

@@ -26,7 +26,7 @@ export interface SetAsideFix extends Spot {
 
 /** Bad input rejects with an `InputError`, and changes nothing. */
 export interface Fixes {
-  addByHand(entry: ManualEntry): Promise<News & { fixId: string }>;
+  addByHand(entry: ManualEntry): Promise<News & { fixId: string; undo: Undo }>;
   get(fixId: string): Promise<Spot | null>;
   correct(fixId: string, correction: Correction): Promise<void>;
   /** Sets the fix aside for every kind and region. */

@@ -33,7 +33,7 @@ export interface Regions {
   counts(): Promise<RegionCounts>;
   remove(level: RegionLevel, code: string): Promise<Undo>;
   /** "I've been here": adds a fix by hand at the region's main town. */
-  addByHand(level: RegionLevel, code: string, date: LocalDate): Promise<News>;
+  addByHand(level: RegionLevel, code: string, date: LocalDate): Promise<News & { undo: Undo }>;
   /** Local dates with a counted fix, most days first. */
   days(level: RegionLevel, range?: DateRange): Promise<RegionDays[]>;
 }

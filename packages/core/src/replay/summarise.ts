@@ -1,5 +1,5 @@
 import { distanceKm, type Position } from '@milestones/atlas/distance';
-import { countedFixes, isPresent } from '../fixes/counted';
+import { COUNTED_COLUMNS, countedFixes, isPresent } from '../fixes/counted';
 import { ALL_KINDS, KINDS } from '../records/kinds';
 import type { Scope } from '../settings/account-settings';
 import { insertRows, readColumns, type Columns } from '../storage/bulk';
@@ -10,16 +10,6 @@ import { pagesOfDays } from './pages';
 import { bestOf, reachOf, readSpans, rowOfSpan, type Span } from './spans';
 import type { Stretch } from './stale';
 
-const NAMES = [
-  'taken_at',
-  'utc_offset_min',
-  'lat_e7',
-  'lon_e7',
-  'altitude_cm',
-  'track',
-  'area',
-  'thresholds',
-] as const;
 const RULES = ALL_KINDS.map((kind) => KINDS[kind]);
 
 interface OpenSpan extends Span {
@@ -39,7 +29,11 @@ const reopened = (span: Span, scope: Scope): OpenSpan => ({
 });
 
 /** `fixes` are whole UTC days of counted fixes, in order, less those of the first day that `begun` sums up. */
-function spansOf(fixes: Columns<Pick<FixRow, (typeof NAMES)[number]>>, begun: Span[], scope: Scope): Span[] {
+function spansOf(
+  fixes: Columns<Pick<FixRow, (typeof COUNTED_COLUMNS)[number]>>,
+  begun: Span[],
+  scope: Scope,
+): Span[] {
   const spans = begun.map((span) => reopened(span, scope));
   const open = new Map(spans.map((span) => [span.track, span]));
   let today = { day: NaN, home: null as Position | null };
@@ -121,7 +115,7 @@ export async function summarise(
   for await (const { from, to } of pagesOfDays(db.selectFrom('fixes').where(isPresent), stretch)) {
     const [begun, start] = resumes && from < stretch.from ? [held, stretch.from] : [[], from];
     const query = countedFixes(scope).where('taken_at', '>=', start).where('taken_at', '<=', to);
-    const fixes = await readColumns(db, query.orderBy('taken_at').orderBy('id'), NAMES, usual);
+    const fixes = await readColumns(db, query.orderBy('taken_at').orderBy('id'), COUNTED_COLUMNS, usual);
     await insertRows(db, 'spans', spansOf(fixes, begun, scope).map(rowOfSpan));
     const last = fixes.track.length - 1;
     if (last >= 0)

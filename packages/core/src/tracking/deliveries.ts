@@ -23,7 +23,7 @@ interface Batch {
   measurements: Measurement[];
 }
 
-const UNSAVED: Notice = {
+export const UNSAVED: Notice = {
   id: 'unsaved',
   title: 'Your travels are not being saved',
   body: 'This device may be out of storage. Free some space, then open the app.',
