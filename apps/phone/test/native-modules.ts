@@ -126,6 +126,10 @@ const EXPO_MODULES = {
 } satisfies Record<string, object>;
 
 const OTHER_MODULES: Record<string, object> = {
+  RNCDatePicker: { open: nothing },
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
   AndroidWidget: {
     getWidgetInfo: (name: string) => native.placedWidgets.filter(({ widgetName }) => widgetName === name),
     drawWidgetById: (views: object, name: string) => draw(name, views),

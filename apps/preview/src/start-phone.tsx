@@ -10,6 +10,7 @@ import { Panel } from './panel/panel';
 import { lockStorage } from './phone/browser-storage';
 import { capture } from './phone/capture';
 import { createPhone, type Phone } from './phone/phone';
+import { DatePicker } from './system/date-picker';
 import { SafeArea } from './system/safe-area';
 import { SystemLayer } from './system/system-layer';
 
@@ -36,7 +37,7 @@ export async function startPhone(): Promise<void> {
 
   registerRootComponent(() => (
     <SafeArea>
-      <Root open={phone.open} platform={{ capture }} />
+      <Root open={phone.open} platform={{ capture, DatePicker }} />
     </SafeArea>
   ));
   system.render(<SystemLayer phone={phone} />);

@@ -31,6 +31,7 @@ const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
+const PLATFORM = { capture: async () => Uint8Array.of(137, 80, 78, 71), DatePicker: () => null };
 const BOULDER = { lat: 40.01, lon: -105.27, altitudeM: 1650 };
 const TROMSO = { lat: 69.65, lon: 18.96, altitudeM: 20 };
 
@@ -57,7 +58,7 @@ afterEach(async () => {
 const show = (open) =>
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
-      <Root open={open} platform={{ capture: async () => Uint8Array.of(137, 80, 78, 71) }} />
+      <Root open={open} platform={PLATFORM} />
     </SafeAreaProvider>,
   );
 
@@ -102,6 +103,7 @@ test('a walk from the first start reaches every screen', async () => {
   await reach('Current record');
   photoLibrary.choose = async () => photoLibrary.add([{ name: 'fjord.jpg' }]);
   await press('Attach photos');
+  await pressIcon('Dismiss message');
   await pressIcon('Open photo 1 of 1');
   await screen.findByLabelText('Remove photo');
   await reach(/./);

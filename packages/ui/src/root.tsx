@@ -2,11 +2,12 @@ import type { App } from '@milestones/core/app';
 import { useFonts } from 'expo-font';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Backdrop } from './components/backdrop';
 import { Button } from './components/button';
+import { DatePickerContext, type DatePicker } from './components/date-picker';
 import { EmptyState } from './components/empty-state';
 import { Loading } from './components/loaded';
+import { Screen } from './components/screen';
 import { Text } from './components/text';
 import { NativeMapContext, type NativeMap } from './map/map-view';
 import { OpenedApp, type Opened } from './navigation/opened-app';
@@ -14,12 +15,15 @@ import { CaptureContext, type Capture } from './share/capture';
 import { explainFailure } from './state/failure';
 import { FONT_FILES } from './theme/font-files';
 
+export type { DatePickerProps } from './components/date-picker';
+
 /** What an entry point hands to the screens alone, beside the ports that it hands to the core. */
 export interface UiPlatform {
   /** Without one, maps are drawn from the bundled shapes. */
   NativeMap?: NativeMap;
   /** Turns a share card into a picture. */
   capture: Capture;
+  DatePicker: DatePicker;
 }
 
 interface Props {
@@ -36,7 +40,9 @@ export function Root({ open, platform }: Props): ReactElement {
     <Backdrop>
       <NativeMapContext value={platform.NativeMap ?? null}>
         <CaptureContext value={platform.capture}>
-          <Startup open={open} />
+          <DatePickerContext value={platform}>
+            <Startup open={open} />
+          </DatePickerContext>
         </CaptureContext>
       </NativeMapContext>
     </Backdrop>
@@ -65,7 +71,7 @@ function Startup({ open }: Pick<Props, 'open'>): ReactElement {
   if (!opening || !(fontsLoaded || fontError)) return <Loading />;
   if ('app' in opening) return <OpenedApp {...opening} />;
   return (
-    <ScrollView contentContainerStyle={styles.failure}>
+    <Screen>
       <EmptyState
         icon={DatabaseZap}
         title="Your history couldn’t be opened"
@@ -76,8 +82,6 @@ function Startup({ open }: Pick<Props, 'open'>): ReactElement {
           Nothing has been deleted. Removing the app would delete whatever isn’t synced or backed up.
         </Text>
       </EmptyState>
-    </ScrollView>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({ failure: { flexGrow: 1 } });

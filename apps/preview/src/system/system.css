@@ -148,3 +148,9 @@ body:has(#root) {
   margin-top: 8px;
   border-radius: 22px;
 }
+
+.date-picker {
+  position: absolute;
+  inset: 0;
+  visibility: hidden;
+}

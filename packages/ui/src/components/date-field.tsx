@@ -1,12 +1,15 @@
 import { InputError } from '@milestones/core/input-error';
 import { parseDate } from '@milestones/core/text/parse-date';
 import type { LocalDate } from '@milestones/core/time/local-time';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import type { FieldError } from '../state/action';
 import { explainFailure } from '../state/failure';
 import { useFormat } from '../state/format';
 import { useToday } from '../state/today';
+import { useDatePicker } from './date-picker';
 import { Field } from './field';
+import { IconButton } from './icon-button';
 
 interface Props extends FieldError {
   label: string;
@@ -20,10 +23,11 @@ export function requireDate(date: LocalDate | null, field: string): LocalDate {
   return date;
 }
 
-/** Takes a date in any usual spelling, and says back how it read it. */
-export function DateField({ label, value, onChange, error, onEdit }: Props): ReactElement {
+/** Takes a date from the system's calendar, or typed in any usual spelling, and says back how it read it. */
+export function DateField({ label, value, onChange, error, ...field }: Props): ReactElement {
   const format = useFormat();
   const now = useToday();
+  const { DatePicker } = useDatePicker();
   const [typed, setTyped] = useState<{ text: string; date: LocalDate | null; problem?: string }>();
   const [typing, setTyping] = useState(false);
   // A value that the form set itself replaces what was typed.
@@ -42,12 +46,17 @@ export function DateField({ label, value, onChange, error, onEdit }: Props): Rea
     }
   }
 
+  function pick(date: LocalDate): void {
+    field.onEdit?.();
+    onChange(date);
+  }
+
   return (
     <Field
       label={label}
       value={text}
       onChangeText={type}
-      onEdit={onEdit}
+      {...field}
       onFocus={() => setTyping(true)}
       onBlur={() => setTyping(false)}
       selectTextOnFocus
@@ -55,7 +64,12 @@ export function DateField({ label, value, onChange, error, onEdit }: Props): Rea
       autoComplete="off"
       keyboardType="numbers-and-punctuation"
       maxLength={60}
-      hint={value && text !== written ? `Read as ${written}` : 'In words or numbers'}
+      trailing={
+        <DatePicker label={label} value={value ?? now} onPick={pick}>
+          {(open) => <IconButton icon={CalendarDays} label="Pick from a calendar" onPress={open} />}
+        </DatePicker>
+      }
+      hint={value && text !== written ? `Read as ${written}` : 'Type it in words or numbers, or pick it'}
       error={typing && !error ? null : (current?.problem ?? error)}
     />
   );

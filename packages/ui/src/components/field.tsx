@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldError } from '../state/action';
 import { RADIUS, SPACE } from '../theme/metrics';
@@ -17,7 +17,6 @@ interface Props extends Omit<TextInputProps, 'style'>, FieldError {
   icon?: LucideIcon;
   /** An icon button at the end of the box. */
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function Field(props: Props): ReactElement {

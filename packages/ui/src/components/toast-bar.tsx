@@ -25,7 +25,7 @@ export function ToastBar(): ReactElement | null {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const overlays = useOverlays();
-  const { toast } = useSnapshot(overlays);
+  const { toast, sheets } = useSnapshot(overlays);
   const { errors } = useApp().ports;
 
   function takeBack(undo: Undo): void {
@@ -47,8 +47,9 @@ export function ToastBar(): ReactElement | null {
 
   if (!toast) return null;
   const { undo } = toast;
-  // A save often fails with the keyboard up, which would hide the bottom of the screen.
-  const edge = toast.failed ? { top: insets.top + SPACE.sm } : { bottom: insets.bottom + LIFT };
+  // At the bottom it would cover an open sheet, or be covered by the keyboard, which is often up when a save fails.
+  const atTop = toast.failed || Object.keys(sheets).length > 0;
+  const edge = atTop ? { top: insets.top + SPACE.sm } : { bottom: insets.bottom + LIFT };
   return (
     <View style={[styles.stage, edge]}>
       <View

@@ -1,17 +1,17 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { covered } from '../components/keys';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { Layer } from '../components/layer';
 import { VisibleContext } from '../state/read';
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });
 
 function Visibility({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
+  // A change of tab leaves the keyboard on the tab bar.
+  const inTab = use(BottomTabBarHeightContext) !== undefined;
   return (
-    <View {...covered(!focused)} collapsable={false} style={styles.screen}>
+    <Layer isCovered={!focused} keepsFocus={!inTab}>
       <VisibleContext value={focused}>{children}</VisibleContext>
-    </View>
+    </Layer>
   );
 }
 

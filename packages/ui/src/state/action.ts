@@ -1,5 +1,6 @@
 import { InputError } from '@milestones/core/input-error';
-import { useRef, useState } from 'react';
+import { useRef, useState, type Ref } from 'react';
+import type { TextInput } from 'react-native';
 import { useApp } from './app';
 import { explainFailure } from './failure';
 import { useToast } from './overlays';
@@ -7,7 +8,11 @@ import { useToast } from './overlays';
 export interface FieldError {
   error?: string | null;
   onEdit?: () => void;
+  ref?: Ref<TextInput>;
 }
+
+// A refused field may be scrolled out of sight. Focus brings it back, and has a screen reader say what is wrong.
+const goTo = (input: TextInput | null): void => input?.focus();
 
 export interface Action<Args extends unknown[]> {
   /** Never rejects, and does nothing while the last run is still under way. */
@@ -15,7 +20,7 @@ export interface Action<Args extends unknown[]> {
   busy: boolean;
   /** The last run's message for one of `fields`. */
   errorOf: (field: string) => string | undefined;
-  /** Props for a field, which show that message until the user edits it. */
+  /** Props for a field, which lead to it and show that message until the user edits it. */
   field: (field: string) => FieldError;
 }
 
@@ -57,6 +62,9 @@ export function useAction<Args extends unknown[]>(
     },
     busy,
     errorOf,
-    field: (field) => ({ error: errorOf(field), onEdit: () => errorOf(field) && setRefusal(null) }),
+    field(field) {
+      const error = errorOf(field);
+      return error ? { error, onEdit: () => setRefusal(null), ref: goTo } : {};
+    },
   };
 }
