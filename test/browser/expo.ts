@@ -23,6 +23,8 @@ export function spawnExpo(args: string[], stdio: StdioOptions): ChildProcess {
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
+        // Headless would skip a harmless check of the packages, and print a warning about it.
+        EXPO_NO_WEB_SETUP: '0',
       },
       stdio,
     },

@@ -49,6 +49,11 @@ export async function startPhone(page: Page, options: PhoneOptions = {}): Promis
   if (start === 'empty') await panel.press('Go somewhere', 'Lose the signal');
   if (start !== 'installed')
     await panel.press('Quick start', start === 'sample' ? 'Load ten years' : 'Skip set-up');
+  if (start === 'firstFix') {
+    const frame = page.locator('[name=screen]');
+    const app = (await frame.count()) > 0 ? frame.contentFrame() : page;
+    await app.getByTestId('record-north').filter({ hasText: '°' }).waitFor();
+  }
   return { page, panel };
 }
 

@@ -77,12 +77,12 @@ export function TravelSection({ phone }: { phone: Phone }): ReactNode {
           </li>
         ))}
       </ul>
+      {outcome}
       <CoordinatesForm onGo={go}>
         <button type="button" disabled={!position} onClick={phone.location.loseSignal}>
           Lose the signal
         </button>
       </CoordinatesForm>
-      {outcome}
     </Section>
   );
 }

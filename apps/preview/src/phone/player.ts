@@ -3,7 +3,7 @@ import type { Device } from '@milestones/test/stand-ins/device';
 import { proxy } from 'valtio';
 
 export const NOT_TRACKING =
-  'The app did not notice, because it is not tracking: see its location permission.';
+  'The app did not notice, because it is not tracking. Finish its set-up, and allow it your location.';
 
 const MOST_DELIVERIES = 50;
 const PAUSE_MS = 100;

@@ -53,7 +53,9 @@ export function StepRow({ event: { id, kind, value, spot, note } }: { event: Rec
       <View style={styles.step}>
         <Text variant="strong">{format.value(kind, value)}</Text>
         <Text variant="caption" tone="muted" numberOfLines={3}>
-          {[format.time(spot), place.title, note && `“${note}”`].filter(Boolean).join(' · ')}
+          {[spot.source !== 'manual' && format.time(spot), place.title, note && `“${note}”`]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       </View>
       <SpotPhoto fixId={spot.fixId} eventId={id} style={styles.photo} />

@@ -78,7 +78,8 @@ export function SetHomeScreen(): ReactElement {
           )}
         </>
       )}
-      {recount.sheet}
+      {/* During set-up there is no history to speak of. */}
+      {onboarded && recount.sheet}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import { useState, type ReactElement } from 'react';
 import { useSyncState } from '../account/sync-state';
 import { Button } from '../components/button';
@@ -12,13 +13,13 @@ export function OnboardingScreen(): ReactElement {
   const navigation = useNav();
   const { account } = useSyncState();
   const [step, setStep] = useState<PermissionStep | null>(null);
-  const number = step ? PERMISSION_STEPS.indexOf(step) + 1 : 0;
 
   async function advance(): Promise<void> {
-    for (const next of PERMISSION_STEPS.slice(number)) {
-      if (await next.isOpen(ports)) return setStep(next);
+    const { home, trackingEnabled } = await settings.get();
+    for (const next of PERMISSION_STEPS.slice(step ? PERMISSION_STEPS.indexOf(step) + 1 : 0)) {
+      if ((trackingEnabled || !next.forTracking) && (await next.isOpen(ports))) return setStep(next);
     }
-    if (!(await settings.get()).home) return navigation.replace('SetHome');
+    if (!home) return navigation.replace('SetHome');
     // Signing in brought the home back, and the history with it.
     await settings.update({ onboarded: true });
   }
@@ -33,7 +34,7 @@ export function OnboardingScreen(): ReactElement {
     return (
       <IntroPage
         icon={step.icon}
-        eyebrow={`Permission ${number} of ${PERMISSION_STEPS.length}`}
+        eyebrow={step.name}
         title={step.title}
         message={step.reason}
         promise={step.promise}
@@ -43,17 +44,28 @@ export function OnboardingScreen(): ReactElement {
       </IntroPage>
     );
   }
+  if (account) {
+    return (
+      <IntroPage
+        icon={CloudCheck}
+        eyebrow="Signed in"
+        title="Now for this device"
+        message="Permissions belong to each device, so there may be a few to give here."
+        promise={`Your history syncs with ${account.email}.`}
+      >
+        <Button label="Get started" onPress={skip.run} />
+      </IntroPage>
+    );
+  }
   return (
     <IntroPage
       eyebrow="Milestones"
       title={'Chart the edges\nof your world'}
       message="Your farthest north, south, east and west, your highest point and every country you reach, logged as you travel."
-      promise={account ? `Signed in as ${account.email}.` : 'It works offline, and needs no account.'}
+      promise="It works offline, and needs no account."
     >
       <Button label="Get started" onPress={skip.run} />
-      {!account && (
-        <Button label="Sign in to restore" variant="quiet" onPress={() => navigation.navigate('SignIn')} />
-      )}
+      <Button label="Sign in to restore" variant="quiet" onPress={() => navigation.navigate('SignIn')} />
     </IntroPage>
   );
 }

@@ -7,6 +7,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 
 export interface PermissionStep {
   icon: LucideIcon;
+  name: string;
+  /** Left out on a device that was told not to track. */
+  forTracking?: boolean;
   title: string;
   reason: string;
   /** What someone who hesitates would want to know. */
@@ -20,7 +23,9 @@ export interface PermissionStep {
 export const PERMISSION_STEPS: readonly PermissionStep[] = [
   {
     icon: MapPin,
-    title: 'Fix your position',
+    name: 'Location',
+    forTracking: true,
+    title: 'Put yourself on the chart',
     reason: 'Your location tells the app when you’ve gone farther, higher or somewhere new.',
     promise: 'It stays on this device unless you sign in to sync.',
     allow: 'Allow location',
@@ -29,6 +34,8 @@ export const PERMISSION_STEPS: readonly PermissionStep[] = [
   },
   {
     icon: Footprints,
+    name: 'Background location',
+    forTracking: true,
     title: 'Leave it in your pocket',
     reason: 'Allow location all the time, and records are logged while the app is closed.',
     promise: 'It checks only when you move, which spares the battery.',
@@ -38,6 +45,7 @@ export const PERMISSION_STEPS: readonly PermissionStep[] = [
   },
   {
     icon: BellRing,
+    name: 'Notifications',
     title: 'Know the moment it happens',
     reason: 'Get a notification when you set a record or enter a new country or state.',
     promise: 'A long drive chimes once, not at every turn.',
@@ -47,6 +55,7 @@ export const PERMISSION_STEPS: readonly PermissionStep[] = [
   },
   {
     icon: Images,
+    name: 'Photos',
     title: 'Put a picture to each place',
     reason: 'Your photos know where they were taken, so they can fill in years of travel.',
     promise: 'They are read on this device, and you choose what is added.',

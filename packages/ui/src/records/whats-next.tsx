@@ -34,7 +34,7 @@ function Goal({ kind, goal: { value, place } }: { kind: Kind; goal: NextGoal }):
   return (
     <>
       <Text>
-        Reach <Text variant="strong">{format.value(kind, value)}</Text>
+        Reach <Text variant="strong">{format.atLeast(kind, value)}</Text>
         {isDistance && ' from home'} to set a new record.
         {place && ' The nearest well-known place that would do it:'}
       </Text>

@@ -49,7 +49,7 @@ export function AddPlaceScreen(): ReactElement {
         // Coordinates are no name, and the atlas may have one for them.
         placeName: kind === 'coordinates' ? undefined : name,
       });
-      toast.show(`${name} added${outcome(news, format)}`);
+      toast.show(`${name} added${outcome(news, format)}`, news.undo);
       leave();
     },
     ['date', 'altitudeM'],
