@@ -10,8 +10,6 @@ export const FLIGHT_KMH = 400;
 export const TAKEOFF_KMH = 150;
 const FLIGHT_HOURS = 10 / 60;
 const FLIGHT_KM = 100;
-// A speed measured over a single minute needs a margin for scatter.
-const BRIEF_FLIGHT_KMH = 500;
 const CLIMB_HOURS = 0.5;
 /** An aircraft that waits its turn can circle for this long and get nowhere. */
 export const HOLDING_HOURS = 1;
@@ -97,10 +95,11 @@ function isAloft(track: Track, order: Int32Array, at: number, step: Step): boole
   if (reportedKmh(track, fix) > FLIGHT_KMH) return true;
   if (track.altitudeM[fix] > ABOVE_ANY_ROAD_M && kmhBetween(track, fix, order[at - step]) > ROAD_KMH)
     return true;
-  const steady = steadyNeighbour(track, order, at, step);
-  if (steady >= 0 && kmhBetween(track, fix, order[steady]) > BRIEF_FLIGHT_KMH)
-    return !isImpossibleJump(track, fix, order[steady]);
+  if (reportedKmh(track, fix) > 0 && reportedKmh(track, fix) < TAKEOFF_KMH) return false;
   const foot = order[groundward(track, order, at, step)];
+  // Times may be rounded to the minute.
+  if (kmBetween(track, fix, foot) > FLIGHT_KMH * (hoursBetween(track, fix, foot) + STEADY_HOURS))
+    return !isImpossibleJump(track, fix, foot);
   const height = track.altitudeM[fix] - track.altitudeM[foot];
   return height > Math.max(SLOPE.leastM, SLOPE.mPerKm * kmBetween(track, fix, foot));
 }
@@ -164,9 +163,8 @@ function circling(track: Track, order: Int32Array, end: number, step: Step, airp
     const fix = order[at];
     if (hoursBetween(track, order[end], fix) > HOLDING_HOURS) break;
     if (isAtAirport(track, fix, airports)) {
-      const down = between.findIndex(
-        (each) => !(track.altitudeM[each] > track.altitudeM[fix] + ABOVE_THE_RUNWAY_M),
-      );
+      const runwayM = airports.airportAt(track.lat[fix], track.lon[fix])?.elevationM ?? track.altitudeM[fix];
+      const down = between.findIndex((each) => !(track.altitudeM[each] > runwayM + ABOVE_THE_RUNWAY_M));
       return down < 0 ? between : between.slice(0, down);
     }
     between.push(fix);

@@ -80,6 +80,14 @@ test('a fast train over hills counts, though it lost the signal for 120 km and e
   expect(counted([...ride, ...sampled(onward, 120, () => true)]).slice(0, ride.length)).toEqual(ride);
 });
 
+test('times rounded to the minute do not make a train fly next to a gap', () => {
+  const ride = along(BERLIN, FRA, T, 100_000, () => ({ kmh: 320, altitudeM: 200 })).map((fix) => ({
+    ...fix,
+    time: Math.round(fix.time / MINUTE_MS) * MINUTE_MS,
+  }));
+  for (const start of [5, 6, 7]) expect(counted(ride.toSpliced(start, 15))).toHaveLength(ride.length - 15);
+});
+
 test('a summit counts, though the fix before it is days and 100 km away', () => {
   const mendoza = (hours) => at({ lat: -32.89, lon: -68.84 }, T + hours * HOUR_MS, { altitudeM: 750 });
   const aconcagua = at({ lat: -32.6532, lon: -70.0109 }, T + 100 * HOUR_MS, { altitudeM: 6961 });
