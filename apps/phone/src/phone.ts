@@ -3,10 +3,10 @@ import gazetteer from '@milestones/atlas/dist/gazetteer.db';
 import shapes from '@milestones/atlas/dist/shapes.bin';
 import { onFirstUse } from '@milestones/atlas/on-first-use';
 import { createCrashReports } from '@milestones/core/crashes/crash-reports';
-import type { Delivery } from '@milestones/core/ports/location';
 import type { System } from '@milestones/core/ports/system';
 import type { Widgets } from '@milestones/core/ports/widgets';
 import { openServices, type Services } from '@milestones/core/services';
+import { createWake, type Wake } from '@milestones/core/wake';
 import { ROLLBAR_URL } from '@milestones/protocol/crash-report';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
@@ -26,8 +26,7 @@ export interface Phone {
   system: System;
   /** The one open journal, which the location task and the screens share. */
   services: () => Promise<Services>;
-  /** Takes the fixes of a background wake. Never rejects. */
-  wake: (delivery: Delivery) => Promise<void>;
+  wake: Wake;
 }
 
 /** Hands the core this device's ports. Nothing is opened until it is needed. */
@@ -64,23 +63,5 @@ export function createPhone(widgets: Widgets): Phone {
     openServices(ports, { serverUrl, allowHttp: variant === 'development' }),
   );
 
-  // While the journal cannot be opened, as on a full disk, fixes wait here for the next wake.
-  let waiting: Delivery['readings'] = [];
-
-  async function wake(delivery: Delivery): Promise<void> {
-    waiting = [...waiting, ...delivery.readings];
-    const { tracking, ledger, sync } = await services();
-    const readings = waiting;
-    waiting = [];
-    // iOS can suspend the app at any moment, so what matters most goes first and the network last.
-    if (readings.length > 0) await tracking.deliver({ readings });
-    await ledger.settled();
-    await sync.syncNow();
-  }
-
-  return {
-    system: ports.system,
-    services,
-    wake: (delivery) => wake(delivery).catch((error: unknown) => errors.report(error)),
-  };
+  return { system: ports.system, services, wake: createWake(services, ports) };
 }
