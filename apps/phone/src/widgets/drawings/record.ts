@@ -25,9 +25,7 @@ const titleOf = (kind: Kind, size: Size): string =>
 function facts(kind: Kind, record: WidgetRecord | null, size: Size): Drawing[] {
   if (!record) {
     const needsHome = KINDS[kind].measures === 'distance';
-    const nextStep = needsHome
-      ? 'Set your home, then travel from it.'
-      : 'Travel, or add a place where you have been.';
+    const nextStep = needsHome ? 'Set your home, then travel.' : 'Travel, or add a place.';
     return [text('figure', 21, NOT_SET, MUTED), { ...text('caption', 12, nextStep, MUTED), lines: 2 }];
   }
   return [
