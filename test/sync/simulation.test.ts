@@ -32,7 +32,7 @@ async function viewOf({ journal, thumbnails, sync, errors }) {
 }
 
 test.each(seeds)('three devices agree, lose nothing and bring nothing back: seed %i', async (seed) => {
-  const { phones, writes, confirmedWipeAt, story } = await simulate({ server, time }, seed);
+  const { phones, writes, confirmedWipeAt, serverRestoredAt, story } = await simulate({ server, time }, seed);
   try {
     const [view, ...others] = await Promise.all(phones.map(viewOf));
     for (const other of others) expect(other).toEqual(view);
@@ -48,10 +48,12 @@ test.each(seeds)('three devices agree, lose nothing and bring nothing back: seed
       ...view.facts.marks.filter(({ field }) => field !== 'thumbUrl'),
     ]);
     const kept = joinAll(writes.filter(({ at }) => at > wipedAt).map(({ row }) => row));
-    // While a backup had undone the wipe, a wiped version could still win over one of these and take it along.
-    for (const { row } of user.wipe_repeated ? writes.filter(({ at }) => at <= wipedAt) : []) {
+    // A version that lost a clash while a backup had undone the wipe is not sent again. If the winner was wiped,
+    // both are gone. If not, a fix has the winner's measurement, which need not be the best.
+    for (const { row, at } of serverRestoredAt > wipedAt && wipedAt > 0 ? writes : []) {
       const key = keyOf(row);
-      if (!held[key] && row.stamp > kept[key]?.stamp) delete kept[key];
+      if (at <= wipedAt && !held[key] && row.stamp > kept[key]?.stamp) delete kept[key];
+      if (row.stamp === kept[key]?.stamp && row.accuracyM === held[key]?.accuracyM) kept[key] = row;
     }
     expect(held).toEqual(kept);
   } catch (error) {

@@ -8,7 +8,10 @@ let now = Date.UTC(2027, 0, 1);
 let server, twin, call;
 
 beforeAll(async () => {
-  server = await startTestServer({ now: () => now, settings: { TRUSTED_PROXIES: '127.0.0.1' } });
+  server = await startTestServer({
+    now: () => now,
+    settings: { TRUSTED_PROXIES: '127.0.0.1', LOG_LEVEL: 'silent' },
+  });
   twin = await startServer(readSettings(server.environment), { now: () => now });
   call = caller(server.url);
 });
@@ -100,12 +103,15 @@ test('replies are the same for a known address and an unknown one', async () => 
   expect(await repliesFor(known)).toEqual(await repliesFor(newEmail()));
 });
 
-test('an address that the mail server refuses is a mistake of the user, not an outage', async () => {
-  expect(await call('POST /auth/request-code', { email: 'ada..lovelace@example.test' })).toMatchObject({
-    status: 400,
-    body: { message: expect.stringContaining('Check its spelling') },
-  });
-});
+test.each(['ada..lovelace@example.test', '.ada@example.test'])(
+  '%s cannot be mailed, which is a mistake and no outage',
+  async (email) => {
+    expect(await call('POST /auth/request-code', { email })).toMatchObject({
+      status: 400,
+      body: { message: expect.stringContaining('Check its spelling') },
+    });
+  },
+);
 
 test.each([
   'nobody',

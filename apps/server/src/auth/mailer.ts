@@ -9,10 +9,10 @@ export interface Mailer {
 // Under the app's 15 s, so that it hears why a request failed.
 const TIMEOUT_MS = 10_000;
 
-/** SMTP's 4xx replies are for now, and its 5xx replies for good. */
+/** By nodemailer itself, or by the mail server with a 5xx reply. Its 4xx replies mean "not now". */
 function refusesAddress(error: unknown): boolean {
-  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' && responseCode >= 500;
+  const { rejected = [], responseCode = 500 } = error as { rejected?: string[]; responseCode?: number };
+  return rejected.length > 0 && responseCode >= 500;
 }
 
 export function createMailer(url: string, from: string): Mailer {

@@ -51,6 +51,7 @@ test.each(
     ],
     ['broken gzip', 400, 'decompress', PUSH, gzipSync('{}').subarray(0, 12), GZIPPED],
     ['broken JSON', 400, 'JSON', PUSH, Buffer.from('{"fixes":'), JSON_TYPE],
+    ['another encoding', 400, 'UTF-8', PUSH, Buffer.from('{"marks":["café"]}', 'latin1'), JSON_TYPE],
     ['deep nesting', 400, 'body: ', PUSH, Buffer.from('['.repeat(50_000) + ']'.repeat(50_000)), JSON_TYPE],
     ['rows under an unknown name', 400, '"rows"', PUSH, { rows: [fixOf(1)] }],
     [

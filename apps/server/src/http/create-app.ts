@@ -1,6 +1,7 @@
+import { isUtf8 } from 'node:buffer';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import { PROBLEM_STATUS } from '@milestones/protocol/api/problem';
+import { PROBLEM_STATUS, ProblemError } from '@milestones/protocol/api/problem';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import manifest from '../../package.json' with { type: 'json' };
 import type { Context } from '../context';
@@ -16,7 +17,13 @@ export async function createApp(settings: Settings, context: Context, log: Log):
     requestTimeout: 60_000,
     frameworkErrors: (error, request, reply) => void sendProblem(reply, problemOf(error, request)),
   });
-  app.removeContentTypeParser('text/plain');
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // Fastify's own would turn each letter of another encoding into U+FFFD, and the note would be stored that way.
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (request, body: Buffer, done) => {
+    if (isUtf8(body)) void parseJson(request, body.toString(), done);
+    else done(new ProblemError({ code: 'invalid_request', message: 'The body is not in UTF-8.' }));
+  });
   app.addContentTypeParser('image/jpeg', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
 
   await app.register(cors, {
@@ -33,7 +40,9 @@ export async function createApp(settings: Settings, context: Context, log: Log):
 
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     const problem = problemOf(error, request);
-    if (PROBLEM_STATUS[problem.code] >= 500) log.fault(error);
+    // A mail server that will not relay looks like a wrong address, so that refusal is logged too.
+    if (PROBLEM_STATUS[problem.code] >= 500 || (error instanceof ProblemError && error.cause))
+      log.fault(error);
     return sendProblem(reply, problem);
   });
   app.setNotFoundHandler((_, reply) =>

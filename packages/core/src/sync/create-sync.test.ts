@@ -1,7 +1,7 @@
 import { newEmail } from '@milestones/test/servers/api-client';
 import { backUp } from '@milestones/test/servers/backup';
 import { startTestServer } from '@milestones/test/servers/test-server';
-import { idOf, jpegOf, PHOTO } from '@milestones/test/sync/facts';
+import { fixOf, idOf, jpegOf, measurementOf, PHOTO } from '@milestones/test/sync/facts';
 import { factsIn, openSyncingPhone, walk } from '@milestones/test/sync/syncing-phone';
 
 const YEAR = 365 * 86_400_000;
@@ -69,6 +69,26 @@ test("on a first sign-in histories merge, the account's settings win, and a seco
     countFlights: true,
     trackingEnabled: false,
   });
+});
+
+test("an import that was undone before signing in takes nothing from the account's own copy of it", async () => {
+  const tablet = await newPhone();
+  tablet.clock.advance(YEAR);
+  for (const [index, each] of [phone, tablet].entries()) {
+    const origin = { source: 'photo', track: 'photos', importId: idOf(index) };
+    await each.journal.ledger.write((write) => write.addFixes([measurementOf(0)], origin));
+    await attachPhoto(each);
+  }
+  await phone.sync.syncNow();
+  await tablet.journal.ledger.write((write) => write.removeImport(idOf(1)));
+  await tablet.signIn(email);
+  await phone.sync.syncNow();
+  for (const each of [phone, tablet]) {
+    expect([await each.journal.fixes.get(fixOf(0).id), await each.thumbnails.list()]).toMatchObject([
+      { lat: 40 },
+      [idOf(1)],
+    ]);
+  }
 });
 
 test.each([
@@ -175,9 +195,15 @@ describe('deleting all data', () => {
     await phone.sync.deleteAllData();
     tick();
     await walk(tablet.journal, 2);
+    // Its queue gets round to the photo that a wiped fix was read from.
+    await attachPhoto(tablet);
     await tablet.sync.syncNow();
     await phone.sync.syncNow();
-    expect([await stepsOn(phone), await stepsOn(tablet)]).toEqual([[2], [2]]);
+    expect([await stepsOn(phone), await stepsOn(tablet), await phone.thumbnails.list()]).toEqual([
+      [2],
+      [2],
+      [],
+    ]);
     expect(tablet.sync.state().wipedAt).toBe(tablet.clock.now() - 10);
   });
 
@@ -241,6 +267,33 @@ describe('deleting all data', () => {
     await tablet.signIn(email);
     for (const each of [phone, tablet, phone]) await each.sync.syncNow();
     expect([await stepsOn(phone), await stepsOn(tablet)]).toEqual([[1], [1]]);
+  });
+
+  test('leaves a fix that races it either whole, with its record, or gone, with its alert', async () => {
+    const { journal, clock, notifications, sync } = phone;
+    const deliver = (lat) => journal.tracking.deliver({ readings: [{ lat, lon: -105, time: clock.now() }] });
+    await sync.signOut();
+    const outcomes = new Set();
+    // The wipe is asked for before the delivery, and then between each two of its steps in turn.
+    for (let head = 0; ; head++) {
+      await deliver(40);
+      await journal.ledger.settled();
+      clock.advance(3_600_000);
+      let [statements, wiping] = [0, head === 0 && sync.deleteAllData()];
+      phone.diesAt = () => {
+        if (!phone.sqlite.inTransaction && ++statements === head) wiping = sync.deleteAllData();
+        return false;
+      };
+      await deliver(40.5);
+      phone.diesAt = null;
+      if (!wiping) break;
+      await wiping;
+      await journal.ledger.settled();
+      const { north } = await journal.records.current();
+      outcomes.add(`${await stepsOn(phone)}/${north?.value ?? notifications.state.shown.length}`);
+      await sync.deleteAllData();
+    }
+    expect(outcomes).toEqual(new Set(['500/40.5', '/0']));
   });
 
   test('says so when the server cannot be reached, and deletes nothing', async () => {

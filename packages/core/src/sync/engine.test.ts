@@ -83,6 +83,12 @@ test('offline, the queue is kept, and a write does not cut the wait short', asyn
   expect(engine.state()).toMatchObject({ status: 'idle', pendingCount: 0, error: null });
 });
 
+test('a session that ends between attempts is shown at the next', async () => {
+  backend = null;
+  await wait(30_000);
+  expect(engine.state()).toMatchObject({ status: 'error', signInNeeded: true });
+});
+
 test('a note edited, or a fix measured better, during its own push goes up again', async () => {
   await note(1, 'Draft');
   await walk(journal, 0, 2);

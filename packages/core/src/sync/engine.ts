@@ -61,8 +61,12 @@ export async function startEngine(
 
   async function attempt(signal: AbortSignal): Promise<Outcome> {
     const backend = connect(signal);
-    if (!backend) return 'skipped';
     try {
+      if (!backend) {
+        // A request that outlived the last attempt may have found the session ended.
+        if (status.state().account) await status.reload();
+        return 'skipped';
+      }
       status.update({ status: 'syncing', error: null });
       // A thumbnail that fails is tried again with the next attempt, but must not put that off.
       let outcome: Outcome = 'failed';

@@ -72,8 +72,11 @@ export async function pushAll(
     for (const batch of batches) travelling.set(batch, send(backend, position, batch));
     if (travelling.size === 0) return heard;
 
-    // If one fails, the others go unheard and their rows stay queued, as after a lost reply.
-    sent = await Promise.race(travelling.values());
+    sent = await Promise.race(travelling.values()).catch(async (error: unknown) => {
+      // The others go unheard and their rows stay queued, as after a lost reply.
+      await Promise.allSettled(travelling.values());
+      throw error;
+    });
     travelling.delete(sent.batch);
     heard ||= sent.receipt !== undefined;
   }

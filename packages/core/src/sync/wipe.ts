@@ -1,4 +1,5 @@
 import type { Problem } from '@milestones/protocol/api/problem';
+import { sql } from 'kysely';
 import type { Ledger, Write } from '../ledger/ledger';
 import type { Clock } from '../ports/clock';
 import type { Backend } from './backend';
@@ -21,6 +22,10 @@ async function erase(
   options?: { keepWrittenAfter: number },
 ): Promise<void> {
   await write.erase(options);
+  // These are written by the app itself, so a late one can picture a fix that is gone.
+  await sql`
+    delete from marks where entity = 'photo_refs' and field = 'photo' and value is not null
+      and value ->> 'eventId' is null and value ->> 'fixId' not in (select id from fixes)`.execute(write.db);
   await clearSyncTables(write.db);
   await updateLink(write.db, link);
 }
