@@ -7,9 +7,12 @@ import { readAltitudes } from './altitudes';
 import { libraryScanned, reviewedThrough } from './photo-tables';
 import type { PhotoScope } from './photos';
 import { scanLibrary, scanRecent } from './scan';
-import { countRefusals, pendingPhotos } from './scanned-photos';
+import { countScanned, pendingPhotos } from './scanned-photos';
 
 export type DraftPhotos = (scope: PhotoScope, options?: DraftOptions) => Promise<Draft>;
+
+const knownRemark = (count: number, locale: string): string =>
+  `${count === 1 ? '1 photo is' : `${count.toLocaleString(locale)} photos are`} in your history already, and not counted here.`;
 
 const cloudRemark = (count: number, locale: string): string =>
   count === 1
@@ -23,7 +26,11 @@ export function createPhotoDrafts(journal: Journal, imports: Imports, library: P
     const job = { journal, library, stage };
     await (scope === 'library' || (await libraryScanned.get(db)) ? scanLibrary(job) : scanRecent(job));
     const afterRow = scope === 'new' ? await reviewedThrough.get(db) : 0;
-    for (const { refusal, count } of await countRefusals(db, afterRow)) stage.setAside(refusal, count);
+    let placed = 0;
+    for (const { refusal, count } of await countScanned(db, afterRow)) {
+      if (refusal) stage.setAside(refusal, count);
+      else placed = count;
+    }
 
     const photos = await pendingPhotos(db, afterRow, stage.pace);
     const { inFlight, inCloud } = await readAltitudes(job, photos);
@@ -31,7 +38,12 @@ export function createPhotoDrafts(journal: Journal, imports: Imports, library: P
       const { lat, lon, takenAt, altitudeM } = photos[index];
       stage.add({ lat, lon, time: takenAt, altitudeM, flight: inFlight.has(photos[index]) });
     });
-    return inCloud > 0 ? [cloudRemark(inCloud, journal.ports.system.locale())] : [];
+    const known = placed - photos.length;
+    const locale = journal.ports.system.locale();
+    return [
+      known > 0 ? knownRemark(known, locale) : [],
+      inCloud > 0 ? cloudRemark(inCloud, locale) : [],
+    ].flat();
   }
 
   // A cancelled scan takes a moment to stop, and two at once would each save the same assets.

@@ -73,7 +73,7 @@ test('the same photos under other asset ids add nothing', async () => {
     importId: null,
     records: [],
     regions: [],
-    report: { newFixes: 0 },
+    report: { newFixes: 0, remarks: [expect.stringMatching(/^2 photos are in your history already/)] },
   });
   expect(await app.history.list({})).toEqual(history);
 });

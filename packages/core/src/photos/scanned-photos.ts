@@ -52,14 +52,16 @@ async function saveAll<Photo>(
   });
 }
 
+// Materialized, so that a row is parsed once and not for each of its columns.
 export const saveScanned = (db: Database, photos: readonly ScannedPhoto[]): Promise<void> =>
   saveAll(
     db,
     photos,
     (chunk) => sql`
+      with parsed as materialized (select jsonb(value) as value from json_each(${JSON.stringify(chunk.map(valuesOf))}))
       insert into photo_assets (asset_id, header_read, refusal, fix_id, lat_e7, lon_e7, taken_at, altitude_cm)
       select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
-      from json_each(${JSON.stringify(chunk.map(valuesOf))})`,
+      from parsed`,
   );
 
 export const saveAltitudes = (db: Database, photos: readonly PendingPhoto[]): Promise<void> =>
@@ -130,16 +132,15 @@ export async function pendingPhotos(db: Database, afterRow: number, pace: Pace):
   return photos;
 }
 
-export function countRefusals(
+/** The photos with a place and a time come under a null `refusal`. */
+export function countScanned(
   db: Database,
   afterRow: number,
-): Promise<{ refusal: Refusal; count: number }[]> {
+): Promise<{ refusal: Refusal | null; count: number }[]> {
   return withPhotoTables(db)
     .selectFrom('photo_assets')
     .select(({ fn }) => ['refusal', fn.countAll<number>().as('count')])
     .where('row', '>', afterRow)
-    .where('refusal', 'is not', null)
     .groupBy('refusal')
-    .$narrowType<{ refusal: Refusal }>()
     .execute();
 }

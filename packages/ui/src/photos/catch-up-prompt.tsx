@@ -11,7 +11,7 @@ import { useRead } from '../state/read';
 
 function describe({ records, regions }: Gains): string {
   const kinds =
-    records.length === 1 ? `a ${KINDS[records[0].kind].title} record` : `${records.length} records`;
+    records.length === 1 ? `a new ${KINDS[records[0].kind].title} record` : `${records.length} records`;
   const places = regions.map(({ region }) => region.name);
   const gains = [records.length > 0 && `set ${kinds}`, places.length > 0 && `add ${listOf(places, 3)}`];
   return `They would ${gains.filter(Boolean).join(', and ')}.`;
