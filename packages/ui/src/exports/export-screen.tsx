@@ -14,8 +14,8 @@ import { Section } from '../components/section';
 import { Text } from '../components/text';
 import { useAction } from '../state/action';
 import { useApp } from '../state/app';
-import { RestoreBackup } from './restore-backup';
 import { useLongTask } from '../state/long-task';
+import { RestoreBackup } from './restore-backup';
 
 const FOR_OTHER_APPS = [
   { format: 'gpx', title: 'GPX', detail: 'For GPS and hiking apps', icon: Route },
@@ -26,16 +26,17 @@ const FOR_OTHER_APPS = [
 export function ExportScreen(): ReactElement {
   const app = useApp();
   const task = useLongTask();
-  const [backups, setBackups] = useState<PickedFile[]>([]);
-  const backup: PickedFile | undefined = backups[0];
+  const [{ files, done }, setPicked] = useState({ files: [] as PickedFile[], done: 0 });
   const share = useAction((format: ExportFormat) =>
     task.run((options) => app.exports.share(format, options)),
   );
-  const choose = useAction(async () => setBackups(await app.ports.files.pick()));
-  useEffect(() => () => void backup?.close(), [backup]);
+  const choose = useAction(async () => setPicked({ files: await app.ports.files.pick(), done: 0 }));
+  useEffect(() => () => files.forEach((file) => void file.close()), [files]);
 
-  if (backup)
-    return <RestoreBackup key={backups.length} file={backup} onDone={() => setBackups(backups.slice(1))} />;
+  if (done < files.length)
+    return (
+      <RestoreBackup key={done} file={files[done]} onDone={() => setPicked({ files, done: done + 1 })} />
+    );
 
   const progress = task.fraction !== null && task.fraction < 1 && (
     <>
