@@ -49,7 +49,7 @@ test('a year follows a deleted visit and an undone import', async () => {
   expect(await readYearReview(journal, 2026)).toBeNull();
 });
 
-test('a trip’s map opens without its layovers, which are still among its countries', async () => {
+test('a trip’s map opens without its layovers, which are still among its stops and countries', async () => {
   const { journal, deliver } = await openTraveller(BERLIN);
   await deliver(
     ...[BERLIN, DXB, NRT, TOKYO, TOKYO, TOKYO, DXB].map((place, day) =>
@@ -57,9 +57,13 @@ test('a trip’s map opens without its layovers, which are still among its count
     ),
     at(BERLIN, '2026-05-07T21:30Z'),
   );
-  const { focus, regions } = await readTripReview(journal, (await journal.trips.list())[0].id);
+  const { focus, stops, regions } = await readTripReview(journal, (await journal.trips.list())[0].id);
   expect(focus).toEqual(expect.arrayContaining([NRT, TOKYO]));
   expect(focus).not.toContainEqual(DXB);
+  expect(stops).toEqual([
+    { ...TOKYO, name: 'Tokyo' },
+    { ...DXB, name: 'Dubai' },
+  ]);
   expect(countriesOf(regions)).toEqual(['AE 2 new', 'JP 4 new']);
 });
 

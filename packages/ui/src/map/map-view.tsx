@@ -43,7 +43,7 @@ export interface NativeMapProps {
   label: string;
   areas: readonly NativeArea[];
   lines: readonly MapLine[];
-  /** Each view is centred on its position. */
+  /** Each view is centred on its position, and lies over those before it. */
   markers: readonly {
     id: string;
     position: Position;

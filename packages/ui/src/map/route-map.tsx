@@ -1,37 +1,46 @@
-import type { Position } from '@milestones/atlas/distance';
-import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { TripReview } from '@milestones/core/year/trip-review';
+import { memo, type ReactElement } from 'react';
 import { useColors } from '../theme/theme';
-import { kindPin, type Extreme } from './kind-pins';
-import { alongGreatCircles } from './lines';
+import { kindPin } from './kind-pins';
 import { MapView } from './map-view';
-import type { MapDot, MapScene } from './scene';
+import { routeLines } from './route-lines';
+import type { MapScene } from './scene';
+import { ZOOM_BUTTONS } from './vector/zoom-buttons';
 
-interface Props {
-  route: readonly Position[];
-  /** What it opens on, with the pins. The route may run on out of view. */
-  focus: readonly Position[];
-  pins: readonly Extreme[];
-  /** What the map shows, for screen readers. */
-  label: string;
-
-  style?: StyleProp<ViewStyle>;
-}
-
-/** A journey, from an open ring at its start to a solid dot at its end. */
-export function RouteMap({ route, focus, pins, ...rest }: Props): ReactElement {
+/** A trip's route through its stops, with a pin for each record that it set. */
+export const RouteMap = memo(function RouteMap(props: { review: TripReview; height: number }): ReactElement {
+  const { trip, focus, stops } = props.review;
   const { map, inverse } = useColors();
-  const points = alongGreatCircles(route);
-  const ends: MapDot[] = [
-    { id: 'start', position: route[0], radius: 4.5, color: inverse, rim: map.route },
-    { id: 'end', position: route[route.length - 1], radius: 5, color: map.route, rim: inverse },
-  ];
+  const pins = trip.records.map(({ kind, spot }) => kindPin({ kind, position: spot }));
+  const ends = [...trip.route.slice(0, 1), ...trip.route.slice(-1)];
+  const ink = { color: map.route, rim: inverse };
   const scene: MapScene = {
-    frame: { projection: 'globe', points: [...focus, ...pins.map(({ position }) => position)], spanKm: 200 },
-    lines: route.length > 1 ? [{ id: 'route', points, color: map.route, width: 2.25 }] : [],
-    dots: route.length > 0 ? ends : [],
-    pins: pins.map(kindPin),
+    frame: {
+      projection: 'globe',
+      points: [...focus, ...pins.map(({ position }) => position)],
+      spanKm: 120,
+      room: ZOOM_BUTTONS.height + 4,
+    },
+    level: trip.countries.includes('US') ? 'us_state' : 'country',
+    lines: routeLines(trip.route, map.route),
+    dots: [
+      ...ends.map((position, index) => ({ id: `end-${index}`, position, radius: 3, ...ink })),
+      ...stops.map(({ name, ...position }, index) => ({
+        id: `stop-${index}`,
+        position,
+        name,
+        radius: 4.5,
+        ...ink,
+      })),
+    ],
+    pins,
   };
-
-  return <MapView testID="route-map" scene={scene} {...rest} />;
-}
+  return (
+    <MapView
+      testID="route-map"
+      label={`Route of ${trip.name}`}
+      scene={scene}
+      style={{ height: props.height }}
+    />
+  );
+});

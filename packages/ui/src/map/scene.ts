@@ -37,6 +37,7 @@ export interface MapLine {
   points: readonly Position[];
   color: string;
   width: number;
+  /** On our own map. */
   dashed?: boolean;
 }
 
@@ -46,6 +47,8 @@ export interface MapDot {
   color: string;
   rim: string;
   radius: number;
+  /** Written by it on our own map, if there is room. */
+  name?: string | null;
   /** The width of the land that it stands in for. It gives way once that is large enough to see. */
   standsForKm?: number;
 }

@@ -19,6 +19,9 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+/** The way home can span half the world, which in a taller box would leave blank paper beyond the poles. */
+const WIDE_ENOUGH = { maxHeight: 380 };
+
 /** A place and its surroundings. A record of latitude or longitude shows the line to cross to beat it. */
 export function SpotMap({ position, kind, label, home, style }: Props): ReactElement {
   const colors = useColors();
@@ -47,7 +50,7 @@ export function SpotMap({ position, kind, label, home, style }: Props): ReactEle
     <MapView
       testID="spot-map"
       label={home ? `Map of ${label} and the way home` : `Map of ${label}`}
-      style={style}
+      style={[style, home && WIDE_ENOUGH]}
       scene={{
         frame: { projection: 'globe', points: way, spanKm: 320 },
         level: inTheStates ? 'us_state' : 'country',

@@ -22,7 +22,8 @@ import { VisitDetails } from './visit-details';
 interface Props {
   region: Region;
   onClose(): void;
-  onShow(region: Region): void;
+  /** Given where there is a map behind the sheet. */
+  onShow?: (region: Region) => void;
 }
 
 const styles = StyleSheet.create({ status: { flexGrow: 1, flexShrink: 1, flexBasis: 80 } });
@@ -49,9 +50,9 @@ export function RegionSheet({ region, onClose, onShow }: Props): ReactElement | 
     toast.show(`Visit to ${name} deleted`, undo);
   });
   const add = useAction(async () => {
-    await regions.addByHand(level, code, requireDate(date, 'date'));
+    const undo = await regions.addByHand(level, code, requireDate(date, 'date'));
     onClose();
-    toast.show(`${name} added`);
+    toast.show(`${name} added`, undo);
   }, ['date']);
 
   // Opening before the read is in would make the sheet jump to its height.
@@ -76,7 +77,9 @@ export function RegionSheet({ region, onClose, onShow }: Props): ReactElement | 
                   </Text>
                 )}
               </Stack>
-              <Button label="Show on map" variant="quiet" icon={MapIcon} onPress={() => onShow(region)} />
+              {onShow && (
+                <Button label="Show on map" variant="quiet" icon={MapIcon} onPress={() => onShow(region)} />
+              )}
             </Stack>
             {visit ? (
               <VisitDetails visit={visit} days={days} />

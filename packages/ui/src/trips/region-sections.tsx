@@ -3,7 +3,6 @@ import type { RegionsTravelled } from '@milestones/core/year/regions-travelled';
 import { useState, type ReactElement } from 'react';
 import { Row } from '../components/row';
 import { Section } from '../components/section';
-import { useNav } from '../navigation/routes';
 import { RegionEmblem } from '../regions/region-emblem';
 import { RegionSheet } from '../regions/region-sheet';
 import { useFormat } from '../state/format';
@@ -11,7 +10,6 @@ import { useFormat } from '../state/format';
 /** Where a trip or a year went, with first visits apart from returns. A row opens its region's sheet. */
 export function RegionSections({ countries, otherFirsts }: RegionsTravelled): ReactElement {
   const format = useFormat();
-  const { popTo } = useNav();
   const [open, setOpen] = useState<Region | null>(null);
   const firsts = countries.filter(({ first }) => first);
   const others = (level: Region['level']): { region: Region }[] =>
@@ -22,11 +20,6 @@ export function RegionSections({ countries, otherFirsts }: RegionsTravelled): Re
     ['New states', others('us_state')],
     ['New continents', others('continent')],
   ];
-
-  function showOnMap({ level }: Region): void {
-    setOpen(null);
-    popTo('Tabs', { screen: 'Regions', params: { level } });
-  }
 
   return (
     <>
@@ -47,7 +40,7 @@ export function RegionSections({ countries, otherFirsts }: RegionsTravelled): Re
             </Section>
           ),
       )}
-      {open && <RegionSheet region={open} onClose={() => setOpen(null)} onShow={showOnMap} />}
+      {open && <RegionSheet region={open} onClose={() => setOpen(null)} />}
     </>
   );
 }

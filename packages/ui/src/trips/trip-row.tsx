@@ -43,9 +43,12 @@ export function TripRow({ trip }: { trip: Trip }): ReactElement {
           {trip.name}
         </Text>
         <Text variant="caption" tone="muted">
-          {useFormat().dateRange(trip.from, trip.to)} · {useTripLength(trip).replace(' ', '\u00a0')}
+          {useFormat().dateRange(trip.from, trip.to)}
         </Text>
         <Stack row wrap gap="xs" style={styles.flags}>
+          <Text variant="caption" style={styles.length}>
+            {useTripLength(trip)}
+          </Text>
           {trip.countries.map((code) => (
             <Flag key={code} code={code} width={18} />
           ))}
@@ -65,5 +68,6 @@ const useStyles = createStyles((colors) => ({
     outlineOffset: -2,
   },
   cover: { width: 76, height: 76, overflow: 'hidden', borderRadius: RADIUS, backgroundColor: colors.shoal },
-  flags: { marginTop: 6 },
+  flags: { marginTop: 2 },
+  length: { marginRight: SPACE.xs },
 }));

@@ -32,7 +32,7 @@ export function TripScreen({ route }: ScreenProps<'Trip'>): ReactElement {
       <Loaded read={read}>
         {(shown) =>
           shown ? (
-            <TripPage {...shown} />
+            <TripPage review={shown} />
           ) : (
             <Gone
               title="This trip has changed"
@@ -45,11 +45,12 @@ export function TripScreen({ route }: ScreenProps<'Trip'>): ReactElement {
   );
 }
 
-function TripPage({ trip, focus, regions, photoSubjects }: TripReview): ReactElement {
+function TripPage({ review }: { review: TripReview }): ReactElement {
+  const { trip, regions, photoSubjects } = review;
   const { wide } = useLayout();
   return (
     <Stack row={wide} gap={wide ? 'xl' : 'lg'} style={wide && styles.columns}>
-      <Plate trip={trip} focus={focus} />
+      <Plate review={review} />
       <Stack gap="lg" fill={wide}>
         <AlbumSection title="Photos" subjects={photoSubjects} />
         {trip.records.length > 0 && (
@@ -65,18 +66,13 @@ function TripPage({ trip, focus, regions, photoSubjects }: TripReview): ReactEle
   );
 }
 
-function Plate({ trip, focus }: Pick<TripReview, 'trip' | 'focus'>): ReactElement {
+function Plate({ review }: { review: TripReview }): ReactElement {
+  const { trip } = review;
   const { wide, height } = useLayout();
   const [renaming, setRenaming] = useState(false);
   return (
     <Card flush style={wide && styles.widePlate}>
-      <RouteMap
-        route={trip.route}
-        focus={focus}
-        pins={trip.records.map(({ kind, spot }) => ({ kind, position: spot }))}
-        label={`Route of ${trip.name}`}
-        style={{ height: wide ? height * 0.5 : Math.min(300, height * 0.4) }}
-      />
+      <RouteMap review={review} height={wide ? height * 0.5 : Math.min(340, height * 0.45)} />
       <Neatline />
       <Stack row style={styles.words}>
         <Stack fill gap="xs">

@@ -5,7 +5,7 @@ import { Touchable } from '../../components/touchable';
 import { TOUCH } from '../../theme/metrics';
 import { Pin, PIN_SIZE } from '../pin';
 import type { MapScene } from '../scene';
-import { squareAt, type Box } from './camera';
+import type { Box } from './camera';
 import { drawGround } from './ground';
 import { GroundLayer } from './ground-layer';
 import { LabelsLayer } from './labels-layer';
@@ -61,15 +61,7 @@ export const Drawing = memo(function Drawing(props: Props): ReactElement {
         <Svg {...viewport.size}>
           <GroundLayer ground={ground} viewport={viewport} fills={scene.fills} selected={scene.selected} />
           <MarksLayer scene={scene} viewport={viewport} />
-          {!plain && (
-            <LabelsLayer
-              {...{ viewport, margin, ground, level }}
-              captions={pins.flatMap(({ caption, point }) =>
-                caption ? [{ role: 'caption', ...caption, point }] : [],
-              )}
-              obstacles={pins.map(({ point }) => squareAt(point, PIN_SIZE / 2)).concat(covered ?? [])}
-            />
-          )}
+          {!plain && <LabelsLayer {...{ viewport, margin, ground, scene, pins, covered }} />}
         </Svg>
       </View>
       {pins.map(({ id, look, label, onPress, point: [left, top] }) => (

@@ -18,6 +18,15 @@ export function GroundLayer({ ground, viewport, fills, selected }: Props): React
   // A fill that stands out from afar would, close to, drown the rivers and names on it.
   const fillOpacity = clamp(1.6 - 0.85 * weight, 0.5, 1);
   const outlined = ground.regions.find(({ code }) => code === selected);
+  // One with a cut is outlined before it is filled again, which hides the cut and the inner half of the line.
+  const outline = outlined && (
+    <Path
+      testID={`selected-${selected}`}
+      d={outlined.path}
+      stroke={map.selected}
+      strokeWidth={outlined.seamed ? 3 : 1.5}
+    />
+  );
   return (
     <G fill="none" strokeLinejoin="round">
       {ground.horizon ? (
@@ -43,6 +52,7 @@ export function GroundLayer({ ground, viewport, fills, selected }: Props): React
               />
             ),
         )}
+        {outlined?.seamed && outline}
         {ground.regions.map(
           ({ code, path, seamed }) =>
             seamed && (
@@ -58,9 +68,7 @@ export function GroundLayer({ ground, viewport, fills, selected }: Props): React
       </G>
       <Path d={ground.graticule} stroke={map.coast} strokeOpacity={0.22} strokeWidth={0.5} />
       <Path d={ground.horizon} stroke={map.graticule} />
-      {outlined && (
-        <Path testID={`selected-${selected}`} d={outlined.path} stroke={map.selected} strokeWidth={1.5} />
-      )}
+      {!outlined?.seamed && outline}
     </G>
   );
 }

@@ -1,14 +1,24 @@
-import type { Place, Region, RegionLevel } from '@milestones/atlas/atlas';
+import type { Place, Region } from '@milestones/atlas/atlas';
 import type { ReactElement } from 'react';
 import { Circle, G, Text, type TextProps } from 'react-native-svg';
 import { useApp } from '../../state/app';
 import { useRead } from '../../state/read';
 import { useColors } from '../../theme/theme';
 import { FONTS } from '../../theme/type';
-import { overlap, toScreen, visibleBox, type Box } from './camera';
+import { PIN_SIZE } from '../pin';
+import { dotShows, type MapPin, type MapScene } from '../scene';
+import { overlap, squareAt, toScreen, visibleBox, type Box, type Point } from './camera';
 import { clearingsOf } from './clearings';
 import type { Ground } from './ground';
-import { LETTERING, placeLabels, widthOf, withoutSuburbs, type LabelRole, type Name } from './labels';
+import {
+  boxesAlong,
+  LETTERING,
+  placeLabels,
+  widthOf,
+  withoutSuburbs,
+  type LabelRole,
+  type Name,
+} from './labels';
 import type { Outline } from './plane';
 import { pointOf, visibleBounds, withMargin, type Viewport } from './viewport';
 
@@ -17,13 +27,16 @@ interface Props {
   /** How much of the viewport, on every side, is out of sight and gets no lettering. */
   margin: number;
   ground: Ground;
-  level: RegionLevel;
-  captions: Name[];
-  obstacles: Box[];
+  scene: MapScene;
+  /** Those in view, where they are drawn. */
+  pins: (MapPin & { point: Point })[];
+  /** Where the controls lie. */
+  covered?: Box[];
 }
 
 const FACES: Record<LabelRole, TextProps> = {
   caption: { fontFamily: FONTS.serif },
+  stop: { fontFamily: FONTS.serif },
   town: { fontFamily: FONTS.italic },
   region: { fontFamily: FONTS.serif, letterSpacing: 1.2 },
 };
@@ -35,6 +48,8 @@ const AREA_PER_TOWN = 1200;
 /** And to each that is named. */
 const AREA_PER_NAME = 6000;
 const CITIES = 4;
+/** How far a region's name may move from the middle to clear a route, as shares of the room to spare. */
+const ASIDE = [0, 0.2, -0.2, 0.42, -0.42];
 
 function useTowns(viewport: Viewport, enabled: boolean): Place[] {
   const bounds = enabled ? visibleBounds(viewport) : null;
@@ -63,11 +78,30 @@ function nameOf(region: Region, outlines: readonly Outline[], seen: Viewport, ma
     .sort((a, b) => b.points.length - a.points.length)
     .flatMap((ring) => clearingsOf(ring, view, (LETTERING.region.fontSize * 0.8) / scale))
     .filter(({ width }) => width > needed)
-    .map(({ middle }) => toScreen(withMargin(seen, margin).camera, middle));
+    .flatMap(({ middle: [x, y], width }) => ASIDE.map((by): Point => [x + by * (width - needed), y]))
+    .map((at) => toScreen(withMargin(seen, margin).camera, at));
   return point ? [{ ...name, point, elsewhere }] : [];
 }
 
-export function LabelsLayer({ viewport, margin, ground, level, captions, obstacles }: Props): ReactElement {
+/** The names that a scene brings: its pins' and its dots'. */
+function ownNames({ scene, pins, viewport }: Props): Name[] {
+  const captions = pins.flatMap(({ caption, point }): Name[] =>
+    caption ? [{ role: 'caption', ...caption, point }] : [],
+  );
+  const stops = (scene.dots ?? []).flatMap((dot): Name[] => {
+    const { name, position } = dot;
+    const point = name && dotShows(dot, 1 / viewport.camera.scale) ? pointOf(viewport, position) : null;
+    if (!name || !point) return [];
+    const over = pins.find((pin) => overlap(squareAt(pin.point, PIN_SIZE / 2), squareAt(point, 0)));
+    return [{ role: 'stop', text: name, point: over?.point ?? point, gap: over && LETTERING.caption.gap }];
+  });
+  return [...captions, ...stops];
+}
+
+export function LabelsLayer(props: Props): ReactElement {
+  const { viewport, margin, ground, scene, pins, covered = [] } = props;
+  const { level = 'country', lines = [] } = scene;
+  const own = ownNames(props);
   const { regions } = useApp().atlas;
   const colors = useColors();
   const { camera, size } = viewport;
@@ -79,7 +113,7 @@ export function LabelsLayer({ viewport, margin, ground, level, captions, obstacl
       const point = pointOf(viewport, town);
       return point ? [{ role: 'town', text: town.name, point }] : [];
     }),
-  );
+  ).filter((town) => !own.some(({ text }) => text === town.text));
   const outlinesOf = new Map(ground.regions.map(({ code, outlines }) => [code, outlines]));
   const named = [...regions.list(level), ...(level === 'us_state' ? regions.list('country') : [])];
   const regionNames = (1 / camera.scale < NAMED_BELOW.regions ? named : []).flatMap((region) => {
@@ -89,21 +123,29 @@ export function LabelsLayer({ viewport, margin, ground, level, captions, obstacl
 
   // A region's name can move out of a city's way, but not the other way round.
   const names = [
-    ...captions,
+    ...own,
     ...townNames.slice(0, CITIES),
     ...regionNames,
     ...townNames.slice(CITIES, (seen.size.width * seen.size.height) / AREA_PER_NAME),
   ];
   const edge = margin + 4;
   const frame = { left: edge, top: edge, right: size.width - edge, bottom: size.height - edge };
+  const obstacles = [
+    ...covered,
+    ...pins.map(({ point }) => squareAt(point, PIN_SIZE / 2)),
+    ...own.map(({ point }) => squareAt(point, 4)),
+  ];
+  const crossed = lines
+    .flatMap(({ points }) => viewport.plane.follow(points, camera, size))
+    .flatMap(boxesAlong);
   return (
     <G>
-      {placeLabels(names, obstacles, frame).map((label, index) => {
+      {placeLabels(names, obstacles, frame, crossed).map((label, index) => {
         const { role, text, point, x, y, anchor } = label;
         const { fontSize } = LETTERING[role];
         const setting = { ...FACES[role], fontSize, x, y: y + fontSize * 0.34, textAnchor: anchor };
         return (
-          <G key={index} fill={role === 'caption' ? colors.ink : colors.map.label}>
+          <G key={index} fill={role === 'town' || role === 'region' ? colors.map.label : colors.ink}>
             {role === 'town' && <Circle cx={point[0]} cy={point[1]} r={1.8} />}
             {/* A region's name lies on open land, but the others may cross a coast. */}
             {role !== 'region' && (

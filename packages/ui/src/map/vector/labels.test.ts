@@ -1,13 +1,24 @@
 import fc from 'fast-check';
 import { boxAround, overlap, squareAt } from './camera';
 import { clearingsOf } from './clearings';
-import { boxOf, placeLabels } from './labels';
+import { boxesAlong, boxOf, placeLabels } from './labels';
 
 const frame = { left: 0, top: 0, right: 360, bottom: 260 };
 
 test('a name at the edge turns inwards', () => {
   const [label] = placeLabels([{ role: 'town', text: 'Akureyri', point: [350, 100] }], [], frame);
   expect(label.anchor).toBe('end');
+});
+
+test('a name steps aside from a route, and only a stop’s will cross it', () => {
+  const sides = (role, points) =>
+    placeLabels([{ role, text: 'Calgary', point: [180, 100] }], [], frame, boxesAlong({ points })).map(
+      ({ anchor }) => anchor,
+    );
+  expect(sides('town', [200, 0, 200, 260])).toEqual(['end']);
+  expect(sides('stop', [0, 100, 360, 100])).toEqual(['middle']);
+  const crossroads = [0, 100, 360, 100, 180, 100, 180, 0, 180, 260];
+  expect(['region', 'town', 'stop'].map((role) => sides(role, crossroads))).toEqual([[], [], ['start']]);
 });
 
 test('no label covers another, or the pin', () => {

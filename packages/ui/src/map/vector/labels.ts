@@ -1,10 +1,12 @@
 import { overlap, squareAt, type Box, type Point } from './camera';
+import type { Outline } from './plane';
 
-export type LabelRole = 'caption' | 'town' | 'region';
+export type LabelRole = 'caption' | 'stop' | 'town' | 'region';
 
 /** `advance` is the width of an average letter, with its spacing, as a share of the font's size. */
 export const LETTERING = {
   caption: { fontSize: 15, advance: 0.54, gap: 14 },
+  stop: { fontSize: 13, advance: 0.54, gap: 6 },
   town: { fontSize: 12, advance: 0.5, gap: 3 },
   region: { fontSize: 9, advance: 0.82, gap: 0 },
 } satisfies Record<LabelRole, { fontSize: number; advance: number; gap: number }>;
@@ -15,6 +17,8 @@ export interface Name {
   point: Point;
   /** Where else a region's name may go. */
   elsewhere?: Point[];
+  /** From its point to its lettering, in place of its role's. */
+  gap?: number;
   /** Tried above its point first, rather than beside it. */
   above?: boolean;
 }
@@ -30,7 +34,8 @@ export const widthOf = ({ role, text }: Pick<Name, 'role' | 'text'>): number =>
 
 function placesFor(name: Name): Label[] {
   const [x, y] = name.point;
-  const { gap, fontSize } = LETTERING[name.role];
+  const { fontSize } = LETTERING[name.role];
+  const gap = name.gap ?? LETTERING[name.role].gap;
   if (name.role === 'region') {
     return [name.point, ...(name.elsewhere ?? [])].map((point) => ({
       ...name,
@@ -69,17 +74,47 @@ export function withoutSuburbs(towns: readonly Name[]): Name[] {
   return kept;
 }
 
-/** Letters each name, the most important first, wherever it lies within `frame` and clear of all before it. */
-export function placeLabels(names: readonly Name[], obstacles: readonly Box[], frame: Box): Label[] {
+/** Less than any lettering is high, so that none fits between two. */
+const LINE_STEP = 8;
+
+/** Small boxes all along a line on the screen. */
+export function boxesAlong({ points }: Outline): Box[] {
+  const boxes: Box[] = [];
+  for (let i = 2; i < points.length; i += 2) {
+    const [x, y, dx, dy] = [
+      points[i],
+      points[i + 1],
+      points[i - 2] - points[i],
+      points[i - 1] - points[i + 1],
+    ];
+    const steps = Math.ceil(Math.hypot(dx, dy) / LINE_STEP);
+    for (let step = 0; step < steps; step++)
+      boxes.push(squareAt([x + (dx * step) / steps, y + (dy * step) / steps], 0));
+  }
+  return boxes;
+}
+
+/**
+ * Letters each name, the most important first, wherever it lies within `frame` and clear of all before it.
+ * Only a name that the map is about will cross one of the `lines` rather than be left out.
+ */
+export function placeLabels(
+  names: readonly Name[],
+  obstacles: readonly Box[],
+  frame: Box,
+  lines: readonly Box[] = [],
+): Label[] {
   const taken = [...obstacles];
 
-  const isClear = (box: Box): boolean => !taken.some((other) => overlap(box, other));
+  const isClear = (box: Box, of: readonly Box[]): boolean => !of.some((other) => overlap(box, other));
   const isWithin = (box: Box): boolean =>
     box.left >= frame.left && box.right <= frame.right && box.top >= frame.top && box.bottom <= frame.bottom;
 
   return names.flatMap((name) => {
-    if (name.role === 'town' && !isClear(squareAt(name.point, 2))) return [];
-    const label = placesFor(name).find((place) => isWithin(boxOf(place)) && isClear(boxOf(place)));
+    if (name.role === 'town' && !isClear(squareAt(name.point, 2), taken)) return [];
+    const free = placesFor(name).filter((place) => isWithin(boxOf(place)) && isClear(boxOf(place), taken));
+    const insists = name.role === 'caption' || name.role === 'stop';
+    const label = free.find((place) => isClear(boxOf(place), lines)) ?? (insists ? free.at(0) : undefined);
     if (label) taken.push(boxOf(label), squareAt(label.point, 3));
 
     return label ?? [];

@@ -28,6 +28,8 @@ export interface Plane {
   outlines(part: Part): Outline[];
   /** SVG path data for things of few points that must stay smooth at any zoom: the horizon, the graticule, routes. */
   curves(camera: Camera, size: Size): (object: GeoPermissibleObjects) => string;
+  /** Where on the screen such a curve runs. */
+  follow(line: readonly Position[], camera: Camera, size: Size): Outline[];
 }
 
 const nothing = (): void => undefined;
@@ -75,6 +77,16 @@ function createPlane(create: () => GeoProjection, extent: Box, isClear?: (bounds
     return found ? [found.left, found.top] : null;
   }
 
+  const onScreen = ({ scale, x, y }: Camera, { width, height }: Size): GeoProjection =>
+    create()
+      .scale(EARTH_RADIUS_KM * scale)
+      .translate([x, y])
+      .precision(0.2)
+      .clipExtent([
+        [-8, -8],
+        [width + 8, height + 8],
+      ]);
+
   return {
     extent,
     project,
@@ -92,18 +104,12 @@ function createPlane(create: () => GeoProjection, extent: Box, isClear?: (bounds
       }
       return outlines;
     },
-    curves({ scale, x, y }, { width, height }) {
-      const onScreen = create()
-        .scale(EARTH_RADIUS_KM * scale)
-        .translate([x, y])
-        .precision(0.2)
-        .clipExtent([
-          [-8, -8],
-          [width + 8, height + 8],
-        ]);
-      const path = geoPath(onScreen).digits(1);
+    curves(camera, size) {
+      const path = geoPath(onScreen(camera, size)).digits(1);
       return (object) => path(object) ?? '';
     },
+    follow: (line, camera, size) =>
+      flatten({ type: 'LineString', coordinates: line.map(lonLat) }, onScreen(camera, size)),
   };
 }
 

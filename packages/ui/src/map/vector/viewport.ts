@@ -33,16 +33,20 @@ const MAX_SCALE = 5;
 const PIN_ROOM = 34;
 const EDGE_ROOM = 6;
 
+/** Where a globe is seen from to show one position or more, if they fit on one side of it. */
+export function vantageOver(points: readonly Position[]): Position | undefined {
+  // From above the middle of their box a long flight bows as people expect; from their centroid it is straight.
+  const [lon, lat] = geoCentroid({ type: 'MultiPoint', coordinates: points.map(lonLat) });
+  return [centreOf(boundsAround(points)), { lat, lon }].find((from) =>
+    points.every((to) => distanceKm(from.lat, from.lon, to.lat, to.lon) < GLOBE_REACH_KM),
+  );
+}
+
 function planeFor({ projection, points }: MapFrame): Plane {
   if (projection === 'usa') return usaPlane();
   if (projection === 'world' || points.length === 0) return worldPlane();
-  // From above the middle of their box a long flight bows as people expect; from their centroid it is straight.
-  const middle = centreOf(boundsAround(points));
-  const [lon, lat] = geoCentroid({ type: 'MultiPoint', coordinates: points.map(lonLat) });
-  const centre = [middle, { lat, lon }].find((from) =>
-    points.every((to) => distanceKm(from.lat, from.lon, to.lat, to.lon) < GLOBE_REACH_KM),
-  );
-  return centre ? globePlane(centre) : worldPlane(middle.lon);
+  const centre = vantageOver(points);
+  return centre ? globePlane(centre) : worldPlane(centreOf(boundsAround(points)).lon);
 }
 
 /** Where a map of this size opens. */
