@@ -104,7 +104,7 @@ test('the map, the counts, the list and each region’s sheet follow the journey
     await choose('Year');
     await press('Earlier year');
     await expectShown('3 countries', ['AU', 'FR']);
-    await expect(page.getByText('in 2026, 2 for the first time')).toBeVisible();
+    await expect(page.getByText('in 2026, 2 new')).toBeVisible();
     await choose('Month');
     await expectShown('2 countries', ['AU']);
   });
@@ -113,6 +113,7 @@ test('the map, the counts, the list and each region’s sheet follow the journey
     await panel.goTo({ lat: 19.43, lon: -99.13, altitudeM: null });
     await panel.tapNotification(/Mexico/);
     await expect(sheet).toHaveAccessibleName('Mexico');
+    await expectShown('6 countries', ['AU', 'FR', 'MX', 'US']);
   });
 });
 
@@ -177,11 +178,14 @@ test.describe('with a touch screen', () => {
 
     // A gesture takes hold only after the fingers have gone some way, so each is measured from its middle.
     const session = await page.context().newCDPSession(page);
-    const touch = (type, ...xs) =>
-      session.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: xs.map((each, id) => ({ id, x: each, y })),
-      });
+    async function touch(type, ...xs) {
+      const touchPoints = xs.map((each, id) => ({ id, x: each, y }));
+      await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+      // Chromium holds a move back until the next frame, and the map is drawn in the one after.
+      await page.evaluate(
+        () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+      );
+    }
     await touch('touchStart', x - 10, x + 10);
     for (let spread = 15; spread <= 40; spread += 5) await touch('touchMove', x - spread, x + spread);
     const [, homeY, , spotY] = await pins();

@@ -11,7 +11,10 @@ const MINOR = 0.2;
 export function regionFrame(region: Region, shapes: readonly Shape[]): MapFrame {
   const polygons = shapes.find(({ code }) => code === region.code)?.geometry.coordinates ?? [];
   const longest = Math.max(...polygons.map(([ring]) => ring.length));
-  const outline = polygons.flatMap(([ring]) => (ring.length >= longest * MINOR ? ring : []));
+  // What the cut at ±180° parts from the mainland is no island.
+  const outline = polygons.flatMap(([ring]) =>
+    ring.length >= longest * MINOR || ring.some(([lon]) => lon === -180) ? ring : [],
+  );
   const every = Math.ceil(outline.length / SAMPLES);
   const points = outline.filter((_, index) => index % every === 0).map(([lon, lat]) => ({ lat, lon }));
   return { projection: 'globe', points: [region, ...points], spanKm: 250, room: 14 };

@@ -36,7 +36,10 @@ export const RegionsMap = memo(function RegionsMap(props: Props): ReactElement {
     () => new Map(visits.map(({ region }) => [region.code, colors.map.visited])),
     [visits, colors],
   );
-  const dots = useRegionDots(level, fills);
+  const chosen = selected ?? focus;
+  const dots = useRegionDots(level, fills).map((dot) =>
+    dot.id === chosen?.code ? { ...dot, name: chosen.name, radius: 5, rim: colors.map.selected } : dot,
+  );
   const closeFrame = useRegionFrame(focus);
 
   function press(position: Position, kmPerPoint: number): void {
@@ -54,10 +57,10 @@ export const RegionsMap = memo(function RegionsMap(props: Props): ReactElement {
           level,
           fills,
           dots,
-          selected: (selected ?? focus)?.code,
+          selected: chosen?.code,
         }}
         onPress={press}
-        style={{ height: Math.round(Math.min(width * 0.52 + 80, height * 0.6)) }}
+        style={{ height: Math.round(Math.min(width * 0.52 + 44, height * 0.6)) }}
       />
       {focus && (
         <Touchable onPress={() => onFocus(null)} style={styles.back}>

@@ -1,5 +1,6 @@
 import type { Region, RegionLevel } from '@milestones/atlas/atlas';
 import { rangeOfPeriod, type Period } from '@milestones/core/time/period';
+import { useScrollToTop } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -10,7 +11,8 @@ import { Loaded } from '../components/loaded';
 import { PeriodPicker } from '../components/period-picker';
 import { Screen } from '../components/screen';
 import { SearchField } from '../components/search-field';
-import { Segmented } from '../components/segmented';
+import { Segmented, type Choice } from '../components/segmented';
+import { Select } from '../components/select';
 import { Stack } from '../components/stack';
 import { Text } from '../components/text';
 import type { ScreenProps } from '../navigation/routes';
@@ -26,11 +28,21 @@ import { RegionSheet } from './region-sheet';
 import { RegionsMap } from './regions-map';
 import { RegionsTally } from './regions-tally';
 
+const ORDERS: Choice<Order>[] = [
+  { value: 'date', label: 'Newest first' },
+  { value: 'days', label: 'Most days' },
+  { value: 'name', label: 'By name' },
+];
+/** On the button, which shares a line with the search. */
+const ORDERS_IN_SHORT: Record<Order, string> = { date: 'Date', days: 'Days', name: 'Name' };
+
 const styles = StyleSheet.create({
   list: { paddingBottom: SPACE.xl },
-  padded: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg },
-  levels: { paddingBottom: SPACE.sm },
+  padded: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+  levels: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
   tally: { paddingTop: SPACE.sm },
+  finder: { alignItems: 'stretch' },
+  search: { flexGrow: 1, flexBasis: 140 },
   hidden: { display: 'none' },
 });
 
@@ -44,6 +56,7 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<Order>('date');
   const list = useRef<FlatList<ListItem>>(null);
+  useScrollToTop(list);
 
   function changeLevel(next: RegionLevel): void {
     setLevel(next);
@@ -53,6 +66,9 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
   if (params !== followed) {
     setFollowed(params);
     changeLevel(link.level);
+    // Either could hide the region that the link is about.
+    setPeriod(null);
+    setQuery('');
     setOpen(link.region);
   }
 
@@ -116,7 +132,7 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
                     onSelect={setOpen}
                     onFocus={setFocus}
                   />
-                  <Stack gap="lg" style={[styles.padded, styles.tally]}>
+                  <Stack gap="md" style={[styles.padded, styles.tally]}>
                     <RegionsTally {...shown} />
                     {shown.nowhere && !shown.period ? (
                       <>
@@ -130,9 +146,25 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
                     )}
                   </Stack>
                 </View>
-                <View style={styles.padded}>
-                  <SearchField label={`Search ${PLURALS[level]}`} value={query} onChangeText={search} />
-                </View>
+                <Stack row wrap gap="sm" style={[styles.padded, styles.finder]}>
+                  <View style={styles.search}>
+                    <SearchField
+                      compact
+                      label={`Search ${PLURALS[level]}`}
+                      value={query}
+                      onChangeText={search}
+                    />
+                  </View>
+                  {shown.visits.length > 1 && (
+                    <Select
+                      label="Sort"
+                      options={ORDERS}
+                      value={order}
+                      shown={ORDERS_IN_SHORT[order]}
+                      onChange={setOrder}
+                    />
+                  )}
+                </Stack>
               </>
             }
             ListEmptyComponent={
@@ -142,7 +174,7 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
             }
             renderItem={({ item }) =>
               item.type === 'heading' ? (
-                <ListHeading visited={item.visited} period={shown.period} order={order} onOrder={setOrder} />
+                <ListHeading visited={item.visited} period={shown.period} />
               ) : (
                 <RegionRow region={item.region} visit={item.visit} days={item.days} onPress={setOpen} />
               )
