@@ -63,7 +63,7 @@ test('the charts agree with the journey, and a step leads to its record', async 
     await expect(page.getByTestId('reach-north')).toContainText('2,683 km');
     await expect(page.getByTestId('reach-south')).toContainText('8,169 km');
     const length = (kind) =>
-      page.getByTestId(`bar-${kind}`).evaluate((bar: SVGPathElement) => bar.getTotalLength());
+      page.getByTestId(`bar-${kind}`).evaluate((bar) => bar.getBoundingClientRect().width);
     expect((await length('north')) / (await length('south'))).toBeCloseTo(2683 / 8169);
     expect(await length('west')).toBe(0);
   });

@@ -62,7 +62,10 @@ function SizedChart({
     .runOnJS(true)
     .activeOffsetX([-6, 6])
     .failOffsetY([-8, 8])
-    .onUpdate(({ x, y }) => onSelect(sampleAt(drawn, x, y)));
+    .onUpdate(({ x, y }) => {
+      const index = sampleAt(drawn, x, y);
+      if (index !== selected) onSelect(index);
+    });
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(10)
