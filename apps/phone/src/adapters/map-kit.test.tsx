@@ -61,14 +61,18 @@ test('it opens where it is told, with pins and great circles, and says where it 
   const send = show({
     onRest,
     lines: [{ id: 'home', points: [home, spot], color: 'red', width: 2 }],
-    markers: [{ id: 'spot', position: spot, view: <View />, label: 'Reykjavík', onPress: onPin }],
+    markers: [
+      { id: 'stop', position: spot, view: <View /> },
+      { id: 'spot', position: spot, view: <View />, label: 'Reykjavík', onPress: onPin },
+    ],
   });
   expect(screen.UNSAFE_getByType(MapView).props).toMatchObject({
     initialRegion: { latitude: -29, longitude: 25, latitudeDelta: 20, longitudeDelta: 30 },
     userInterfaceStyle: 'dark',
   });
   expect(screen.UNSAFE_getByType(Polyline).props.geodesic).toBe(true);
-  const marker = screen.UNSAFE_getByType(Marker).props;
+  const [under, marker] = screen.UNSAFE_getAllByType(Marker).map(({ props }) => props);
+  expect(marker.zIndex).toBeGreaterThan(under.zIndex);
   expect(marker.coordinate).toEqual({ latitude: 64, longitude: -22 });
   marker.onPress({ nativeEvent: { action: 'marker-press', id: 'spot' } });
   expect(onPin).toHaveBeenCalledTimes(1);

@@ -40,20 +40,21 @@ export function MapKit(props: NativeMapProps): ReactElement {
           strokeColor={area.stroke}
         />
       ))}
-      {lines.map(({ id, points, color, width, dashed }) => (
+      {/* None is dashed: at the scale of a street, a line round the Earth would have millions of dashes. */}
+      {lines.map(({ id, points, color, width }) => (
         <Polyline
           key={id}
           geodesic
           coordinates={points.map(toLatLng)}
           strokeColor={color}
           strokeWidth={width}
-          lineDashPattern={dashed ? [5, 5] : undefined}
         />
       ))}
-      {markers.map((marker) => (
+      {markers.map((marker, index) => (
         <Marker
           key={marker.id}
           identifier={marker.id}
+          zIndex={index}
           coordinate={toLatLng(marker.position)}
           onPress={() => marker.onPress?.()}
         >
