@@ -39,6 +39,7 @@ test('everything in the set-up can be skipped, and five kinds work with no home'
   await fill('Altitude', 'high');
   await press('Save place');
   await expect(page.getByRole('alert')).toContainText('Enter a number');
+  await expect(page.getByRole('textbox', { name: 'Altitude' })).toBeFocused();
   await expectAccessible(page);
   await fill('Altitude', ' 5,364 ');
   await press('Back');
@@ -49,4 +50,13 @@ test('everything in the set-up can be skipped, and five kinds work with no home'
   await expect(page.getByTestId('record-farthest')).toContainText('Not yet set');
   await tab('History');
   await expect(page.getByTestId('history-row').filter({ hasText: 'New country' })).toContainText('Nepal');
+
+  await tab('Records');
+  await press('Add a place');
+  await fill('Search for a place', '64.15, -21.94');
+  await page.getByTestId('place-result').click();
+  await press('Save place');
+  await expect(page.getByTestId('record-north')).toContainText('64.15° N');
+  await press('Undo');
+  await expect(page.getByTestId('record-north')).toContainText('Mount Everest');
 });

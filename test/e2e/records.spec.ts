@@ -9,11 +9,11 @@ const TROMSO = { lat: 69.65, lon: 18.96, altitudeM: 20 };
 test('a record takes a note by keyboard, a correction and "I was never here"', async ({ page, panel }) => {
   const { press, fill } = controlsOf(page);
   const north = page.getByTestId('record-north');
-  await panel.goTo(TROMSO);
+  await panel.goTo({ ...TROMSO, lat: 69.654 });
   await expect(north).toContainText('69.65° N');
   await north.press('Enter');
   await expect(
-    page.getByText('Reach 69.75° N to set a new record. The nearest well-known place'),
+    page.getByText('Reach 69.76° N to set a new record. The nearest well-known place'),
   ).toBeVisible();
   await expectAccessible(page);
 
@@ -38,6 +38,7 @@ test('a record takes a note by keyboard, a correction and "I was never here"', a
   await expect(page.getByText(/^305 m/)).toBeVisible();
   await press('Back');
   await expect(north).toContainText('The cabin');
+  await expect(north).toBeFocused();
 
   await north.click();
   await press(/^I was never here/);

@@ -3,6 +3,7 @@ import { openTestApp } from '@milestones/test/node/open-test-app';
 import { createNodeStorage } from '@milestones/test/node/storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SCREENS } from './navigation/screens';
 import { Root } from './root';
@@ -146,6 +147,17 @@ test('a walk from the first start reaches every screen', async () => {
   expect(Object.keys(SCREENS).filter((name) => !reached.has(name))).toEqual([]);
 });
 
+test('a device that was told not to track is not asked for its location', async () => {
+  const { app } = await install({
+    location: { access: 'undetermined' },
+    notifications: { permission: 'undetermined' },
+  });
+  await app.settings.update({ trackingEnabled: false });
+  show(async () => app);
+  await press('Get started');
+  expect(await see('Allow notifications')).toHaveLength(1);
+});
+
 test('a database that fails to open offers Retry, and the link that started the app is still followed', async () => {
   const { app, system } = await installInTromso();
   const { highest } = await app.records.current();
@@ -199,8 +211,10 @@ test('a slow recount shows its progress, and cancelling it changes nothing', asy
   await see('Count flights');
   let release;
   void app.ledger.write(() => new Promise((resolve) => (release = resolve)));
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   await press('Count flights');
   await screen.findByRole('progressbar', { name: 'Counting again' });
+  expect(dismissKeyboard).toHaveBeenCalled();
   await press('Cancel');
   await act(async () => release());
   await screen.findByRole('switch', { name: /Count flights/, checked: false });

@@ -82,5 +82,5 @@ const useStyles = createStyles((colors) => ({
   },
   words: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.md },
-  phrase: { flexShrink: 1 },
+  phrase: { maxWidth: '100%' },
 }));

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_WIDTH, SPACE } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
 import { StackHeader, TabHeader } from './screen-header';
-import { ScrollArea } from './scroll-area';
+import { ScrollArea, TabScrollArea } from './scroll-area';
 
 interface Props {
   /** Without one there is no header. */
@@ -26,6 +26,7 @@ export function Screen({ title, actions, scroll = true, width, footer, children 
   const insets = useSafeAreaInsets();
   const inTab = use(BottomTabBarHeightContext) !== undefined;
   const Header = inTab ? TabHeader : StackHeader;
+  const Scroller = inTab ? TabScrollArea : ScrollArea;
   const column = [styles.column, { maxWidth: MAX_WIDTH[width ?? (inTab ? 'full' : 'reading')] }];
   const homeBar = inTab ? 0 : insets.bottom;
   const underContent = footer ? 0 : homeBar;
@@ -39,11 +40,11 @@ export function Screen({ title, actions, scroll = true, width, footer, children 
     >
       {title !== undefined && <Header title={title} actions={actions} />}
       {scroll ? (
-        <ScrollArea
+        <Scroller
           contentContainerStyle={[column, styles.content, { paddingBottom: SPACE.xl + underContent }]}
         >
           {children}
-        </ScrollArea>
+        </Scroller>
       ) : (
         <View style={[column, styles.fixed, { paddingBottom: underContent }]}>{children}</View>
       )}

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { createStyles, useColors } from '../theme/theme';
 import { Row } from './row';
@@ -24,7 +24,15 @@ export function Select<T extends string>({ label, options, value, shown, onChang
   const styles = useStyles();
   const colors = useColors();
   const [open, setOpen] = useState(false);
-  const chosen = shown ?? options.find((option) => option.value === value)?.label;
+  const list = useRef<ScrollView>(null);
+  const at = options.findIndex((option) => option.value === value);
+  const chosen = shown ?? options[at]?.label;
+
+  function showChosen({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const rowsAbove = Math.max(0, at - 2);
+    list.current?.scrollTo({ y: (layout.height / options.length) * rowsAbove, animated: false });
+  }
+
   return (
     <>
       <Touchable aria-label={`${label}: ${chosen}`} onPress={() => setOpen(true)} style={styles.button}>
@@ -34,8 +42,8 @@ export function Select<T extends string>({ label, options, value, shown, onChang
         <ChevronDown size={16} color={colors.accent} />
       </Touchable>
       {open && (
-        <Sheet flush title={label} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={label}>
+        <Sheet flush title={label} scrollRef={list} onClose={() => setOpen(false)}>
+          <View role="radiogroup" aria-label={label} onLayout={showChosen}>
             {options.map((option) => (
               <Row
                 key={option.value}

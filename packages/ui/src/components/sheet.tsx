@@ -10,6 +10,7 @@ import {
   useState,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import {
   Animated,
@@ -20,6 +21,7 @@ import {
   Pressable,
   StyleSheet,
   View,
+  type ScrollView,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../state/layout';
@@ -33,6 +35,8 @@ import { Neatline } from './neatline';
 import { ScrollArea } from './scroll-area';
 import { Text } from './text';
 
+const SHORT = 500;
+
 interface Props {
   title: string;
   onClose: () => void;
@@ -40,6 +44,7 @@ interface Props {
   flush?: boolean;
   /** Buttons that stay in view while the children scroll. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -68,10 +73,13 @@ export function Sheet(props: Props): null {
   return null;
 }
 
-function Panel({ title, onClose, flush, footer, children }: Props): ReactElement {
+function Panel({ title, onClose, flush, footer, scrollRef, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { wide } = useLayout();
+  const { wide, height } = useLayout();
+  // On a phone on its side, the keyboard leaves a field no room beside margins and buttons.
+  const short = height < SHORT;
+  const buttons = footer ? <View style={styles.footer}>{footer}</View> : null;
   const panel = useRef<View>(null);
   const focused = useRef(false);
   const [opacity] = useState(() => new Animated.Value(0));
@@ -97,7 +105,7 @@ function Panel({ title, onClose, flush, footer, children }: Props): ReactElement
       <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + SPACE.xl }]}
+        style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + (short ? 0 : SPACE.xl) }]}
       >
         <View
           ref={panel}
@@ -108,7 +116,11 @@ function Panel({ title, onClose, flush, footer, children }: Props): ReactElement
           onFocus={() => (focused.current = true)}
           onAccessibilityEscape={onClose}
           {...onKey('Escape', onClose)}
-          style={[styles.panel, wide ? styles.dialog : { paddingBottom: Math.max(insets.bottom, SPACE.lg) }]}
+          style={[
+            styles.panel,
+            wide ? styles.dialog : { paddingBottom: Math.max(insets.bottom, SPACE.lg) },
+            short && styles.shortDialog,
+          ]}
         >
           <Neatline />
           <View style={styles.header}>
@@ -117,8 +129,11 @@ function Panel({ title, onClose, flush, footer, children }: Props): ReactElement
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
-          <ScrollArea contentContainerStyle={!flush && styles.content}>{children}</ScrollArea>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <ScrollArea ref={scrollRef}>
+            <View style={!flush && styles.content}>{children}</View>
+            {short && buttons}
+          </ScrollArea>
+          {!short && buttons}
         </View>
       </KeyboardAvoidingView>
     </Animated.View>
@@ -131,6 +146,7 @@ const useStyles = createStyles((colors) => ({
   wideStage: { justifyContent: 'center', alignItems: 'center' },
   panel: { flexShrink: 1, backgroundColor: colors.surface, outlineWidth: 0, outlineStyle: 'solid' },
   dialog: { width: 460, marginBottom: SPACE.xl, paddingBottom: SPACE.lg },
+  shortDialog: { marginBottom: 0 },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm, paddingLeft: SPACE.lg },
   title: { flex: 1 },
   content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs, gap: SPACE.lg },
