@@ -3,6 +3,7 @@ import { firstCounted } from '../fixes/counted';
 import { visitId } from '../ids';
 import type { JournalPorts } from '../journal';
 import type { Ledger, News } from '../ledger/ledger';
+import { oneAtATime } from '../one-at-a-time';
 import type { Notice } from '../ports/notifications';
 import { ALL_KINDS, type Kind } from '../records/kinds';
 import type { RecordEvent, Records } from '../records/records';
@@ -97,10 +98,12 @@ export function createAlerts(
     for (const notice of notices) await notifications.show(notice);
   }
 
-  ledger.subscribe(async ({ erased }) => {
-    if (!erased) return;
+  async function forget(): Promise<void> {
     await Promise.all([notifications.withdrawAll(), held.set(db, NOTHING), lastSounded.set(db, {})]);
-  });
+  }
 
-  return { announce };
+  // An alert that is on its way when everything is erased must not appear after the rest were withdrawn.
+  const inTurn = oneAtATime((task: () => Promise<void>) => task());
+  ledger.subscribe(({ erased }) => (erased ? inTurn(forget) : undefined));
+  return { announce: (news, isInDoubt) => inTurn(() => announce(news, isInDoubt)) };
 }
