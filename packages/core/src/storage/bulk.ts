@@ -35,8 +35,10 @@ export async function insertRows<Table extends keyof Tables>(
     const overwrite = upsertBy
       ? `where true on conflict (${upsertBy}) do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`
       : '';
+    // The offset stops SQLite from inlining this, and so from parsing each tuple again for every column.
+    const parsed = sql`(select jsonb(value) as value from json_each(${tuples}) limit -1 offset 0)`;
     await sql`insert into ${sql.table(table)} (${sql.raw(names.join())})
-      select ${sql.join(values)} from json_each(${tuples}) ${sql.raw(overwrite)}`.execute(db);
+      select ${sql.join(values)} from ${parsed} ${sql.raw(overwrite)}`.execute(db);
   }
 }
 
