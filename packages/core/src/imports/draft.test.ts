@@ -117,6 +117,12 @@ describe('what counts', () => {
     expect(await phone.countries()).toEqual(['DE', 'JP']);
   });
 
+  test('places with only a date all count, however near their noons are', async () => {
+    const diary = 'date,lat,lon\n2024-03-05,52.52,13.4\n2024-03-05,51.5,-0.12\n2024-03-06,-33.87,151.2\n';
+    expect((await phone.accept(diary)).report.setAside).toEqual({});
+    expect(await phone.countries()).toEqual(['AU', 'DE', 'GB']);
+  });
+
   test('a time with no zone is local, and Google’s altitude is brought down to the sea', async () => {
     await phone.accept('time,lat,lon\n2024-06-01 09:00,35.7,139.7\n');
     await phone.accept(trackText('records', [at({ lat: 64.14, lon: -21.9 }, START, { altitudeM: 100 })]));

@@ -15,7 +15,7 @@ export const IMPORT_LIMITS = {
   lineBytes: MB,
   /** One text or number. A KML line keeps all its coordinates in one text. */
   valueBytes: 32 * MB,
-  /** The values within one entry of a JSON list, such as the coordinates of a GeoJSON line. */
+  /** The values within one entry, such as the coordinates of a GeoJSON line or a KML track. */
   entryValues: 8_000_000,
   zipEntries: 200_000,
   /** Archives within archives, such as a KMZ in a zip. */

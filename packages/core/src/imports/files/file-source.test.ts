@@ -14,6 +14,14 @@ const [capeTown, lima, singapore] = [
   trackText('records', visit(-12, -77)),
   trackText('csv', visit(1.35, 103.8)),
 ];
+const savedPlaces = JSON.stringify({
+  features: [
+    {
+      geometry: { type: 'Point', coordinates: [139.7, 35.7] },
+      properties: { date: '2023-05-01T10:00:00Z', google_maps_url: 'http://maps.google.com/?cid=1' },
+    },
+  ],
+});
 const zip = (files) =>
   zipSync(
     Object.fromEntries(
@@ -37,6 +45,7 @@ test('a zip gives every track in it, at any depth and under any name, and nothin
     zip({
       'Takeout/Zeitachse/Verlauf': lima,
       'Takeout/Zeitachse/Settings.json': '{"deviceSettings":[{}]}',
+      'Takeout/Maps/Saved Places.json': savedPlaces,
       'Takeout/archive_browser.html': '<html>',
       'Takeout/contacts.csv': 'name,phone\nAda,1\n',
       '__MACOSX/._trip.kmz': '\0\x05',
@@ -50,6 +59,16 @@ test('a zip gives every track in it, at any depth and under any name, and nothin
     leftOut: [],
     remarks: ['From 3 files: Google Takeout Records, GPX and CSV.'],
   });
+});
+
+test('recordings in a zip that cannot be read are named, not passed over', async () => {
+  const { report } = await phone.draft(
+    zip({ 'a.gpx': capeTown, 'b.gpx': '', 'c.fit.gz': gzipSync(strToU8('\x0e.FIT')) }),
+  );
+  expect(report.leftOut).toEqual([
+    expect.stringMatching(/^b.gpx in track is empty/),
+    expect.stringMatching(/^c.fit.gz in track is not in a format/),
+  ]);
 });
 
 test('a zip written without sizes is read past data that looks like the end of a file', async () => {
@@ -120,7 +139,13 @@ test.each([
   ['holds no file with locations', zip({ 'a.txt': 'hello' })],
   ['is a backup of this app', '{"format":"milestones-backup","version":1}\n'],
   ['has positions but no times', '<gpx><rte><rtept lat="1" lon="2"/></rte></gpx>'],
-  ['has positions but no times', 'lat,lon\n1,2\n'],
+  ['has positions but no times: none of its columns', 'lat,lon,seen\n1,2,2020-01-02\n'],
+  ['has times that cannot be read for certain, such as “1.70964E+12”', 'lat,lon,time\n1,2,1.70964E+12\n'],
+  [
+    'has times that cannot be read for certain, such as “050324 101500”',
+    'lat,lon,date,time\n1,2,050324,101500\n',
+  ],
+  ['holds places that you saved', savedPlaces],
   ['before 1980 or in the future', 'lat,lon,time\n1,2,1970-01-02T00:00:00Z\n'],
   ['too inaccurate', 'lat,lon,time,accuracy\n1,2,2020-01-02,3000\n'],
   ['no valid latitude and longitude', 'lat,lon,time\n0,0,2020-01-02\n91,2,2020-01-02\n'],
@@ -137,6 +162,8 @@ test.each([
   ['is nested more than 64 levels deep', '<gpx>'.repeat(100_000)],
   ['a single line longer than 1 MB', `lat,lon,time\n${'1'.repeat(2 ** 21)}`],
   ['is an archive more than 3 deep', zip({ a: zip({ b: zip({ c: packed }) }) })],
+  ['unpacks to more than 250 times its size', gzipSync(Buffer.from('<gpx>'.padEnd(2 ** 24)))],
+  ['holds more than 200 thousand files', changed(packed, packed.length - 7, 0x7f)],
   ['unpacks to more than 250 times its size', changed(packed, directoryOf(packed) + 27, 0x7f)],
 ])('a file that %s says so', async (cause, content) => {
   await expect(phone.draft(content)).rejects.toMatchObject({

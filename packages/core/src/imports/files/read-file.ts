@@ -18,6 +18,9 @@ const FREE_BYTES = 8 * 1024 * 1024;
 /** Folders, the shadow files of macOS, and the media that fill a whole Takeout. */
 const NEVER_TRACKS = /\/$|(^|\/)\._|\.(jpe?g|png|gif|heic|webp|mp4|mov|pdf|html|mbox)$/i;
 
+/** Among the many files of an archive, these would be missed if they were passed over in silence. */
+const SURELY_TRACKS = /\.(gpx|fit|tcx)(\.gz)?$/i;
+
 function startingWith(first: Uint8Array, rest: Chunks): Chunks {
   const waiting = [first];
   return async () => waiting.pop() ?? rest();
@@ -40,10 +43,11 @@ async function collect(chunks: Chunks, pace: Pace): Promise<Uint8Array> {
 export function readFile(file: ReadableFile, readTracks: ReadTracks, pace: Pace): Promise<Outcome[]> {
   let unpackedBytes = 0;
 
-  function allowUnpacking(bytes: number): void {
+  /** @param ofFile All that is known so far of the size of the file that the bytes belong to. */
+  function allowUnpacking(bytes: number, ofFile = bytes): void {
     unpackedBytes += bytes;
     if (unpackedBytes > FREE_BYTES + file.size * IMPORT_LIMITS.zipExpansion) throw faults.expandsTooFar();
-    if (unpackedBytes > IMPORT_LIMITS.fileBytes) throw faults.tooLarge();
+    if (ofFile > IMPORT_LIMITS.fileBytes) throw faults.tooLarge();
   }
 
   async function readZip(zip: ReadableFile, depth: number): Promise<Outcome[]> {
@@ -57,7 +61,7 @@ export function readFile(file: ReadableFile, readTracks: ReadTracks, pace: Pace)
       for (const outcome of await read(name, open, depth + 1)) {
         const fault = 'fault' in outcome ? outcome.fault : null;
         if (!(fault instanceof UnknownFormat)) hint ??= outcome;
-        if (!(fault instanceof NoLocations)) outcomes.push(outcome);
+        if (!(fault instanceof NoLocations) || SURELY_TRACKS.test(entry.name)) outcomes.push(outcome);
       }
     });
     return outcomes.length > 0 ? outcomes : [hint ?? { name: zip.name, fault: faults.nothingInArchive() }];
@@ -65,9 +69,10 @@ export function readFile(file: ReadableFile, readTracks: ReadTracks, pace: Pace)
 
   function gunzip(packed: Chunks): Chunks {
     const next = unpack(packed, new Gunzip());
+    let size = 0;
     return async () => {
       const chunk = await next();
-      allowUnpacking(chunk?.length ?? 0);
+      if (chunk) allowUnpacking(chunk.length, (size += chunk.length));
       return chunk;
     };
   }

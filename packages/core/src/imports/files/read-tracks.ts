@@ -1,19 +1,24 @@
 import { isBackup } from '../../backup/is-backup';
-import type { Reading, Refusal } from '../../fixes/reading';
+import type { Refusal } from '../../fixes/reading';
 import { InputError } from '../../input-error';
 import { fileInMemory, type Chunks } from '../chunks';
-import type { Sink } from '../formats/format';
+import type { FileReading, Sink } from '../formats/format';
 import { openParser } from '../formats/formats';
 import type { Stage } from '../imports';
 import { eachPaced } from '../pace';
 import { faults } from '../parsers/faults';
 
-type Tally = Record<Refusal | 'misdated' | 'usable', number>;
+type Tally = Record<Refusal | 'misdated' | 'usable', number> & Pick<FileReading, 'unreadable'>;
 
-function whyUnusable({ undated, misdated, inaccurate, noPosition }: Tally): Error {
+function whyUnusable({ undated, misdated, inaccurate, noPosition, unreadable }: Tally): Error {
   if (inaccurate > 0)
     return new InputError('has only positions that may be more than 500 m out, which is too inaccurate.');
   if (misdated > 0) return new InputError('has no usable times: its dates lie before 1980 or in the future.');
+  if (undated > 0 && unreadable) {
+    return new InputError(
+      `has times that cannot be read for certain, such as “${unreadable.slice(0, 40)}”. Write them as 2024-12-31 18:30.`,
+    );
+  }
   if (undated > 0) {
     return new InputError(
       'has positions but no times, as a planned route does. Choose a recorded track instead.',
@@ -23,6 +28,9 @@ function whyUnusable({ undated, misdated, inaccurate, noPosition }: Tally): Erro
     ? new InputError('has no valid latitude and longitude in any entry.')
     : faults.noLocations();
 }
+
+/** Two noons prove no speed, so places that have only a date share a track only with those nearby. */
+const trackOfPlace = ({ lat, lon }: FileReading): string => `near ${Math.round(lat)} ${Math.round(lon)}`;
 
 /**
  * Stages one unpacked file, whole or not at all, and gives the name of its format.
@@ -38,11 +46,13 @@ export async function readTracks(
   const lines: Parameters<Sink['addEach']>[] = [];
   let latest = { track: '', keyed: `${key} ` };
 
-  function add(reading: Reading, track = ''): void {
+  function add(reading: FileReading, recording = ''): void {
+    const track = reading.dateOnly ? trackOfPlace(reading) : recording;
     if (track !== latest.track) latest = { track, keyed: `${key} ${track}` };
     const refusal = stage.add(reading, latest.keyed);
-    if (refusal === null) tally.usable++;
-    else tally[refusal === 'undated' && reading.time !== null ? 'misdated' : refusal]++;
+    if (refusal === null) return void tally.usable++;
+    tally[refusal === 'undated' && reading.time !== null ? 'misdated' : refusal]++;
+    tally.unreadable ||= reading.unreadable;
   }
 
   async function addLines(): Promise<void> {

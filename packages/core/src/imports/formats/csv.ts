@@ -1,8 +1,8 @@
 import { InputError } from '../../input-error';
 import { findHeader, openTable, type Header } from '../parsers/table';
-import { deviceIn, findColumns, readingIn, timeIn } from '../values/columns';
-import { dateOrderOf, type DateOrder } from '../values/times';
-import type { Parser, Sink, TextFormat } from './format';
+import { deviceIn, findColumns, readingIn, timeIn, type Columns } from '../values/columns';
+import type { DateOrder } from '../values/times';
+import type { FileReading, Parser, Sink, TextFormat } from './format';
 
 /** Twelve days of a fix every second: after that a date has to show its order. */
 const MOST_WAITING = 1_100_000;
@@ -17,17 +17,31 @@ function isHeader(cells: string[]): boolean {
 
 const isSummary = (cells: string[]): boolean => cells.some((cell) => /^\s*(total|sum|average)/i.test(cell));
 
+interface Row {
+  cells: string[];
+  columns: Columns;
+  row: number;
+}
+
+const dateFault = ({ cells, columns, row }: Row, what: string): Error =>
+  new InputError(
+    `has a date in row ${row}, “${String(timeIn(cells, columns)).trim().slice(0, 40)}”, that ${what}`,
+  );
+
 /** Rows wait until some date in the table shows whether the day or the month comes first. */
 function rowReader(header: Header, sink: Sink): { read(cells: string[], row: number): void; end(): void } {
   let columns = findColumns(header.cells);
+  if (columns.time < 0 && columns.date < 0)
+    throw new InputError('has positions but no times: none of its columns is named “time” or “date”.');
+  const latitudeName = header.cells[columns.lat];
   let order: DateOrder | undefined;
-  const waiting: string[][] = [];
-  let doubt = '';
+  const waiting: Row[] = [];
 
-  function add(cells: string[], row?: number): void {
-    const reading = readingIn(cells, columns, order);
+  function add(reading: FileReading, cells: string[], row?: number): void {
     const isData = reading.time !== null || !(Number.isNaN(reading.lat) || isSummary(cells));
     if (isData) sink.add(reading, deviceIn(cells, columns));
+    // Tables that were pasted together need not have their columns in one order.
+    else if (cells.includes(latitudeName)) columns = findColumns(cells);
     // A row of units may follow the header.
     else if (row === header.line + 1)
       columns = findColumns(header.cells.map((name, at) => `${name} (${cells[at]})`));
@@ -35,22 +49,22 @@ function rowReader(header: Header, sink: Sink): { read(cells: string[], row: num
 
   function end(): void {
     if (waiting.length > 0)
-      throw new InputError(`${doubt} could be day first or month first. Write dates as 2024-12-31.`);
+      throw dateFault(waiting[0], 'could be day first or month first. Write dates as 2024-12-31.');
   }
 
   function read(cells: string[], row: number): void {
-    const time = String(timeIn(cells, columns));
-    const shown = dateOrderOf(time);
-    if (shown && waiting.length === 0)
-      doubt = `has a date in row ${row}, “${time.trim().slice(0, 40)}”, that`;
-    if (shown === 'day' || shown === 'month') {
-      if (order && order !== shown)
-        throw new InputError(`${doubt} has its day and month the other way round.`);
-      order = shown;
-      for (const earlier of waiting.splice(0)) add(earlier);
+    const reading = readingIn(cells, columns, order);
+    if (reading.order === 'either') {
+      if (waiting.push({ cells, columns, row }) > MOST_WAITING) end();
+      return;
     }
-    if (order || (shown === null && waiting.length === 0)) add(cells, row);
-    else if (waiting.push(cells) > MOST_WAITING) end();
+    if (reading.order && reading.order !== order) {
+      if (order) throw dateFault({ cells, columns, row }, 'has its day and month the other way round.');
+      order = reading.order;
+      for (const earlier of waiting.splice(0))
+        add(readingIn(earlier.cells, earlier.columns, order), earlier.cells);
+    }
+    add(reading, cells, row);
   }
 
   return { read, end };

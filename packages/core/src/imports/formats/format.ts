@@ -1,11 +1,14 @@
 import type { Reading } from '../../fixes/reading';
+import type { Time } from '../values/times';
+
+export type FileReading = Reading & Time;
 
 /** Takes what a format finds in one file. */
 export interface Sink {
   /** @param track Tells apart the devices or recordings within the file. */
-  add(reading: Reading, track?: string): void;
+  add(reading: FileReading, track?: string): void;
   /** For a long line, whose readings are made later and a few at a time. */
-  addEach(count: number, make: (index: number) => Reading, track?: string): void;
+  addEach(count: number, make: (index: number) => FileReading, track?: string): void;
   /** Marks the readings of the file's unnamed track that lie strictly between two times as a flight. */
   flight(from: number | null, to: number | null): void;
 }

@@ -136,9 +136,9 @@ test('Timeline Edits give accuracy in millimetres', () => {
   expect(readings).toMatchObject([{ lat: 1, lon: -2, time: t0, accuracyM: 12 }]);
 });
 
-test('GPX: an empty segment, a prefix, a bare ampersand, and times that are not the point’s', () => {
+test('GPX: an empty segment, a prefix, broken entities, and times that are not the point’s', () => {
   const gpx = `\n<?xml version="1.0"?><!-- by hand --><g:gpx xmlns:g="x"><metadata><time>${T1}</time></metadata>
-    <wpt lat="1" lon="2"><name>Bed & Breakfast&nbsp;</name></wpt>
+    <wpt lat="1" lon="2"><name>Bed & Breakfast&nbsp;&#55357;&#56832; &#1</name></wpt>
     <trk><trkseg/><trkseg></trkseg><trkseg><g:trkpt lon=" -4.5" lat="3,5"><ele>-14.6</ele><time><![CDATA[${T0}]]></time>
       <extensions><time>${T1}</time><hAcc>2.5</hAcc></extensions></g:trkpt></trkseg></trk>
     <trk><trkseg><trkpt lat="5" lon="6"><time>${T1}</time></trkpt></trkseg></trk></g:gpx>`;
@@ -165,6 +165,11 @@ test('KML: times pair with coordinates by their order, and a line has none', () 
     { lat: 5, lon: 6, time: null },
     { lat: 7, lon: 8, time: null },
   ]);
+});
+
+test('KML: coordinates with decimal commas are no position', () => {
+  const kml = '<kml><Placemark><Point><coordinates>13,40,52,52</coordinates></Point></Placemark></kml>';
+  expect(read(kml).readings).toMatchObject([{ lat: NaN }]);
 });
 
 test('GeoJSON: points and timed lines, as a collection, under another key, or one to a line', () => {
@@ -195,8 +200,9 @@ test('GeoJSON: points and timed lines, as a collection, under another key, or on
   }
 });
 
-test('a plain list of points', () => {
-  expect(read({ locations: [{ lat: 1, lon: 2, time: t0 / 1000 }] }).readings).toMatchObject([
+test('a plain list of points, without the regions that OwnTracks watches', () => {
+  const waypoints = [{ _type: 'waypoint', lat: 3, lon: 4, tst: t0 / 1000 }];
+  expect(read({ locations: [{ lat: 1, lon: 2, time: t0 / 1000 }], waypoints }).readings).toMatchObject([
     { lat: 1, lon: 2, time: t0 },
   ]);
 });
@@ -226,12 +232,28 @@ describe('CSV', () => {
       `DATE,UTC TIME,LATITUDE N/S,LONGITUDE E/W,HEIGHT\n240305,100000,33.5S,18°15′E,1524 m`,
     ],
     ['with hemispheres apart', `time,lat,N/S,lon,E/W,ele\n${T0},33.5,S,18.25,E,1524`],
+    ['with a mark for feet', `time,lat,lon,ele\n${T0},-33.5,18.25,"5,000'"`],
+    ['with a column of units', `time,lat,lon,Elevation,Elevation unit\n${T0},-33.5,18.25,5000,ft`],
+    ['in millimetres', `time,lat,lon,height_mm\n${T0},-33.5,18.25,1524000`],
+    [
+      'from exiftool',
+      `GPSDateTime,GPSLatitude,GPSLongitude,GPSAltitude\n2024:03:05 10:00:00Z,"33 deg 30' 0.00"" S",18.25,1524 m Above Sea Level`,
+    ],
+    ['with its zone in the header', `"Date Time, GMT-07:00",lat,lon,ele\n2024-03-05 03:00,-33.5,18.25,1524`],
+    ['with midnight on its dates', `date,time,lat,lon,ele\n2024-03-05 00:00:00,10:00Z,-33.5,18.25,1524`],
+    ['with when each row was written', `date,lat,lon,ele,created_at\n${T0},-33.5,18.25,1524,${T1}`],
+    ['in grouped E7', `time;latitudeE7;longitudeE7;ele\n${T0};-335.000.000;182.500.000;1524`],
     ['in E7', `timestampMs,latitudeE7,longitudeE7,altitude\n${t0},-335000000,182500000,1524`],
     ['with a note of two lines', `note,time,lat,lon,ele,\n"a ""b"",\nc",${T0},-33.5,18.25,1524,`],
   ])('%s', (_how, table) => {
     expect(read(table).readings).toMatchObject([
       { lat: -33.5, lon: 18.25, time: t0, zoneless: false, altitudeM: 1524 },
     ]);
+  });
+
+  test('tables that were pasted together each go by their own header', () => {
+    const { readings } = read(`time,lat,lon\n${T0},48,2\ntime,lon,lat\n${T1},2,48\n`);
+    expect(readings.map(({ lat }) => lat)).toEqual([48, 48]);
   });
 
   const dated = (...dates) => `date,lat,lon\n${dates.map((date) => `${date},1,2\n`).join('')}`;
@@ -256,5 +278,9 @@ describe('CSV', () => {
     [`time,lat,lon\n${T0},52,52,13,40\n`, 'more values in row 2 than it has columns'],
     [`time,lat,lon,ele\n${T0},1,2,3\n${T1},1,2`, 'cut off'],
     [`time,lat,lon,note\n${T0},1,2,"open\n${T1},1,2,\n`, 'a quote in row 2 is never closed'],
+    [
+      `time,lat,lon,note\r\n${T0},1,2,\r\n${T0},1,2,"Big" hill\r\n${T1},1,2,"x"\r\n`,
+      'a quote in row 3 is never closed',
+    ],
   ])('refuses %j', (table, cause) => expect(() => read(table)).toThrow(cause));
 });

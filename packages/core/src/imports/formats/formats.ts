@@ -5,6 +5,7 @@ import { csv } from './csv';
 import type { Parser, Sink, TextFormat } from './format';
 import { geoJson } from './geojson';
 import { googleEdits } from './google-edits';
+import { googlePlaces } from './google-places';
 import { googleRecords } from './google-records';
 import { googleSemantic } from './google-semantic';
 import { googleSettings } from './google-settings';
@@ -21,6 +22,7 @@ const JSON_FORMATS = [
   googleSemantic,
   googleEdits,
   googleSettings,
+  googlePlaces,
   geoJson,
   jsonPoints,
 ];

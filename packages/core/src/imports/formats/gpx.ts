@@ -1,7 +1,7 @@
-import type { Reading } from '../../fixes/reading';
+import { GPX_CREATOR } from '../../exports/gpx';
 import { readNumber } from '../values/numbers';
 import { readTime } from '../values/times';
-import type { XmlFormat, XmlReader } from './format';
+import type { FileReading, XmlFormat, XmlReader } from './format';
 
 const isPoint = (name: string | undefined): boolean => name === 'trkpt' || name === 'wpt' || name === 'rtept';
 
@@ -9,12 +9,15 @@ export const gpx: XmlFormat = {
   name: 'GPX',
   root: 'gpx',
   reader(sink): XmlReader {
-    let point: Reading | null = null;
+    let point: FileReading | null = null;
+    // The waypoints of our own export repeat points of its tracks, and make no track of their own.
+    let ours = false;
     let recordings = 0;
     let recording = '';
     return {
       open(name, attributes): void {
-        if (isPoint(name))
+        if (name === 'gpx') ours = attributes.creator === GPX_CREATOR;
+        else if (isPoint(name) && !(ours && name === 'wpt'))
           point = { lat: readNumber(attributes.lat), lon: readNumber(attributes.lon), time: null };
         else if (name === 'trk' || name === 'rte') recording = String(++recordings);
       },

@@ -1,7 +1,8 @@
-import type { Reading } from '../../fixes/reading';
+import { IMPORT_LIMITS } from '../limits';
+import { faults } from '../parsers/faults';
 import { readNumber } from '../values/numbers';
 import { readTime } from '../values/times';
-import type { Sink, XmlFormat, XmlReader } from './format';
+import type { FileReading, Sink, XmlFormat, XmlReader } from './format';
 
 interface Placemark {
   time?: string;
@@ -12,8 +13,10 @@ interface Placemark {
   coords: string[];
 }
 
-function readingOf(coordinates: string, time: string | undefined, altitudeMode?: string): Reading {
-  const [lon, lat = NaN, altitude] = coordinates.split(/[\s,]+/, 3).map(readNumber);
+function readingOf(coordinates: string, time: string | undefined, altitudeMode?: string): FileReading {
+  const [lon, lat = NaN, altitude, more] = coordinates.split(/[\s,]+/, 4).map(readNumber);
+  // Decimal commas cannot be told from those between the numbers.
+  if (more !== undefined && !coordinates.includes('.')) return { lat: NaN, lon: NaN, time: null };
   // Other than in absolute mode, a zero only says that the point lies on the ground.
   const aboveSea = altitudeMode === 'absolute' || (altitude !== 0 && !altitudeMode?.startsWith('relative'));
   return { lat, lon, altitudeM: aboveSea ? altitude : null, ...readTime(time) };
@@ -49,6 +52,8 @@ export const kml: XmlFormat = {
       close(name, untrimmed, parent): void {
         if (name === 'lookat' || name === 'camera') inView = false;
         if (!placemark || inView) return;
+        const held = placemark.whens.length + placemark.coords.length + placemark.points.length;
+        if (held > IMPORT_LIMITS.entryValues) throw faults.entryTooLarge();
         const text = untrimmed.trim();
         if (name === 'when' && parent === 'track') placemark.whens.push(text);
         else if (name === 'coord') placemark.coords.push(text);

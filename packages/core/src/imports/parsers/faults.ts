@@ -11,7 +11,7 @@ export class NoLocations extends InputError {}
 export class UnknownFormat extends NoLocations {}
 
 const KNOWN =
-  'a Google Timeline export, or a GPX, KML, KMZ, GeoJSON or OwnTracks file, or a CSV file with latitude, longitude and time columns';
+  'a Google Timeline export, or a GPX, KML, KMZ, GeoJSON or OwnTracks file, or a UTF-8 CSV file with latitude, longitude and time columns';
 
 export const faults = {
   empty: (): InputError => new NoLocations('is empty. Export or download it again.'),

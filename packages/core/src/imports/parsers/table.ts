@@ -1,6 +1,5 @@
 import Papa, { type ParseResult } from 'papaparse';
 import { InputError } from '../../input-error';
-import { lineSplitter } from '../chunks';
 import { IMPORT_LIMITS } from '../limits';
 import { faults } from './faults';
 
@@ -33,7 +32,7 @@ export function openTable(
   header: Header,
   take: (cells: string[], row: number) => void,
 ): { write: (bytes: Uint8Array) => void; end(): void } {
-  const splitter = lineSplitter();
+  const decoder = new TextDecoder();
   const width = header.cells.length;
   let row = 0;
   let unfinished = '';
@@ -51,24 +50,28 @@ export function openTable(
     take(cells, row);
   }
 
+  const neverClosed = (rowsOn = 0): Error =>
+    faults.damaged(`a quote in row ${row + rowsOn + 1} is never closed`);
+
   return {
     write(bytes): void {
-      const lines = splitter.write(bytes);
-      row += lines.splice(0, Math.max(0, header.line - row)).length;
-      if (lines.length > 0) {
-        const text = `${unfinished}${lines.join('\n')}\n`;
-        const { data, meta } = parse(text, header.delimiter, true);
-        unfinished = text.slice(meta.cursor);
-        data.forEach(takeRow);
-      }
+      let text = unfinished + decoder.decode(bytes, { stream: true });
+      // A return at the very end waits for the line feed that may follow it.
+      if (text.includes('\r')) text = text.replace(/\r\n|\r(?!$)/g, '\n');
+      for (; row < header.line && text.includes('\n'); row++) text = text.slice(text.indexOf('\n') + 1);
+      const { data, errors, meta } = parse(text, header.delimiter, true);
+      // A stray quote makes one value of all the rows up to the next.
+      const swallowing = errors.find(({ row: at = 0 }) => data[at]?.some((cell) => cell.includes('\n')));
+      if (swallowing) throw neverClosed(swallowing.row);
+      unfinished = text.slice(meta.cursor);
+      data.forEach(takeRow);
       if (unfinished.length > IMPORT_LIMITS.lineBytes)
-        throw faults.damaged(`a quote in row ${row + 1} is never closed`);
-      if (splitter.rest().length > IMPORT_LIMITS.lineBytes) throw faults.lineTooLong();
+        throw unfinished.includes('\n') ? neverClosed() : faults.lineTooLong();
     },
     end(): void {
       if (row < header.line) return;
-      const { data, errors } = parse(unfinished + splitter.rest(), header.delimiter, false);
-      if (errors.length > 0 && unfinished) throw faults.damaged(`a quote in row ${row + 1} is never closed`);
+      const { data, errors } = parse(unfinished.replace(/\r$/, ''), header.delimiter, false);
+      if (errors.length > 0 && unfinished.includes('\n')) throw neverClosed();
       const short = data.some(
         (cells) => cells.length < narrowest && cells.some((cell) => /^\W*\d/.test(cell)),
       );

@@ -5,7 +5,7 @@ import { faults } from './faults';
 
 /** Slips that other apps make, and that cannot change a position or a time. */
 const HARMLESS =
-  /XML declaration|disallowed character\.|outside of root|only one root|undefined entity|malformed comment/;
+  /XML declaration|disallowed character\.|outside of root|only one root|malformed (comment|character entity)/;
 
 /** Streams XML to whichever format its root element names. */
 export function openXml(formats: readonly XmlFormat[], sink: Sink): Parser {
@@ -16,6 +16,7 @@ export function openXml(formats: readonly XmlFormat[], sink: Sink): Parser {
   let reader: XmlReader | undefined;
   let text = '';
   let sinceTag = 0;
+  let unfinished = '';
 
   parser.on('opentag', (tag) => {
     const name = tag.name.slice(tag.name.indexOf(':') + 1).toLowerCase();
@@ -40,8 +41,10 @@ export function openXml(formats: readonly XmlFormat[], sink: Sink): Parser {
 
   return {
     write(bytes): void {
+      const more = unfinished + decoder.decode(bytes, { stream: true });
+      unfinished = /&#?\w*$/.exec(more.slice(-10))?.[0] ?? '';
       // Names often hold a bare "&", and no named entity is part of a number or a time.
-      parser.write(decoder.decode(bytes, { stream: true }).replace(/&(?!#)/g, ' '));
+      parser.write(more.slice(0, more.length - unfinished.length).replace(/&(?!#\w{1,8};)/g, ' '));
       if ((sinceTag += bytes.length) > IMPORT_LIMITS.valueBytes) throw faults.valueTooLong();
     },
     end(): string {

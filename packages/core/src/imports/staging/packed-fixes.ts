@@ -26,29 +26,33 @@ export const emptyPack = (): PackedFixes => ({
   previous: new Array<number>(FIELDS).fill(0),
 });
 
-function put(into: PackedFixes, field: number, value: number): void {
-  const change = value - into.previous[field];
-  into.previous[field] = value;
-  let rest = change < 0 ? -2 * change - 1 : 2 * change;
-  for (; rest > 127; rest = Math.floor(rest / 128)) into.bytes[into.length++] = rest | 128;
-  into.bytes[into.length++] = rest;
-}
-
 export function pack(into: PackedFixes, fix: Measurement): void {
   if (into.length + LONGEST_FIX_BYTES > into.bytes.length) {
     const larger = new Uint8Array(Math.ceil(into.length * 1.4) + LONGEST_FIX_BYTES);
     larger.set(into.bytes);
     into.bytes = larger;
   }
-  put(into, 0, Math.round(fix.lat * 1e7));
-  put(into, 1, Math.round(fix.lon * 1e7));
-  put(into, 2, fix.takenAt);
-  put(into, 3, hundredths(fix.altitudeM));
-  put(into, 4, hundredths(fix.accuracyM));
-  put(into, 5, hundredths(fix.verticalAccuracyM));
-  put(into, 6, hundredths(fix.speedMps));
-  put(into, 7, 2 * fix.utcOffsetMin + Number(fix.flight));
-  put(into, 8, fix.sequence);
+  const values = [
+    Math.round(fix.lat * 1e7),
+    Math.round(fix.lon * 1e7),
+    fix.takenAt,
+    hundredths(fix.altitudeM),
+    hundredths(fix.accuracyM),
+    hundredths(fix.verticalAccuracyM),
+    hundredths(fix.speedMps),
+    2 * fix.utcOffsetMin + (fix.flight ? 1 : 0),
+    fix.sequence,
+  ];
+  const { bytes, previous } = into;
+  let { length } = into;
+  for (let field = 0; field < FIELDS; field++) {
+    const change = values[field] - previous[field];
+    let rest = change < 0 ? -2 * change - 1 : 2 * change;
+    for (; rest > 127; rest = (rest - (rest & 127)) / 128) bytes[length++] = rest | 128;
+    bytes[length++] = rest;
+  }
+  into.length = length;
+  into.previous = values;
   into.count++;
 }
 
@@ -85,8 +89,10 @@ export function unpacker({ bytes }: PackedFixes): () => Measurement {
   let at = 0;
   return () => {
     for (let field = 0; field < FIELDS; field++) {
-      let packed = bytes[at] & 127;
-      for (let scale = 128; bytes[at++] > 127; scale *= 128) packed += (bytes[at] & 127) * scale;
+      let byte = bytes[at++];
+      if (byte === 0) continue;
+      let packed = byte & 127;
+      for (let scale = 128; byte > 127; scale *= 128) packed += ((byte = bytes[at++]) & 127) * scale;
       values[field] += packed & 1 ? (packed + 1) / -2 : packed / 2;
     }
     return new UnpackedFix(values);

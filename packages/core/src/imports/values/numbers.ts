@@ -1,20 +1,29 @@
-const METRES_PER_FOOT = 0.3048;
+const UNITS: [names: RegExp, metres: number][] = [
+  [/\b(ft|feet|foot)\b|^['′’]$/, 0.3048],
+  [/\bkm\b/, 1000],
+  [/\bcm\b/, 0.01],
+  [/\bmm\b/, 0.001],
+  [/\b(m|metres|meters)\b/, 1],
+];
 
 /** Text as spreadsheets dress it, undressed: full-width digits, a typographic minus, quotes after a space. */
 export const plainText = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .replace(/[−–]/g, '-')
-    .trim()
-    .replace(/^"(.*)"$|^'/, '$1');
+  !/["'\u0080-\uffff]/.test(text)
+    ? text.trim()
+    : text
+        .normalize('NFKC')
+        .replace(/[−–]/g, '-')
+        .trim()
+        .replace(/^"(.*)"$|^'/, '$1');
 
 /** A number, or text that is one, with a decimal point or comma. NaN for anything else. */
 export function readNumber(value: unknown): number {
   if (typeof value === 'number') return value;
-  if (typeof value !== 'string') return NaN;
-  const plain = Number(value);
+  if (typeof value !== 'string' || value === '') return NaN;
+  const plain = Number(value) || Number(value.replace(',', '.'));
   if (plain) return plain;
   const text = plainText(value)
+    .replace(/^-?\d{1,3}([., '])\d{3}(\1\d{3})+$/, (grouped) => grouped.replace(/[., ']/g, ''))
     .replace(',', '.')
     .replace(/^\(([\d.]+)\)$|^([\d.]+)-$/, '-$1$2');
   return text === '' ? NaN : Number(text);
@@ -22,8 +31,8 @@ export function readNumber(value: unknown): number {
 
 /** Metres in one of the unit that some text names, as in "Altitude (ft)". Null where it names none. */
 export function metresIn(text: string): number | null {
-  if (/(^|[^a-z])(ft|feet)\b/i.test(text) || /[a-z](Ft|Feet)$/.test(text)) return METRES_PER_FOOT;
-  return /(^|[^a-z])(m|metres|meters)\b/i.test(text) ? 1 : null;
+  const words = text.replace(/([a-z])(?=[A-Z])|_/g, '$1 ').toLowerCase();
+  return UNITS.find(([names]) => names.test(words))?.[1] ?? null;
 }
 
 /**
@@ -31,9 +40,13 @@ export function metresIn(text: string): number | null {
  * @param grouping The mark that is not the decimal one, without which "1,234" could be either.
  */
 export function readLength(value: unknown, unitM: number, grouping: ',' | '.'): number {
-  if (typeof value !== 'string') return readNumber(value) * unitM;
-  if (grouping === ',' && Number(value)) return Number(value) * unitM;
-  const digits = plainText(value).replace(/[\s']|(ft|feet|m|metres|meters)$/gi, '');
+  if (typeof value === 'number') return value * unitM;
+  if (typeof value !== 'string' || value === '') return NaN;
+  const plain = value.includes(grouping) ? NaN : readNumber(value);
+  if (!Number.isNaN(plain)) return plain * unitM;
+  const [, number = '', words = ''] = /^(.*\d[-).]?) ?(.*)$/s.exec(plainText(value)) ?? [];
+  const digits = number.replace(/[\s']/g, '');
   const grouped = /^-?[1-9]\d{0,2}([.,])\d{3}(?!\d)/.exec(digits)?.[1] === grouping;
-  return readNumber(grouped ? digits.replace(grouping, '') : digits) * (metresIn(value) ?? unitM);
+  const length = readNumber(grouped ? digits.replace(grouping, '') : digits);
+  return words === '' ? length * unitM : length * (metresIn(words) ?? NaN) * (/below/i.test(words) ? -1 : 1);
 }
