@@ -8,6 +8,8 @@ import { UNITS } from '../text/units';
 
 /** Wide enough for a suburb, since home is often set as the middle of its city. */
 export const HOME_ZONE_KM = 30;
+/** On a map of a continent, the dots of a few weekends away would ring home, and one alone would cover it. */
+export const WEEKEND_ZONE_KM = 300;
 
 const GRID_DEGREES = 3;
 /** In kilometres or miles. */
@@ -16,7 +18,7 @@ const DISTANCE_STEP = 500;
 const LEAST_DISTANCE_KM = 2000;
 
 /** Says whether a position may be shown. A photo can have none, and then may be. */
-export type IsPublic = (position: { lat: number | null; lon: number | null }) => boolean;
+export type IsPublic = (position: { lat: number | null; lon: number | null }, zoneKm?: number) => boolean;
 
 async function whereTrackingBegan({ ledger }: Journal): Promise<Position[]> {
   const rows = await ledger.db
@@ -37,10 +39,8 @@ export async function readIsPublic(journal: Journal): Promise<IsPublic> {
     ...(home ? [home] : await whereTrackingBegan(journal)),
     ...(await journal.settings.pastHomes()),
   ];
-  return ({ lat, lon }) =>
-    lat === null ||
-    lon === null ||
-    homes.every((each) => distanceKm(each.lat, each.lon, lat, lon) > HOME_ZONE_KM);
+  return ({ lat, lon }, zoneKm = HOME_ZONE_KM) =>
+    lat === null || lon === null || homes.every((each) => distanceKm(each.lat, each.lon, lat, lon) > zoneKm);
 }
 
 /**

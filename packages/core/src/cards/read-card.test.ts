@@ -103,6 +103,19 @@ test('a year has no dot or photo of a home, even of one that was a trip at the t
   expect(pictures(card)).toEqual(['forum']);
 });
 
+test('weekends away draw no ring of dots around home', async () => {
+  const { app } = await open(
+    BERLIN,
+    ['Rostock', { lat: 54.09, lon: 12.1 }, '2026-02-01'],
+    ['Leipzig', { lat: 51.34, lon: 12.37 }, '2026-03-01'],
+    ['Poznań', { lat: 52.41, lon: 16.93 }, '2026-04-01'],
+    ['forum', ROME, '2026-05-01'],
+  );
+  const card = await readCard(app, { type: 'year', year: 2026 });
+  expect(card).toMatchObject({ totals: { trips: 4 }, destinations: [ROME] });
+  expect(pictures(card)).toHaveLength(4);
+});
+
 test('the map lists regions by name, so that home’s does not lead, and needs one to show', async () => {
   const { app } = await open(
     ROME,

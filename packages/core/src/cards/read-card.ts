@@ -7,7 +7,7 @@ import { rangeOfPeriod, type Period } from '../time/period';
 import { readAlbum } from '../year/album';
 import { readYearReview } from '../year/year-review';
 import type { Card, CardSubject, RecordCard, RegionsCard, YearCard } from './cards';
-import { blurredDistanceKm, readIsPublic } from './home-privacy';
+import { blurredDistanceKm, readIsPublic, WEEKEND_ZONE_KM } from './home-privacy';
 
 const YEAR_PHOTOS = 4;
 
@@ -56,7 +56,9 @@ async function yearCard(app: App, year: number): Promise<YearCard | null> {
     year,
     totals: review.totals,
     countries: review.countries.sort(byName).map(({ region, first }) => ({ region, first })),
-    destinations: review.trips.map(({ centre }) => centre).filter(isPublic),
+    destinations: review.trips
+      .map(({ centre }) => centre)
+      .filter((centre) => isPublic(centre, WEEKEND_ZONE_KM)),
     photos: await readAlbum(app.photos, subjects, { most: YEAR_PHOTOS, allows: isPublic }),
   };
 }

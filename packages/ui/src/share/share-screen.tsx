@@ -6,7 +6,7 @@ import type { Format } from '@milestones/core/text/format';
 import { useIsFetching } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { use, useRef, useState, type ReactElement } from 'react';
+import { use, useId, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { Banner } from '../components/banner';
 import { Button } from '../components/button';
@@ -59,7 +59,8 @@ export function ShareScreen({ route: { params } }: ScreenProps<'Share'>): ReactE
   const [scheme, setScheme] = useState(use(SchemeContext));
   const [withPhotos, setWithPhotos] = useState(true);
   const view = useRef<View>(null);
-  const read = useRead(['card', params], (app) => readCard(app, params));
+  // Read afresh each time: a card kept from before home was set would show it until the new one came.
+  const read = useRead(['card', params, useId()], (app) => readCard(app, params));
   // Until its shapes are in, a map is plain water.
   const unfinished = useIsFetching({ predicate: ({ state }) => state.status === 'pending' }) > 0;
 

@@ -1,18 +1,17 @@
 import type { YearCard } from '@milestones/core/cards/cards';
 import { listOf } from '@milestones/core/text/list';
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useRegionDots } from '../map/region-dots';
 import type { MapScene } from '../map/scene';
 import { StillMap } from '../map/still-map';
+import { useRead } from '../state/read';
 import { useColors } from '../theme/theme';
+import { travelFrame } from './travel-frame';
 
 interface Props extends Pick<YearCard, 'countries' | 'destinations'> {
   style: StyleProp<ViewStyle>;
 }
-
-/** A large country is framed by its capital alone, and still has to be recognised. */
-const SPAN_KM = 5000;
 
 /** Some countries, the new ones filled strongly, with a dot for each trip. */
 export function TravelMap({ countries, destinations, style }: Props): ReactElement {
@@ -21,11 +20,17 @@ export function TravelMap({ countries, destinations, style }: Props): ReactEleme
   const fills = new Map(
     countries.map(({ region, first }) => [region.code, first ? map.visited : map.earlier]),
   );
+  const small = useRegionDots('country', fills).filter(({ id }) => fills.has(id));
+  const { data: shapes } = useRead(['country shapes'], (app) => app.shapes.load('country', 'coarse'), {
+    follows: 'nothing',
+  });
+  if (!shapes) return <View style={style} />;
+
   const scene: MapScene = {
-    frame: { projection: 'globe', points: [...destinations, ...regions], spanKm: SPAN_KM },
+    frame: travelFrame(regions, destinations, shapes),
     fills,
     dots: [
-      ...useRegionDots('country', fills).filter(({ id }) => fills.has(id)),
+      ...small,
       ...destinations.map((position, at) => ({
         id: `trip-${at}`,
         position,

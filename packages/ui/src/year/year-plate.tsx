@@ -27,7 +27,7 @@ export function YearPlate({ review: { countries, trips, totals } }: { review: Ye
       <TravelMap
         countries={countries}
         destinations={trips.map(({ centre }) => centre)}
-        style={{ aspectRatio: wide ? 2.1 : 1.5 }}
+        style={{ aspectRatio: wide ? 2 : 1.7 }}
       />
       <Neatline blocks={wide ? 16 : 8} />
       <Stack row wrap style={styles.key} aria-hidden>
