@@ -3,13 +3,15 @@ import { ProblemError } from '@milestones/protocol/api/problem';
 import type { Facts, Receipt, UncheckedPush } from '@milestones/protocol/api/sync';
 import { fixSchema } from '@milestones/protocol/fix';
 import { markSchema } from '@milestones/protocol/marks';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Context } from '../context';
 import { explain } from '../explain';
 import { dropRemovedThumbnails } from '../thumbnails';
 import { checkPosition, formatCursor, newToken, readHead } from './cursors';
 import { mergeFixes } from './fix-table';
 import { mergeMarks } from './mark-tables';
+
+const compiledFixSchema = z.compile(fixSchema);
 
 const ROW_LENGTH = 500;
 const UNKNOWN = 'The server does not know this kind of change';
@@ -23,12 +25,11 @@ const reasonFor = (error: z.ZodError): string =>
   error.issues[0].code === 'invalid_union' ? UNKNOWN : explain(error, 'row');
 
 /** Parsing drops the keys that a newer app has added, and a row must not be acknowledged without them. */
-const isWhole = (parsed: unknown, sent: unknown): boolean =>
-  parsed === sent ||
-  (typeof parsed === 'object' &&
-    Object.entries(sent as object).every(([key, value]) =>
-      isWhole((parsed as Record<string, unknown>)[key], value),
-    ));
+function isWhole(parsed: unknown, sent: unknown): boolean {
+  if (parsed === sent || typeof parsed !== 'object') return parsed === sent;
+  const [kept, given] = [parsed, sent] as Record<string, unknown>[];
+  return Object.keys(given).every((key) => isWhole(kept[key], given[key]));
+}
 
 function checkRows(body: UncheckedPush): Facts & Pick<Receipt, 'refused'> {
   if (body.fixes.length + body.marks.length > API_LIMITS.pushRows) {
@@ -45,7 +46,7 @@ function checkRows(body: UncheckedPush): Facts & Pick<Receipt, 'refused'> {
       refused.push({ list, index, reason: parsed.success ? UNKNOWN : reasonFor(parsed.error) });
       return [];
     });
-  return { fixes: accepted('fixes', fixSchema), marks: accepted('marks', markSchema), refused };
+  return { fixes: accepted('fixes', compiledFixSchema), marks: accepted('marks', markSchema), refused };
 }
 
 export function push(context: Context, userId: number, body: UncheckedPush): Promise<Receipt> {
