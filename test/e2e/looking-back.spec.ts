@@ -28,7 +28,7 @@ async function shareCard(page) {
   const download = await downloading;
   const files = [await readFile(await download.path()), await shown(page, 'share-card').screenshot()];
   const [file, preview] = await Promise.all(files.map((png) => patchesOf(page, png)));
-  // In levels of 255. One flag or word that is missing moves its patch by several times as much.
+  // In levels of 255. One flag or word that is missing moves its patch by more.
   expect(Math.max(...file.map((level, at) => Math.abs(level - preview[at])))).toBeLessThan(12);
   expect([files[0].readUInt32BE(16), files[0].readUInt32BE(20)]).toEqual([1200, 1500]);
   return download.suggestedFilename();

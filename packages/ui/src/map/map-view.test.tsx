@@ -43,7 +43,7 @@ test('with one fix, the world is our own map, closer views are the platform’s,
   const native = () => screen.getByTestId('native').props;
   render(
     <SafeAreaProvider initialMetrics={{ frame, insets: { top: 0, bottom: 0, left: 0, right: 0 } }}>
-      <Root open={async () => app} platform={{ NativeMap }} />
+      <Root open={async () => app} platform={{ NativeMap, DatePicker: () => null }} />
     </SafeAreaProvider>,
   );
 

@@ -109,12 +109,15 @@ export function placeLabels(
   const isClear = (box: Box, of: readonly Box[]): boolean => !of.some((other) => overlap(box, other));
   const isWithin = (box: Box): boolean =>
     box.left >= frame.left && box.right <= frame.right && box.top >= frame.top && box.bottom <= frame.bottom;
+  const fits = (place: Label): boolean => isWithin(boxOf(place)) && isClear(boxOf(place), taken);
 
   return names.flatMap((name) => {
     if (name.role === 'town' && !isClear(squareAt(name.point, 2), taken)) return [];
-    const free = placesFor(name).filter((place) => isWithin(boxOf(place)) && isClear(boxOf(place), taken));
+    const places = placesFor(name);
     const insists = name.role === 'caption' || name.role === 'stop';
-    const label = free.find((place) => isClear(boxOf(place), lines)) ?? (insists ? free.at(0) : undefined);
+    const label =
+      places.find((place) => fits(place) && isClear(boxOf(place), lines)) ??
+      (insists ? places.find(fits) : null);
     if (label) taken.push(boxOf(label), squareAt(label.point, 3));
 
     return label ?? [];
