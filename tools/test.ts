@@ -35,8 +35,8 @@ function run<Report>(program: string, args: string[], count: (report: Report) =>
   return { ...tally, failed: status === 0 ? tally.failed : Math.max(tally.failed, 1) };
 }
 
+chromiumOptions();
 try {
-  chromiumOptions();
   await checkPostgres();
 } catch (error) {
   console.error((error as Error).message);

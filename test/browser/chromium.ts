@@ -21,10 +21,13 @@ function installedChromium(): string | undefined {
   }
 }
 
-/** CHROME_PATH, or else Chromium or Chrome from PATH or its usual places. Throws one line without one. */
+/** CHROME_PATH, or else Chromium or Chrome from PATH or its usual places. Without one, ends the program with a line that says so. */
 export function chromiumOptions(): LaunchOptions {
   const executablePath = process.env.CHROME_PATH || installedChromium();
-  if (!executablePath || !existsSync(executablePath)) throw new Error(MISSING);
+  if (!executablePath || !existsSync(executablePath)) {
+    console.error(MISSING);
+    process.exit(1);
+  }
   // Without a graphics card, emulating one costs several times the work of drawing in software.
   return {
     executablePath,

@@ -21,7 +21,6 @@ export function spawnExpo(args: string[], stdio: StdioOptions): ChildProcess {
         ...process.env,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
-        EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
         // Headless would skip a harmless check of the packages, and print a warning about it.
         EXPO_NO_WEB_SETUP: '0',

@@ -24,10 +24,15 @@ const IN_ANOTHER_TAB = (
 
 function showPanelOnDesk(phone: Phone): void {
   // The widgets in the panel use the app's typefaces, which the app loads into its own document only.
-  for (const [family, file] of Object.entries(FONT_FILES)) {
-    parent.document.fonts.add(new FontFace(family, `url("${Asset.fromModule(file).uri}")`));
-  }
-  createRoot(claimPanelSlot()).render(<Panel phone={phone} />);
+  const faces = Object.entries(FONT_FILES).map(
+    ([family, file]) => `@font-face { font-family: "${family}"; src: url("${Asset.fromModule(file).uri}") }`,
+  );
+  createRoot(claimPanelSlot()).render(
+    <>
+      <style>{faces.join('')}</style>
+      <Panel phone={phone} />
+    </>,
+  );
 }
 
 export async function startPhone(): Promise<void> {

@@ -1,6 +1,7 @@
 import { onFirstUse } from '@milestones/atlas/on-first-use';
 import { createApp, type App } from '@milestones/core/app';
 import { openServices } from '@milestones/core/services';
+import { createWake } from '@milestones/core/wake';
 import type { Addresses } from '@milestones/test/stand-ins/addresses';
 import { download } from '@milestones/test/stand-ins/browser-download';
 import { createBrowserFiles } from '@milestones/test/stand-ins/browser-files';
@@ -65,12 +66,7 @@ export async function createPhone(addresses: Addresses): Promise<Phone> {
   const open = onFirstUse(async () =>
     createApp(await openServices(ports, { serverUrl: addresses.serverUrl, allowHttp: true }), ports),
   );
-  ports.location.backgroundTask = async (delivery) => {
-    const { tracking, ledger, sync } = await open();
-    await tracking.deliver(delivery);
-    await ledger.settled();
-    if (!ports.system.isForeground()) void sync.syncNow();
-  };
+  ports.location.backgroundTask = createWake(open, ports);
 
   const state = proxy<SavedState>({
     clock: ports.clock.state,
