@@ -4,7 +4,7 @@ import type { Journal } from '../journal';
 import type { News, WriteOptions } from '../ledger/ledger';
 import { inChunks, ROWS_AT_ONCE } from '../storage/bulk';
 import type { ImportSource } from './imports';
-import { createPace } from './pace';
+import { stopIfCancelled } from './pace';
 import type { Skips } from './review/review';
 import { writeSkips } from './skips';
 import { unpacker } from './staging/packed-fixes';
@@ -31,7 +31,6 @@ export async function commitImport(
   { signal, onProgress }: WriteOptions,
 ): Promise<{ importId: string | null; news: News }> {
   const importId = additions.count > 0 ? ports.randomness.uuid() : null;
-  const pace = createPace(ports.clock, signal);
   const { news } = await ledger.write(
     async (write) => {
       const stamp = write.stamp();
@@ -40,7 +39,8 @@ export async function commitImport(
         for (const batch of batches) {
           fixCount += await write.addFixes(batch, { source, track: importTrack(stamp, track), importId });
           onProgress?.((STORING_SHARE * fixCount) / (additions.count || 1));
-          await pace();
+          // No timer is awaited here: Android stops those in the background, and tracked fixes wait for this write.
+          stopIfCancelled(signal);
         }
       }
       for (const [track, pieces] of additions.tracks.entries()) await add(batchesOf(pieces), track);

@@ -142,6 +142,16 @@ describe('what counts', () => {
     });
     expect([await highest(), await fixCount()]).toEqual([35, 1]);
   });
+
+  test('a list that makes stored places look like a flight takes none of them away', async () => {
+    const places = [PARIS, BERLIN, { lat: 59.33, lon: 18.07 }].map((place, hour) =>
+      at(place, START + hour * HOUR_MS),
+    );
+    for (const place of places) await phone.accept(trackText('csv', [place]));
+    const { report } = await phone.accept(trackText('csv', places));
+    expect(report).toMatchObject({ setAside: { airborne: expect.any(Number) }, betterFixes: 0 });
+    expect(await phone.countries()).toEqual(['DE', 'FR', 'SE']);
+  });
 });
 
 test('Undo removes only what its import added, and importing again works, all without a notification', async () => {

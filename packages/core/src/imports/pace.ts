@@ -5,6 +5,10 @@ const SLICE_MS = 20;
 
 export type Pace = () => Promise<void>;
 
+export function stopIfCancelled(signal?: AbortSignal): void {
+  if (signal?.aborted) throw new Error('Cancelled');
+}
+
 /**
  * For a long job to await every few milliseconds. It lets the screen draw when that is due, and rejects once
  * `signal` is aborted.
@@ -22,7 +26,7 @@ export function createPace(clock: Clock, signal?: AbortSignal): Pace {
 
   return async () => {
     if (Math.abs(clock.now() - resumedAt) >= SLICE_MS) await (pause ??= rest());
-    if (signal?.aborted) throw new Error('Cancelled');
+    stopIfCancelled(signal);
   };
 }
 

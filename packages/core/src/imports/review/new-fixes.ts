@@ -12,6 +12,7 @@ import { idOf } from '../staging/tidy';
 import { vetPieces } from '../staging/vet-pieces';
 import type { Additions } from '../thinning/additions';
 import { readEdits } from './edits';
+import { remeasure } from './remeasured';
 
 /** The import's fixes that will count, as the ledger will hold them. They stay packed until a day is asked for. */
 export interface NewFixes {
@@ -63,10 +64,11 @@ export async function newFixesOf({ tracks, better }: Additions, job: Job): Promi
   }
 
   const remeasured: NewFixes['remeasured'] = new Map();
-  await eachPaced(better.length, job.pace, (at) => {
-    const { fix, held } = better[at];
-    const counted = edited(fix, held.track, held.vetted);
-    const stored = counted && { ...counted, thresholds: thresholdsOfText(held.thresholds) };
+  const changed = await remeasure(better, job);
+  await eachPaced(changed.length, job.pace, (at) => {
+    const { fix, track, thresholds, vetted } = changed[at];
+    const counted = edited(fix, track, vetted);
+    const stored = counted && { ...counted, thresholds: thresholdsOfText(thresholds) };
     remeasured.set(idOf(fix), stored);
     addAlone(stored);
   });

@@ -1,5 +1,6 @@
 import type { Measurement, Source } from '@milestones/protocol/fix';
 import type { Airports } from '../../fixes/flights';
+import type { Track } from '../../fixes/track';
 import { answersToSpeedRules, CONTEXT, vetAlone, vetTrack } from '../../fixes/vet';
 import type { PackedFixes } from './packed-fixes';
 import type { Piece } from './pieces';
@@ -13,20 +14,23 @@ export interface VettedPiece extends Omit<Piece, 'packed'> {
 
 export type Vet = (before: Measurement[], fixes: Measurement[], after: Measurement[]) => Uint8Array;
 
+export const trackOf = (fixes: readonly Measurement[]): Track => ({
+  takenAt: fixes.map((fix) => fix.takenAt),
+  lat: fixes.map((fix) => fix.lat),
+  lon: fixes.map((fix) => fix.lon),
+  altitudeM: fixes.map((fix) => fix.altitudeM ?? NaN),
+  speedMps: fixes.map((fix) => fix.speedMps ?? NaN),
+  flight: fixes.map((fix) => (fix.flight ? 1 : 0)),
+});
+
 export function vetterOf(source: Source, airports: Airports): Vet {
   return (before, fixes, after) => {
     if (!answersToSpeedRules(source))
       return new Uint8Array(fixes.map((fix) => vetAlone(fix.altitudeM, fix.flight)));
-    const all = before.concat(fixes, after);
-    const track = {
-      takenAt: all.map((fix) => fix.takenAt),
-      lat: all.map((fix) => fix.lat),
-      lon: all.map((fix) => fix.lon),
-      altitudeM: all.map((fix) => fix.altitudeM ?? NaN),
-      speedMps: all.map((fix) => fix.speedMps ?? NaN),
-      flight: all.map((fix) => (fix.flight ? 1 : 0)),
-    };
-    return vetTrack(track, airports).slice(before.length, before.length + fixes.length);
+    return vetTrack(trackOf(before.concat(fixes, after)), airports).slice(
+      before.length,
+      before.length + fixes.length,
+    );
   };
 }
 

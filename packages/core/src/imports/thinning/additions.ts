@@ -1,5 +1,6 @@
 import type { Measurement } from '@milestones/protocol/fix';
 import { isBetterMeasurement } from '@milestones/protocol/merge-fix';
+import { GROUNDED } from '../../fixes/track';
 import { anyOf, inChunks, ROWS_AT_ONCE } from '../../storage/bulk';
 import { fixOfRow, type FixRow } from '../../storage/fix-rows';
 import type { Job } from '../job';
@@ -10,13 +11,16 @@ import { idOf } from '../staging/tidy';
 import type { Kept } from './evidence';
 import { FOR_OUTLINE } from './outline';
 
+/** A fix of the history, as it will be after the import. */
+export type StoredFix = { fix: Measurement } & Pick<FixRow, 'row' | 'track' | 'thresholds' | 'vetted'>;
+
 /** What an import would change. */
 export interface Additions {
   /** For each track, its new fixes in order. */
   tracks: Piece[][];
   count: number;
-  /** Better measurements of fixes that are in the history. */
-  better: { fix: Measurement; held: Pick<FixRow, 'track' | 'thresholds' | 'vetted'> }[];
+  /** Better measurements of fixes that are in the history, yet to be vetted within their tracks. */
+  better: StoredFix[];
 }
 
 export interface KeptPiece extends Omit<Piece, 'packed'> {
@@ -51,19 +55,19 @@ export function createSieve({ db, pace }: Job, trackCount: number): Sieve {
       );
       const packed = emptyPack();
       await eachPaced(kept.length, pace, (at) => {
-        const { fix } = kept[at];
+        const { fix, read } = kept[at];
         const row = rows.get(ids[at]);
         if (best.get(ids[at]) !== fix) return;
-        // Even the tombstone of an undone import keeps its measurement, where that is the better one.
         const held = row && fixOfRow(row);
-        const measured = !held || isBetterMeasurement(fix, held) ? fix : held;
-        if (!row || row.deleted) {
-          if (!imported) pack(packed, measured);
-        } else if (measured === fix) {
-          additions.better.push({
-            fix,
-            held: { track: row.track, thresholds: row.thresholds, vetted: row.vetted },
-          });
+        if (row && held && !held.deleted) {
+          // A stored fix stays in its own track, so what this track made of it has no say.
+          const offered = { ...read, flight: read.flight || held.flight };
+          if (!isBetterMeasurement(offered, held)) return;
+          const { track: name, thresholds } = row;
+          additions.better.push({ fix: offered, row: row.row, track: name, thresholds, vetted: GROUNDED });
+        } else if (!imported) {
+          // Even the tombstone of an undone import keeps its measurement, where that is the better one.
+          pack(packed, !held || isBetterMeasurement(fix, held) ? fix : held);
         }
       });
       if (packed.count > 0) tracks[track].push({ from, to, packed });

@@ -9,7 +9,10 @@ import { FOR_HISTORY, type Outline } from './outline';
 const REACHES = [{ ms: 0, fixes: 1 }, { ms: MINUTE_MS, fixes: 9 }, { ms: 15 * MINUTE_MS, fixes: 9 }, CONTEXT];
 
 export interface Kept {
+  /** Marked as a flight where its whole track showed one. */
   fix: Measurement;
+  /** As the source gave it. */
+  read: Measurement;
   reasons: number;
 }
 
@@ -30,7 +33,7 @@ export function keepWithEvidence(piece: VettedPiece & Outline, before: Measureme
     const again = vet(before, kept, after);
     const misjudged = places.filter((at, index) => again[index] !== verdicts[at]);
     if (misjudged.length === 0 || round === REACHES.length) {
-      return kept.map((fix, index) => ({ fix, reasons: keep[places[index]] }));
+      return kept.map((fix, index) => ({ fix, read: fixes[places[index]], reasons: keep[places[index]] }));
     }
 
     const reach = REACHES[round];

@@ -30,7 +30,7 @@ const keepAll: Choose = (pieces) =>
     track,
     from,
     to,
-    kept: fixes.map((fix) => ({ fix, reasons: FOR_OUTLINE })),
+    kept: fixes.map((fix) => ({ fix, read: fix, reasons: FOR_OUTLINE })),
   }));
 
 function keepFew(job: Job, standing: Standing): Choose {
