@@ -46,6 +46,8 @@ export function TravelSection({ phone }: { phone: Phone }): ReactNode {
   }, [phone, text]);
 
   function go(place: Whereabouts, name = `${place.lat}, ${place.lon}`): void {
+    // The rest of a journey would join the jump's track, and make a spike of it.
+    phone.player.stop();
     run(async () => `Moved to ${name}. ${(await phone.location.jumpTo(place)) ? '' : NOT_TRACKING}`);
   }
 

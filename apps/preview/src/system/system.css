@@ -103,6 +103,7 @@ body:has(#root) {
 .notice > span {
   grid-column: span 2;
   font-weight: 400;
+  white-space: pre-line;
 }
 
 #system :is(.lock-screen, .banner) .notice {

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
 import { useApp } from '../state/app';
 import { explainFailure } from '../state/failure';
+import { useLayout } from '../state/layout';
 import { setToast, useOverlays } from '../state/overlays';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { createStyles, useColors } from '../theme/theme';
@@ -24,6 +25,7 @@ export function ToastBar(): ReactElement | null {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { largeText } = useLayout();
   const overlays = useOverlays();
   const { toast, sheets } = useSnapshot(overlays);
   const { errors } = useApp().ports;
@@ -57,7 +59,7 @@ export function ToastBar(): ReactElement | null {
         role={toast.failed ? 'alert' : 'status'}
         style={[styles.toast, toast.failed && styles.failed]}
       >
-        <Text tone="inverse" style={styles.message}>
+        <Text tone="inverse" style={[styles.message, largeText && undo ? styles.above : styles.beside]}>
           {toast.message}
         </Text>
         {undo && (
@@ -90,13 +92,17 @@ const useStyles = createStyles((colors) => ({
     width: '100%',
     maxWidth: 460,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: SPACE.lg,
     borderRadius: RADIUS,
     backgroundColor: colors.ink,
   },
   failed: { backgroundColor: colors.danger },
-  message: { flex: 1, paddingVertical: SPACE.md },
+  message: { paddingVertical: SPACE.md },
+  beside: { flex: 1 },
+  above: { width: '100%' },
   undo: { justifyContent: 'center', paddingHorizontal: SPACE.sm },
   undoLabel: { textDecorationLine: 'underline' },
 }));

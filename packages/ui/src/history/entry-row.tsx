@@ -66,6 +66,8 @@ export function EntryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const wide = layout.wide && !layout.largeText;
   const event = entry.type === 'record' ? entry.event : undefined;
   const { label, headline } = wordsOf(entry, format);
+  // After a flight, the first position on the far side can lie a long way from the line.
+  const title = entry.type === 'crossing' ? `First beyond the ${headline}` : `${label}: ${headline}`;
   const particulars = [
     spot.placeName && format.coordinates(spot),
     spot.altitudeM !== null && format.altitude(spot.altitudeM).replace(' ', '\u00a0'),
@@ -74,19 +76,17 @@ export function EntryRow({ entry }: { entry: HistoryEntry }): ReactElement {
     <Touchable
       testID="history-row"
       onPress={() =>
-        event
-          ? navigate('Record', { eventId: event.id })
-          : navigate('Spot', { fixId: spot.fixId, title: `${label}: ${headline}` })
+        event ? navigate('Record', { eventId: event.id }) : navigate('Spot', { fixId: spot.fixId, title })
       }
       style={styles.row}
     >
-      <Emblem entry={entry} />
+      {!layout.largeText && <Emblem entry={entry} />}
       <View style={[styles.fill, wide && styles.columns]}>
         <View style={wide && styles.headline}>
           <Text variant="label" color={event ? colors.kind[event.kind] : colors.accent}>
             {label}
             {spot.source !== 'manual' && (
-              <Text variant="label" tone="muted" style={styles.time}>{` · ${format.time(spot)}`}</Text>
+              <Text variant="label" tone="muted" style={styles.time}>{` ·\u00a0${format.time(spot)}`}</Text>
             )}
           </Text>
           <Text variant="heading">{headline}</Text>

@@ -5,6 +5,7 @@ import { ChartPlate } from '../components/chart-plate';
 import { Screen } from '../components/screen';
 import { Stack } from '../components/stack';
 import { Text } from '../components/text';
+import { useLayout } from '../state/layout';
 import { SPACE } from '../theme/metrics';
 
 interface Props {
@@ -21,9 +22,10 @@ interface Props {
 const styles = StyleSheet.create({ words: { paddingTop: SPACE.sm } });
 
 export function IntroPage({ icon, eyebrow, title, message, promise, children }: Props): ReactElement {
+  const { largeText } = useLayout();
   return (
     <Screen footer={children}>
-      <ChartPlate icon={icon} />
+      {!largeText && <ChartPlate icon={icon} />}
       <Stack gap="sm" aria-live="polite" style={styles.words}>
         <Text variant="label" tone="accent">
           {eyebrow}
