@@ -2,7 +2,15 @@ import { links } from '@milestones/core/links';
 import { openTestApp } from '@milestones/test/node/open-test-app';
 import { createNodeStorage } from '@milestones/test/node/storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  fireEventAsync,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SCREENS } from './navigation/screens';
@@ -66,6 +74,7 @@ const show = (open) =>
 const see = (text) => screen.findAllByText(text);
 const tap = (element) => act(async () => fireEvent.press(element));
 const press = async (text) => tap((await see(text)).at(-1));
+const fill = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
 const pressIcon = async (label) => tap(await screen.findByLabelText(label));
 
 test('a walk from the first start reaches every screen', async () => {
@@ -87,7 +96,7 @@ test('a walk from the first start reaches every screen', async () => {
   await reach('Get started');
   await visit('Sign in to restore', 'Skip');
   for (const button of ['Get started', 'Allow location', 'Allow always']) await press(button);
-  fireEvent.changeText(await screen.findByLabelText('Search for a place'), 'boulder co');
+  await fill('Search for a place', 'boulder co');
   await press('Boulder');
   await reach('Set as home');
   await press('Set as home');
@@ -184,7 +193,7 @@ test('when nothing can be written the user is told, and neither a note nor a pos
   show(async () => app);
   await press('69.65° N');
   await press('Add a note');
-  fireEvent.changeText(await screen.findByLabelText('Note'), 'Midnight sun');
+  await fill('Note', 'Midnight sun');
 
   await database.all('pragma query_only = on', []);
   await press('Save');
