@@ -22,6 +22,9 @@ export interface CountedFix extends JudgedFix, LocalTime {
   area: string;
 }
 
+/** The order in which the history is replayed. */
+export const byTime = (a: JudgedFix, b: JudgedFix): number => a.takenAt - b.takenAt || (a.id < b.id ? -1 : 1);
+
 /** What a `CountedFix` is made from, beside its id. */
 export const COUNTED_COLUMNS = [
   'taken_at',

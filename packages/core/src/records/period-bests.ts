@@ -1,5 +1,5 @@
 import type { PlaceLookup } from '@milestones/atlas/atlas';
-import { scanCounted, type CountedFix } from '../fixes/counted';
+import { byTime, scanCounted, type CountedFix } from '../fixes/counted';
 import { readSpots } from '../fixes/spots';
 import { eventId } from '../ids';
 import { daysOf, readSpanBests, type SpanBest } from '../replay/spans';
@@ -23,12 +23,14 @@ async function bestIn(
 ): Promise<Valued<CountedFix> | null> {
   let best = null as Valued<CountedFix> | null;
   for (const span of spans.sort((a, b) => b.best - a.best)) {
-    if (best && span.best <= best.value) break;
+    if (best && span.best < best.value) break;
+    if (span.best === best?.value && span.firstAt > best.fix.takenAt) continue;
     for await (const page of scanCounted(scope, span.firstAt, span.lastAt)) {
       for (const fix of page) {
         const value = KINDS[kind].value(fix.lat, fix.lon, fix.altitudeM, scope.home);
-        const better = fix.track === span.track && value > (best?.value ?? -Infinity);
-        if (better && !isDismissed(stays, kind, fix, value)) best = { fix, value };
+        // As with records, the earlier of two equals wins.
+        const wins = value === best?.value ? byTime(fix, best.fix) < 0 : value > (best?.value ?? -Infinity);
+        if (wins && fix.track === span.track && !isDismissed(stays, kind, fix, value)) best = { fix, value };
       }
     }
   }
