@@ -61,6 +61,13 @@ test('the map, the counts, the list and each region’s sheet follow the journey
     await sheet.getByRole('textbox').fill('3 August 2019');
     await press('I’ve been here');
     await expect(map.getByTestId('dot-SC')).toHaveAttribute('fill', fill);
+    await tap('dot-MV');
+    await sheet.getByRole('textbox').fill('4 August 2019');
+    await press('I’ve been here');
+    await expect(page.getByText('Maldives added')).toBeVisible();
+    await expect(map.getByTestId('dot-MV')).toHaveAttribute('fill', fill);
+    await press('Undo');
+    await expect(map.getByTestId('dot-MV')).not.toHaveAttribute('fill', fill);
   });
 
   await test.step('a visit can be deleted, and brought back', async () => {

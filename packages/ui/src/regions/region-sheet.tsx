@@ -50,7 +50,7 @@ export function RegionSheet({ region, onClose, onShow }: Props): ReactElement | 
     toast.show(`Visit to ${name} deleted`, undo);
   });
   const add = useAction(async () => {
-    const undo = await regions.addByHand(level, code, requireDate(date, 'date'));
+    const { undo } = await regions.addByHand(level, code, requireDate(date, 'date'));
     onClose();
     toast.show(`${name} added`, undo);
   }, ['date']);
