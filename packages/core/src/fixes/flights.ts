@@ -36,10 +36,15 @@ type Step = 1 | -1;
 
 /** The nearest place in one direction that is far enough in time to measure a speed against, or −1. */
 export function steadyNeighbour(track: Track, order: Int32Array, at: number, step: Step): number {
-  for (let other = at + step; other >= 0 && other < order.length; other += step) {
-    if (hoursBetween(track, order[at], order[other]) >= STEADY_HOURS) return other;
+  // By halving, since a logger can record hundreds of fixes a minute.
+  let near = at;
+  let far = step > 0 ? order.length : -1;
+  while ((far - near) * step > 1) {
+    const middle = (near + far) >> 1;
+    if (hoursBetween(track, order[at], order[middle]) >= STEADY_HOURS) far = middle;
+    else near = middle;
   }
-  return -1;
+  return far < order.length ? far : -1;
 }
 
 export function isAtAirport(track: Track, fix: number, airports: Airports): boolean {

@@ -38,9 +38,14 @@ function vetStretch(track: Track, from: number, to: number, airports: Airports):
 
 /**
  * GROUNDED, SPIKE or AIRBORNE for each fix. It judges one UTC day at a time within `CONTEXT`, so that judging a
- * part of a track again always agrees with judging all of it.
+ * part of a track again always agrees with judging all of it. Only the fixes from `start` up to `stop` get a verdict.
  */
-export function vetTrack(track: Track, airports: Airports): Uint8Array {
+export function vetTrack(
+  track: Track,
+  airports: Airports,
+  start = 0,
+  stop = track.takenAt.length,
+): Uint8Array {
   const { takenAt } = track;
   const verdicts = new Uint8Array(takenAt.length);
   const firstAtOrAfter = (time: number, from: number): number => {
@@ -48,7 +53,7 @@ export function vetTrack(track: Track, airports: Airports): Uint8Array {
     while (fix < takenAt.length && takenAt[fix] < time) fix++;
     return fix;
   };
-  for (let first = 0, lead = 0; first < takenAt.length;) {
+  for (let first = start, lead = 0; first < stop;) {
     const midnight = utcDay(takenAt[first]) * DAY_MS;
     const end = firstAtOrAfter(midnight + DAY_MS, first + 1);
     lead = firstAtOrAfter(midnight - CONTEXT.ms, lead);
@@ -57,5 +62,5 @@ export function vetTrack(track: Track, airports: Airports): Uint8Array {
     verdicts.set(vetStretch(track, from, to, airports).subarray(first - from, end - from), first);
     first = end;
   }
-  return verdicts;
+  return verdicts.subarray(start, stop);
 }

@@ -25,9 +25,6 @@ export const isDrafted = (fix: JudgedFix): boolean => fix.track.includes(DRAFT_S
 export const counts = (verdict: number, { countFlights }: Scope): boolean =>
   verdict === GROUNDED || (countFlights && verdict === AIRBORNE);
 
-/** The order in which the history is replayed. */
-export const byTime = (a: JudgedFix, b: JudgedFix): number => a.takenAt - b.takenAt || (a.id < b.id ? -1 : 1);
-
 export const inOrder = (days: Iterable<number>): number[] => [...days].sort((a, b) => a - b);
 
 /** A measurement as the ledger would hold it. */

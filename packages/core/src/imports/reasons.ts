@@ -2,7 +2,7 @@ import type { Report, SetAsideReason } from './imports';
 
 const WORDS: Record<SetAsideReason, { label: string; why?: string }> = {
   noPosition: { label: 'No position' },
-  undated: { label: 'No usable date', why: 'Missing, before 1980 or in the future' },
+  undated: { label: 'No usable date', why: 'Missing, unclear, before 1980 or in the future' },
   unreadable: { label: 'Unreadable' },
   inaccurate: { label: 'Too inaccurate', why: 'Only a rough guess, as from a phone mast' },
   spike: { label: 'Impossible jumps', why: 'Far out and back again, faster than an airliner' },

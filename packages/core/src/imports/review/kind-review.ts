@@ -1,11 +1,11 @@
-import type { CountedFix } from '../../fixes/counted';
+import { byTime, type CountedFix } from '../../fixes/counted';
 import { eventId } from '../../ids';
 import { judge, type Valued } from '../../records/judge';
 import { TOLERANCE, type Kind } from '../../records/kinds';
 import { dismissalOf, dismisses, followStay, stayOf, type Stay } from '../../records/stay';
 import { HOUR_MS, utcDay } from '../../time/local-time';
 import type { KindPreview, RecordCandidate } from '../imports';
-import { addTo, byTime, DRAFT_STAMP, inOrder, isDrafted, type Job } from '../job';
+import { addTo, DRAFT_STAMP, inOrder, isDrafted, type Job } from '../job';
 import type { Standing } from '../thinning/record-steps';
 import { candidateFix } from './candidate-fix';
 import { walkFrom, type NewFixes } from './new-fixes';

@@ -1,10 +1,10 @@
 import type { Measurement } from '@milestones/protocol/fix';
-import type { CountedFix } from '../../fixes/counted';
+import { byTime, type CountedFix } from '../../fixes/counted';
 import { GROUNDED } from '../../fixes/track';
 import { vetAlone } from '../../fixes/vet';
 import { thresholdsOfText } from '../../storage/fix-rows';
 import { utcDay } from '../../time/local-time';
-import { addTo, asCounted, byTime, draftTrack, inOrder, type Job } from '../job';
+import { addTo, asCounted, draftTrack, inOrder, type Job } from '../job';
 import { eachPaced } from '../pace';
 import { emptyPack, pack, unpackAll, unpacker, type PackedFixes } from '../staging/packed-fixes';
 import type { Piece } from '../staging/pieces';

@@ -1,10 +1,10 @@
-import { FOREVER, scanCounted } from '../../fixes/counted';
+import { byTime, FOREVER, scanCounted } from '../../fixes/counted';
 import { eventId } from '../../ids';
 import { readContenders } from '../../records/contenders';
 import { readStays } from '../../records/dismissed-stays';
 import { followStay, type Stay } from '../../records/stay';
 import { readMarks } from '../../storage/marks';
-import { byTime, type Job } from '../job';
+import type { Job } from '../job';
 import type { Standing } from '../thinning/record-steps';
 import { walkFrom, type NewFixes } from './new-fixes';
 

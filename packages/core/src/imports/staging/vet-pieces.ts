@@ -27,7 +27,9 @@ export function vetterOf(source: Source, airports: Airports): Vet {
   return (before, fixes, after) => {
     if (!answersToSpeedRules(source))
       return new Uint8Array(fixes.map((fix) => vetAlone(fix.altitudeM, fix.flight)));
-    return vetTrack(trackOf(before.concat(fixes, after)), airports).slice(
+    return vetTrack(
+      trackOf(before.concat(fixes, after)),
+      airports,
       before.length,
       before.length + fixes.length,
     );

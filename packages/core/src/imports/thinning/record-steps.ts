@@ -1,8 +1,8 @@
-import type { CountedFix } from '../../fixes/counted';
+import { byTime, type CountedFix } from '../../fixes/counted';
 import { judge } from '../../records/judge';
 import { ALL_KINDS, beats, byKind, KINDS, type Kind } from '../../records/kinds';
 import type { Stay } from '../../records/stay';
-import { asCounted, byTime, counts, draftTrack, type Job } from '../job';
+import { asCounted, counts, draftTrack, type Job } from '../job';
 import { placeOfTime, type VettedPiece } from '../staging/vet-pieces';
 import { FOR_HISTORY, type Outline } from './outline';
 
@@ -62,14 +62,18 @@ export function recordKeeper(
       const fix = queue.next(bests[kind]);
       return fix ? { queue, fix } : [];
     });
-    while (heads.length > 0) {
-      const [{ queue, fix }] = heads.sort((a, b) => byTime(a.fix, b.fix)).splice(0, 1);
+    const sortLatestFirst = (): void => void heads.sort((a, b) => byTime(b.fix, a.fix));
+    sortLatestFirst();
+    for (let head = heads.pop(); head; head = heads.pop()) {
+      const { queue, fix } = head;
       for (const { value } of judge(kind, [fix], { home: job.home, stays }, bests[kind])) {
         bests[kind] = value;
         queue.keep?.();
       }
       const next = queue.next(bests[kind]);
-      if (next) heads.push({ queue, fix: next });
+      if (!next) continue;
+      heads.push({ queue, fix: next });
+      sortLatestFirst();
     }
   }
 
