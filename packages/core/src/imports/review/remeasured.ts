@@ -1,4 +1,3 @@
-import type { Measurement } from '@milestones/protocol/fix';
 import type { StoredTrack } from '../../fixes/stored-track';
 import type { Track } from '../../fixes/track';
 import { vetTrack } from '../../fixes/vet';
