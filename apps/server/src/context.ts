@@ -8,5 +8,5 @@ export interface Context {
   /** A keyed hash, for values too guessable to store under a plain one: codes and addresses. */
   digest(...parts: string[]): Buffer;
   /** Milliseconds since 1970. */
-  now(): number;
+  now: () => number;
 }

@@ -1,5 +1,5 @@
 import { ProblemError } from '@milestones/protocol/api/problem';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from './context';
 
 const RATES = {
@@ -18,29 +18,31 @@ type Rate = keyof typeof RATES;
 
 const inWords = new Intl.RelativeTimeFormat('en');
 
-/** Counts one use within a fixed window, and throws if that is one too many. */
-export async function spend(context: Context, rate: Rate, subject: string | number): Promise<void> {
+/**
+ * Counts one use within a fixed window, and throws if that is one too many. `subject` is a query for at most one row,
+ * whose `key` is charged and which is given back. Finding it and counting it take one trip to the database.
+ */
+export async function spendFor<Row>(
+  context: Context,
+  rate: Rate,
+  subject: RawBuilder<Row>,
+): Promise<Row | undefined> {
   const { limit, minutes, what } = RATES[rate];
   const now = context.now();
-  const open = sql`rate_limits.expires_at > ${new Date(now)}`;
-  const { count, expires_at } = await context.db
-    .insertInto('rate_limits')
-    .values({
-      key: context.digest(rate, String(subject)),
-      count: 1,
-      expires_at: new Date(now + minutes * 60_000),
-    })
-    .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet({
-        count: sql`CASE WHEN ${open} THEN rate_limits.count + 1 ELSE 1 END`,
-        expires_at: sql`CASE WHEN ${open} THEN rate_limits.expires_at ELSE excluded.expires_at END`,
-      }),
+  const open = sql`held.expires_at > ${new Date(now)}`;
+  const { rows } = await sql<Row & { count: number; expires_at: Date }>`
+    WITH subject AS (${subject}), counted AS (
+      INSERT INTO rate_limits AS held SELECT key, 1, ${new Date(now + minutes * 60_000)} FROM subject
+      ON CONFLICT (key) DO UPDATE SET
+        count = CASE WHEN ${open} THEN held.count + 1 ELSE 1 END,
+        expires_at = CASE WHEN ${open} THEN held.expires_at ELSE excluded.expires_at END
+      RETURNING count, expires_at
     )
-    .returning(['count', 'expires_at'])
-    .executeTakeFirstOrThrow();
-  if (count <= limit) return;
+    SELECT * FROM subject, counted`.execute(context.db);
+  const row = rows.at(0);
+  if (!row || row.count <= limit) return row;
 
-  const retryAfterSeconds = Math.ceil((expires_at.getTime() - now) / 1000);
+  const retryAfterSeconds = Math.ceil((row.expires_at.getTime() - now) / 1000);
   const wait =
     retryAfterSeconds > 3600
       ? inWords.format(Math.ceil(retryAfterSeconds / 3600), 'hour')
@@ -50,6 +52,10 @@ export async function spend(context: Context, rate: Rate, subject: string | numb
     message: `Too many ${what}. Try again ${wait}.`,
     retryAfterSeconds,
   });
+}
+
+export async function spend(context: Context, rate: Rate, subject: string | number): Promise<void> {
+  await spendFor(context, rate, sql`SELECT ${context.digest(rate, String(subject))}::bytea AS key`);
 }
 
 /** Gives one use back. Spending first and refunding after keeps parallel attempts within the limit. */

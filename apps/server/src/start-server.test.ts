@@ -11,9 +11,12 @@ import pg from 'pg';
 import { readSettings } from './settings';
 import { startServer } from './start-server';
 
-let server;
+let server, program;
 beforeAll(async () => (server = await startTestServer({ settings: { LOG_LEVEL: 'silent' } })));
-afterAll(() => server.close());
+afterAll(async () => {
+  await program?.stop();
+  await server.close();
+});
 
 /** Starts a push that stays inside its transaction until it is released. */
 async function stalledPush(call) {
@@ -22,7 +25,11 @@ async function stalledPush(call) {
   await blocker.query('BEGIN; LOCK TABLE pushes');
   const answer = call('POST /sync/push', { fixes: [fixOf(1)] });
   const waiting = `SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`;
-  while ((await blocker.query(waiting)).rowCount === 0) await setTimeout(10);
+  while ((await blocker.query(waiting)).rowCount === 0) {
+    if (!(await Promise.race([answer, setTimeout(10)]))) continue;
+    await blocker.end();
+    throw new Error('The push did not reach its transaction');
+  }
   return {
     answer,
     cutOff: () => blocker.query(`SELECT pg_terminate_backend(pid) FROM (${waiting}) AS stalled`),
@@ -132,7 +139,7 @@ test('the program names each setting that it lacks, without showing a secret', a
 });
 
 test('on SIGTERM the program finishes the request in hand, then exits', async () => {
-  const program = await startServerProcess(server.environment);
+  program = await startServerProcess(server.environment);
   const { call } = await signInOverHttp({ ...server, url: program.url });
   const { answer, release } = await stalledPush(call);
   const exitCode = program.stop();

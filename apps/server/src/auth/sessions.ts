@@ -1,9 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Tokens } from '@milestones/protocol/api/auth';
 import { unauthorized } from '@milestones/protocol/api/problem';
+import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from '../database/tables';
-import { spend } from '../rate-limits';
+import { spend, spendFor } from '../rate-limits';
 
 const TOKEN_SECONDS = 3600;
 /** A session ends after this long without a refresh. */
@@ -96,17 +97,17 @@ export async function endSession({ db }: Context, refreshToken: string): Promise
   await db.deleteFrom('sessions').where('id', '=', session).execute();
 }
 
-/** The id of the user whose token an `Authorization` header holds. */
+/** The id of the user whose token an `Authorization` header holds. The request counts against their rate. */
 export async function authenticate(context: Context, header = ''): Promise<number> {
   const token = /^Bearer +(\S+)$/i.exec(header)?.[1];
   if (!token) throw unauthorized();
-  const session = await context.db
-    .selectFrom('tokens')
-    .innerJoin('sessions', 'sessions.id', 'tokens.session_id')
-    .select('user_id')
-    .where('session_hash', '=', hash(token))
-    .where('tokens.expires_at', '>', new Date(context.now()))
-    .executeTakeFirst();
+  const session = await spendFor(
+    context,
+    'requestsByUser',
+    sql<{ user_id: number }>`
+      SELECT user_id, int8send(user_id) AS key FROM tokens JOIN sessions ON sessions.id = session_id
+      WHERE session_hash = ${hash(token)} AND tokens.expires_at > ${new Date(context.now())}`,
+  );
   if (!session) throw unauthorized();
   return session.user_id;
 }

@@ -8,7 +8,6 @@ import type { z } from 'zod';
 import { authenticate } from '../auth/sessions';
 import type { Context } from '../context';
 import { explain } from '../explain';
-import { spend } from '../rate-limits';
 import { HANDLERS } from './handlers';
 
 const BODY_BYTES: Partial<Record<EndpointName, number>> = {
@@ -46,9 +45,7 @@ export function addRoutes(app: FastifyInstance, context: Context): void {
       // Before the body is read, so that a stranger cannot make the server inflate or parse a large one.
       async onRequest(request) {
         if (!endpoint.signedIn) return;
-        const userId = await authenticate(context, request.headers.authorization);
-        await spend(context, 'requestsByUser', userId);
-        request.setDecorator('userId', userId);
+        request.setDecorator('userId', await authenticate(context, request.headers.authorization));
       },
       async handler(request, reply) {
         const result = await handle(context, {

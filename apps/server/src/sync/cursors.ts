@@ -6,6 +6,7 @@
 import { randomInt } from 'node:crypto';
 import { ProblemError, unauthorized } from '@milestones/protocol/api/problem';
 import type { Position } from '@milestones/protocol/api/sync';
+import { sql } from 'kysely';
 import type { Database } from '../database/tables';
 
 interface Point {
@@ -20,6 +21,8 @@ export interface Head extends Point {
   userId: number;
   createdAt: number;
   wipeRepeated: boolean;
+  /** By version, those of the earlier pushes that were asked about. */
+  tokens: Record<number, number> | null;
 }
 
 const TOKENS_A_SECOND = 2 ** 18;
@@ -47,8 +50,14 @@ export function parseCursor(cursor: string): Point {
 }
 
 /** With `lock`, other writers to the account wait until the transaction ends, so versions commit in order. */
-export async function readHead(db: Database, userId: number, { lock }: { lock: boolean }): Promise<Head> {
-  const query = db.selectFrom('users').selectAll().where('id', '=', userId);
+export async function readHead(
+  db: Database,
+  userId: number,
+  { lock, versions = [] }: { lock: boolean; versions?: number[] },
+): Promise<Head> {
+  const tokens = sql<Head['tokens']>`(
+    SELECT json_object_agg(version, token) FROM pushes WHERE user_id = ${userId} AND version = ANY(${versions}))`;
+  const query = db.selectFrom('users').selectAll().select(tokens.as('tokens')).where('id', '=', userId);
   const user = await (lock ? query.forNoKeyUpdate() : query).executeTakeFirst();
   if (!user) throw unauthorized();
   return {
@@ -58,6 +67,7 @@ export async function readHead(db: Database, userId: number, { lock }: { lock: b
     wipeRepeated: user.wipe_repeated,
     version: user.version,
     token: user.token,
+    tokens: user.tokens,
   };
 }
 
@@ -65,35 +75,26 @@ export async function readHead(db: Database, userId: number, { lock }: { lock: b
 export const knowsLostWipe = (point: Point, head: Head): boolean =>
   point.wipedAt > head.wipedAt && point.wipedAt >= head.createdAt;
 
-async function isInHistory(db: Database, point: Point, head: Head): Promise<boolean> {
-  if (point.wipedAt !== head.wipedAt) return false;
-  if (point.version === 0) return true;
-  if (point.version === head.version) return point.token === head.token;
-  const push = await db
-    .selectFrom('pushes')
-    .select('token')
-    .where('user_id', '=', head.userId)
-    .where('version', '=', point.version)
-    .executeTakeFirst();
-  return push?.token === point.token;
-}
+const isInHistory = (point: Point, head: Head): boolean =>
+  point.wipedAt === head.wipedAt && (point.version === 0 || head.tokens?.[point.version] === point.token);
 
-/** Gives the version that the device has pulled up to, or throws where its past is not the server's. */
-export async function checkPosition(
+/** Reads the head for a device, or throws where the device's past is not the server's. */
+export async function readHeadFor(
   db: Database,
-  head: Head,
+  userId: number,
   { since, seen }: Position,
-  now: number,
-): Promise<number> {
+  { lock, now }: { lock: boolean; now: () => number },
+): Promise<Head> {
+  const points = [...(seen ? seen.split(',') : []), ...(since ? [since] : [])].map(parseCursor);
+  const head = await readHead(db, userId, { lock, versions: points.map(({ version }) => version) });
   const cursor = startCursor(head.wipedAt);
-  const points = [...new Set([...(seen ? seen.split(',') : []), ...(since ? [since] : [])])].map(parseCursor);
   for (const point of points) {
     if (point.wipedAt < head.wipedAt) {
       throw new ProblemError({
         code: 'wiped',
         message: 'All data was deleted from this account.',
         cursor,
-        agoMs: Math.max(0, now - head.wipedAt),
+        agoMs: Math.max(0, now() - head.wipedAt),
         // A push that is later than the wipe, yet knows nothing of it, went to a server running on an older backup.
         repeated: head.wipeRepeated || points.some((each) => pushedAt(each) > head.wipedAt),
       });
@@ -101,9 +102,9 @@ export async function checkPosition(
     if (knowsLostWipe(point, head)) {
       throw new ProblemError({ code: 'wipe_lost', message: 'A server backup brought deleted data back.' });
     }
-    if (!(await isInHistory(db, point, head))) {
+    if (!isInHistory(point, head)) {
       throw new ProblemError({ code: 'restored', message: 'The server was restored from a backup.', cursor });
     }
   }
-  return since ? parseCursor(since).version : 0;
+  return head;
 }

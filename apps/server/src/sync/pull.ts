@@ -1,6 +1,6 @@
 import type { Page, Position } from '@milestones/protocol/api/sync';
 import type { Context } from '../context';
-import { checkPosition, formatCursor, readHead } from './cursors';
+import { formatCursor, parseCursor, readHeadFor } from './cursors';
 import { changedFixes } from './fix-table';
 import { changedMarks } from './mark-tables';
 
@@ -16,8 +16,8 @@ export function pull(context: Context, userId: number, position: Position): Prom
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (db) => {
-      const head = await readHead(db, userId, { lock: false });
-      const after = await checkPosition(db, head, position, context.now());
+      const head = await readHeadFor(db, userId, position, { lock: false, now: context.now });
+      const after = position.since ? parseCursor(position.since).version : 0;
       const end =
         head.version - after <= PAGE_ROWS
           ? head

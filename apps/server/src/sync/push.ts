@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { explain } from '../explain';
 import { dropRemovedThumbnails } from '../thumbnails';
-import { checkPosition, formatCursor, newToken, readHead } from './cursors';
+import { formatCursor, newToken, readHeadFor } from './cursors';
 import { mergeFixes } from './fix-table';
 import { mergeMarks } from './mark-tables';
 
@@ -52,8 +52,7 @@ function checkRows(body: UncheckedPush): Facts & Pick<Receipt, 'refused'> {
 export function push(context: Context, userId: number, body: UncheckedPush): Promise<Receipt> {
   const { refused, ...facts } = checkRows(body);
   return context.db.transaction().execute(async (db) => {
-    const before = await readHead(db, userId, { lock: true });
-    await checkPosition(db, before, body, context.now());
+    const before = await readHeadFor(db, userId, body, { lock: true, now: context.now });
 
     const commit = { userId, version: before.version + weigh(facts), token: newToken(context.now()) };
     const changes = [await mergeFixes(db, commit, facts.fixes), await mergeMarks(db, commit, facts.marks)];
