@@ -7,7 +7,8 @@ import { inChunks } from '../storage/bulk';
 /** How many calls to the library may be under way at once. On Android each holds a file open. */
 export const LIBRARY_CALLS = 8;
 
-const READ_AT_ONCE = 200;
+/** Between two looks at Cancel. */
+const READ_AT_ONCE = 100;
 /** Each save waits for the disk. A scan that is killed loses no more than this. */
 const SAVE_EVERY_MS = 2000;
 
@@ -26,7 +27,7 @@ interface Pass<Item> {
 
 /** Reads the items several at a time. It saves now and then, and however it ends, so that a later pass resumes. */
 export async function runPass<Item>(
-  { journal }: ScanJob,
+  { journal, stage }: ScanJob,
   items: readonly Item[],
   { read, save, onProgress }: Pass<Item>,
 ): Promise<void> {
@@ -37,6 +38,7 @@ export async function runPass<Item>(
   try {
     for (const batch of inChunks(items, READ_AT_ONCE)) {
       onProgress(done);
+      await stage.pace();
       await pMap(batch, read, { concurrency: LIBRARY_CALLS });
       done += batch.length;
       if (Math.abs(clock.now() - savedAt) < SAVE_EVERY_MS) continue;

@@ -37,7 +37,6 @@ async function scanAssets(job: ScanJob, unseen: readonly Asset[], total: number)
   const unsaved: ScannedPhoto[] = [];
   await runPass(job, unseen, {
     async read(asset) {
-      await stage.pace();
       try {
         unsaved.push(await readAsset(job, asset, now));
       } catch {
