@@ -9,7 +9,7 @@ export const FLIGHT_KMH = 400;
 /** Nothing on a climb or an approach is slower. */
 export const TAKEOFF_KMH = 150;
 const FLIGHT_HOURS = 10 / 60;
-const FLIGHT_KM = 100;
+export const FLIGHT_KM = 100;
 const CLIMB_HOURS = 0.5;
 /** An aircraft that waits its turn can circle for this long and get nowhere. */
 export const HOLDING_HOURS = 1;

@@ -1,8 +1,8 @@
 import type { Source } from '@milestones/protocol/fix';
 import { DAY_MS, HOUR_MS, utcDay } from '../time/local-time';
-import { markFlights, type Airports } from './flights';
+import { FLIGHT_KM, TAKEOFF_KMH, markFlights, type Airports } from './flights';
 import { markSpikes } from './spikes';
-import { AIRBORNE, GROUNDED, type Track } from './track';
+import { AIRBORNE, GROUNDED, hoursBetween, kmBetween, reportedKmh, type Track } from './track';
 
 export const ABOVE_ANY_SUMMIT_M = 8900;
 
@@ -14,6 +14,19 @@ export const answersToSpeedRules = (source: Source): boolean => source === 'trac
 /** The verdict that needs no other fix, which is all there is for a photo or a place added by hand. */
 export const vetAlone = (altitudeM: number | null, flight: boolean): number =>
   flight || (altitudeM !== null && altitudeM > ABOVE_ANY_SUMMIT_M) ? AIRBORNE : GROUNDED;
+
+/**
+ * Whether nothing in a track is as fast as a take-off, or as long as a flight. Every rule starts from such a leg, so
+ * a change with a calm `CONTEXT` around it alters no verdict beyond.
+ */
+export function isCalm(track: Track): boolean {
+  for (let fix = 1; fix < track.takenAt.length; fix++) {
+    const km = kmBetween(track, fix - 1, fix);
+    if (km >= FLIGHT_KM || km > TAKEOFF_KMH * hoursBetween(track, fix - 1, fix)) return false;
+    if (reportedKmh(track, fix) > TAKEOFF_KMH) return false;
+  }
+  return true;
+}
 
 function vetStretch(track: Track, from: number, to: number, airports: Airports): Uint8Array {
   const cut = (column: ArrayLike<number>): Float64Array => {

@@ -1,7 +1,7 @@
 import type { Airports } from '../fixes/flights';
 import { fixesOfTrack, readTrack, withNeighbours, type StoredTrack } from '../fixes/stored-track';
 import { AIRBORNE, GROUNDED, SPIKE } from '../fixes/track';
-import { CONTEXT, vetTrack } from '../fixes/vet';
+import { CONTEXT, isCalm, vetTrack } from '../fixes/vet';
 import { anyOf } from '../storage/bulk';
 import type { Database } from '../storage/schema';
 import { pagesOfDays } from './pages';
@@ -24,9 +24,18 @@ export async function* pagesToVet(
   }
 }
 
+/** Spares an ordinary tracked fix the vetting of its whole day, whose cost would grow with every fix. */
+async function isUneventful(db: Database, name: string, [change, ...more]: Stretch[]): Promise<boolean> {
+  if (more.length > 0 || change.to - change.from > CONTEXT.ms) return false;
+  const fixes = fixesOfTrack(db, name);
+  const around = await readTrack(db, fixes, await withNeighbours(fixes, widened(change)));
+  return around.vetted.every((verdict) => verdict === GROUNDED) && isCalm(around);
+}
+
 /** Vets again every fix whose verdict a change could bear on, and makes stale those whose verdict changes. */
 export async function revet(db: Database, stale: Stale, airports: Airports): Promise<void> {
   for (const [name, changes] of stale.tracks) {
+    if (await isUneventful(db, name, changes)) continue;
     for await (const { page, track } of pagesToVet(db, name, changes)) {
       const changed: Record<number, number[]> = { [GROUNDED]: [], [SPIKE]: [], [AIRBORNE]: [] };
       vetTrack(track, airports).forEach((verdict, fix) => {
