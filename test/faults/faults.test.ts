@@ -10,7 +10,9 @@ import { at } from '../histories/legs';
 import { openTraveller } from '../histories/open-traveller';
 import { BERLIN, PARIS, ROME, TROMSO } from '../histories/places';
 import { fillWithHistory } from '../histories/seeded-history';
+import { openTestApp } from '../node/open-test-app';
 import { openTestJournal } from '../node/open-test-journal';
+import { createDevice } from '../stand-ins/device';
 import { JOBS } from './jobs';
 
 const folder = mkdtempSync(join(tmpdir(), 'milestones-faults-'));
@@ -168,4 +170,20 @@ test('erased facts cannot be read back from the files', async () => {
   await journal.ledger.settled();
   expect(traces()).toEqual([]);
   await journal.close();
+});
+
+test('an erasure that was cut short after its commit is finished at the next start, once', async () => {
+  const killed = newFile();
+  await withJournal(newFile(), async ({ ledger }) => {
+    const onCommit = () => sql`vacuum into ${killed}`.execute(ledger.db);
+    await ledger.write((write) => write.erase(), { onCommit });
+  });
+
+  const { notifications } = createDevice();
+  for (const left of [0, 1]) {
+    await notifications.show({ id: 'records', title: 'New record', body: 'Tromsø', link: '', sound: true });
+    const { app } = await openTestApp({ file: killed, ports: { notifications } });
+    await app.close();
+    expect(notifications.state.shown).toHaveLength(left);
+  }
 });

@@ -38,7 +38,7 @@ export async function openServices(
     startPhotoCleanup(journal.ledger, ports.thumbnails),
   ];
   // They catch up on whatever happened since the app last ran: a month's end, a new zone, or a kill after a commit.
-  journal.ledger.announce();
+  await journal.ledger.catchUp();
 
   return {
     ...journal,

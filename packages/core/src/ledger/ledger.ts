@@ -83,6 +83,8 @@ export interface Ledger {
   subscribe(listener: (change: Change) => void | Promise<void>): () => void;
   /** Tells listeners that state outside the facts changed, so that screens read again. */
   announce(): void;
+  /** Like `announce`, for when the listeners are all there. It repeats an erasure that a kill kept from them. */
+  catchUp(): Promise<void>;
   /** Resolves when the listeners' work so far is done. A background wake waits for this. */
   settled(): Promise<void>;
 }

@@ -13,6 +13,8 @@ import { openWrite } from './open-write';
 import { FIRST_STAMP, createStamps } from './stamps';
 
 const latestStamp = deviceState('latest-stamp', FIRST_STAMP);
+/** From the commit of an erasure until the listeners have dropped their share of it, and the file is shredded. */
+const erasing = deviceState('erasing', false);
 
 const noChange = (): Change => ({ facts: false, queued: false, marks: new Set(), erased: false });
 
@@ -44,6 +46,11 @@ export async function openLedger(
 
   function tell(change: Change): void {
     for (const listener of [...listeners]) follow(async () => listener(change));
+    if (!change.erased) return;
+    follow(async () => {
+      await Promise.all(running);
+      await shred(db).finally(() => erasing.set(db, false));
+    });
   }
 
   if (!(await isDerivedWith(db, atlas.borders))) {
@@ -78,17 +85,16 @@ export async function openLedger(
             now: clock.now(),
             changed,
           };
-          const result = await work(openWrite(writing, stamps, () => (changed.erased = true)));
+          const result = await work(openWrite(writing, stamps));
           const news = await replay(transaction, writing.stale, atlas, (onProgress ?? signal) && progress);
           if (changed.facts) await latestStamp.set(transaction, stamps.latest());
+          if (changed.erased) await erasing.set(transaction, true);
           stopIfAborted();
           return { result, news };
         })
         .catch(explain);
       await onCommit?.(outcome.news).catch(report);
       tell(changed);
-      // After the listeners, which drop rows of their own.
-      if (changed.erased) follow(() => Promise.all(running).then(() => shred(db)));
       return outcome;
     },
 
@@ -98,6 +104,8 @@ export async function openLedger(
     },
 
     announce: () => tell(noChange()),
+
+    catchUp: async () => tell({ ...noChange(), erased: await erasing.get(db) }),
 
     async settled() {
       while (running.size > 0) await Promise.all(running);

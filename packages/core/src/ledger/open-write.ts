@@ -11,7 +11,7 @@ import type { Stamps } from './stamps';
 import { reapplyEdits, storeFixes, type Writing } from './store-fixes';
 import { storeMarks } from './store-marks';
 
-export function openWrite(writing: Writing, stamps: Stamps, onErase: () => void): Write {
+export function openWrite(writing: Writing, stamps: Stamps): Write {
   const { db, stale, changed } = writing;
   return {
     db,
@@ -89,8 +89,7 @@ export function openWrite(writing: Writing, stamps: Stamps, onErase: () => void)
         edited.map(({ id }) => id),
       );
       await startOver(db, stale, writing.borders);
-      changed.facts = true;
-      onErase();
+      changed.facts = changed.erased = true;
     },
   };
 }
