@@ -47,12 +47,12 @@ export function pack(into: PackedFixes, fix: Measurement): void {
   let { length } = into;
   for (let field = 0; field < FIELDS; field++) {
     const change = values[field] - previous[field];
+    previous[field] = values[field];
     let rest = change < 0 ? -2 * change - 1 : 2 * change;
     for (; rest > 127; rest = (rest - (rest & 127)) / 128) bytes[length++] = rest | 128;
     bytes[length++] = rest;
   }
   into.length = length;
-  into.previous = values;
   into.count++;
 }
 
