@@ -69,9 +69,9 @@ export async function ensureDatabase(): Promise<string> {
 }
 
 /** An empty database of its own, on the PostgreSQL that DATABASE_URL names or else the local one. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+export async function createTestDatabase(encoding = 'UTF8'): Promise<TestDatabase> {
   const name = `milestones_test_${randomBytes(6).toString('hex')}`;
-  await administer(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  await administer(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING '${encoding}' LOCALE 'C'`);
   const url = urlOf(name);
   return {
     url,

@@ -125,6 +125,15 @@ test('instances that start together migrate an empty database once', async () =>
   await database.drop();
 });
 
+test('it refuses a database that could not hold every note', async () => {
+  const database = await createTestDatabase('LATIN1');
+  const settings = readSettings({ ...server.environment, DATABASE_URL: database.url });
+  await expect(startServer(settings)).rejects.toMatchObject({
+    cause: { message: expect.stringContaining('has to be UTF8') },
+  });
+  await database.drop();
+});
+
 test('the program names each setting that it lacks, without showing a secret', async () => {
   const start = startServerProcess({
     ...server.environment,
