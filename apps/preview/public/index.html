@@ -16,7 +16,7 @@
       <main class="desk">
         <div class="frame"><iframe name="screen" title="Phone" src="/"></iframe></div>
         <header class="desk-header controls">
-          <div>
+          <div class="desk-title">
             <h1>Milestones preview</h1>
             <p class="muted">The real app on a simulated phone. These controls play the world around it.</p>
           </div>

@@ -76,8 +76,9 @@ body {
   max-width: 1762px;
 }
 
+/* Only classes and ids follow a :has(). With a tag, every change in the app would restyle all of its kind. */
 .desk:has(.second-desk):has(#control-second:checked) #panel-slot,
-.desk:has(.second-desk) .desk-header > div,
+.desk:has(.second-desk) .desk-title,
 .desk:not(:has(.second-desk)) .desk-header .segments,
 .desk.guest .desk-header {
   display: none;

@@ -1,4 +1,4 @@
-body:has(#root) {
+body:has(> #root) {
   overflow: hidden;
 }
 
