@@ -1,4 +1,4 @@
-import type { MultiLineString, MultiPolygon } from 'geojson';
+import type { LineString, MultiPolygon, Polygon } from 'geojson';
 
 export type RegionLevel = 'us_state' | 'country' | 'continent';
 
@@ -86,6 +86,13 @@ export interface PlaceLookup {
   wellKnown(): Promise<readonly Place[]>;
 }
 
+/** One island, lake or river, which a map can skip for being out of view. */
+export interface Part {
+  readonly bounds: Bounds;
+  /** Decoded when first read. */
+  readonly geometry: Polygon | LineString;
+}
+
 /** A region as drawn: cut at ±180°, and wound as d3-geo expects. */
 export interface Shape {
   readonly code: string;
@@ -93,6 +100,8 @@ export interface Shape {
   readonly bounds: Bounds;
   /** Decoded when first read. */
   readonly geometry: MultiPolygon;
+  /** The same, a polygon at a time. */
+  readonly parts: readonly Part[];
 }
 
 /** `coarse` suits a whole-world view and `fine` a close one. */
@@ -100,10 +109,10 @@ export type Detail = 'coarse' | 'fine';
 
 /** What makes an inland place recognisable. */
 export interface Scenery {
-  lakes: MultiPolygon;
-  rivers: MultiLineString;
+  readonly lakes: readonly Part[];
+  readonly rivers: readonly Part[];
   /** Within the United States, Canada, Brazil and Australia. */
-  stateLines: MultiLineString;
+  readonly stateLines: readonly Part[];
 }
 
 export interface Shapes {

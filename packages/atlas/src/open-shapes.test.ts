@@ -42,9 +42,28 @@ describe.each(['coarse', 'fine'])('%s shapes', (detail) => {
 
   test('come with lakes, rivers and state lines', async () => {
     const { lakes, rivers, stateLines } = await shapes.scenery(detail);
-    expect([geoContains(lakes, [-87, 43.5]), geoContains(lakes, [-90, 43.5])]).toEqual([true, false]);
-    expect(rivers.coordinates.length).toBeGreaterThan(300);
-    expect(stateLines.coordinates.length).toBeGreaterThan(50);
+    const inLake = (point) => lakes.some(({ geometry }) => geoContains(geometry, point));
+    expect([inLake([-87, 43.5]), inLake([-90, 43.5])]).toEqual([true, false]);
+    expect(rivers.length).toBeGreaterThan(300);
+    expect(stateLines.length).toBeGreaterThan(50);
+  });
+
+  test('come in parts, each with its own bounds', async () => {
+    const italy = (await shapes.load('country', detail)).find(({ code }) => code === 'IT');
+    expect(italy.parts.map(({ geometry }) => geometry.coordinates)).toEqual(italy.geometry.coordinates);
+    for (const { bounds, geometry } of [
+      ...italy.parts,
+      ...(await shapes.scenery(detail)).rivers.slice(-20),
+    ]) {
+      const numbers = geometry.coordinates.flat(2);
+      const [lons, lats] = [0, 1].map((axis) => numbers.filter((_, index) => index % 2 === axis));
+      expect(bounds).toEqual({
+        south: Math.min(...lats),
+        west: Math.min(...lons),
+        north: Math.max(...lats),
+        east: Math.max(...lons),
+      });
+    }
   });
 });
 

@@ -1,5 +1,5 @@
-import type { MultiLineString, MultiPolygon, Position } from 'geojson';
-import type { AtlasFiles, Detail, RegionLevel, Scenery, Shape, Shapes } from './atlas';
+import type { MultiPolygon, Position } from 'geojson';
+import type { AtlasFiles, Bounds, Detail, Part, RegionLevel, Scenery, Shape, Shapes } from './atlas';
 import { onFirstUse } from './on-first-use';
 import { readPack } from './pack';
 import { SHAPE_UNITS_PER_DEGREE, type ShapeRow, type ShapesHeader } from './shapes-format';
@@ -29,21 +29,54 @@ function readList<Item>(cursor: Cursor, readItem: (cursor: Cursor) => Item): Ite
   return Array.from({ length: cursor.words[cursor.at++] }, () => readItem(cursor));
 }
 
-function readLines(cursor: Cursor): MultiLineString {
-  return { type: 'MultiLineString', coordinates: readList(cursor, readLine) };
+const readRings = (cursor: Cursor): Position[][] => readList(cursor, readLine);
+
+/** Passes over a line without making its points, most of which no map will show. */
+function skimLine(cursor: Cursor): Bounds {
+  const { words, at } = cursor;
+  const units = SHAPE_UNITS_PER_DEGREE;
+  const end = at + 3 + words[at];
+  let [x, y] = [words[at + 1], words[at + 2]];
+  let [south, west, north, east] = [y, x, y, x];
+  for (let step = at + 3; step < end; step += 1) {
+    x += words[step] >> 16;
+    y += (words[step] << 16) >> 16;
+    if (x < west) west = x;
+    if (x > east) east = x;
+    if (y < south) south = y;
+    if (y > north) north = y;
+  }
+  cursor.at = end;
+  return { south: south / units, west: west / units, north: north / units, east: east / units };
 }
 
-function readPolygons(cursor: Cursor): MultiPolygon {
-  return { type: 'MultiPolygon', coordinates: readList(cursor, () => readList(cursor, readLine)) };
+function readParts(cursor: Cursor, type: Part['geometry']['type']): Part[] {
+  return readList(cursor, () => {
+    const start = { ...cursor };
+    let geometry: Part['geometry'] | undefined;
+    return {
+      bounds: type === 'Polygon' ? readList(cursor, skimLine)[0] : skimLine(cursor),
+      get geometry(): Part['geometry'] {
+        return (geometry ??=
+          type === 'Polygon'
+            ? { type, coordinates: readRings(start) }
+            : { type, coordinates: readLine(start) });
+      },
+    };
+  });
 }
 
 function lazyShape(words: Int32Array, [code, at, south, west, north, east]: ShapeRow): Shape {
   let geometry: MultiPolygon | undefined;
+  let parts: Part[] | undefined;
   return {
     code,
     bounds: { south, west, north, east },
     get geometry(): MultiPolygon {
-      return (geometry ??= readPolygons({ words, at }));
+      return (geometry ??= { type: 'MultiPolygon', coordinates: readList({ words, at }, readRings) });
+    },
+    get parts(): Part[] {
+      return (parts ??= readParts({ words, at }, 'Polygon'));
     },
   };
 }
@@ -60,9 +93,9 @@ export function openShapes(files: Pick<AtlasFiles, 'readAsset'>): Shapes {
     async scenery(detail): Promise<Scenery> {
       const { header, words } = await openPack();
       return (scenery[detail] ??= {
-        lakes: readPolygons({ words, at: header[detail].lakes }),
-        rivers: readLines({ words, at: header[detail].rivers }),
-        stateLines: readLines({ words, at: header[detail].stateLines }),
+        lakes: readParts({ words, at: header[detail].lakes }, 'Polygon'),
+        rivers: readParts({ words, at: header[detail].rivers }, 'LineString'),
+        stateLines: readParts({ words, at: header[detail].stateLines }, 'LineString'),
       });
     },
   };

@@ -1,6 +1,5 @@
 import type { Bounds, Region, Shape } from '@milestones/atlas/atlas';
 import { KM_PER_DEGREE } from '@milestones/atlas/distance';
-import { partsOf } from './vector/parts';
 
 /** About the size of Fiji's main island. A state's map opens closer than the world's, and so shows smaller ones. */
 const SMALL_KM = { country: 140, us_state: 75, continent: 0 };
@@ -17,10 +16,7 @@ export function smallRegions(
   shapes: readonly Shape[],
 ): { region: Region; widthKm: number }[] {
   const widths = new Map(
-    shapes.map(({ code, geometry }) => [
-      code,
-      Math.max(0, ...partsOf(geometry).map(({ bounds }) => widthOf(bounds))),
-    ]),
+    shapes.map(({ code, parts }) => [code, Math.max(0, ...parts.map(({ bounds }) => widthOf(bounds)))]),
   );
   return regions
     .map((region) => ({ region, widthKm: widths.get(region.code) ?? 0 }))

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { Flag } from '../components/flag';
-import { partsOf } from '../map/vector/parts';
 import { trace } from '../map/vector/trace';
 import { openingViewport } from '../map/vector/viewport';
 import { useRead } from '../state/read';
@@ -24,7 +23,7 @@ function Silhouette({ region, visited }: Props): ReactElement {
     async (app) => {
       const shapes = await app.shapes.load(region.level, 'coarse');
       const { plane, camera } = openingViewport({ ...regionFrame(region, shapes), spanKm: 0, room: 2 }, SIZE);
-      const parts = shapes.flatMap((shape) => (shape.code === region.code ? partsOf(shape.geometry) : []));
+      const parts = shapes.flatMap((shape) => (shape.code === region.code ? shape.parts : []));
       return trace(parts.flatMap(plane.outlines), camera, SIZE, { closed: true, detail: 0.4 });
     },
     { follows: 'nothing' },

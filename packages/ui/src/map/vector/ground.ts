@@ -1,9 +1,8 @@
-import type { Bounds, Scenery, Shape } from '@milestones/atlas/atlas';
+import type { Bounds, Part, Scenery, Shape } from '@milestones/atlas/atlas';
 import { KM_PER_DEGREE } from '@milestones/atlas/distance';
 import { geoGraticule } from 'd3-geo';
-import type { MultiLineString, MultiPolygon } from 'geojson';
+import type { MultiLineString } from 'geojson';
 import { degreesWide, touches } from '../bounds';
-import { partsOf } from './parts';
 import { worldPlane, type Outline } from './plane';
 import { trace } from './trace';
 import { visibleBounds, type Viewport } from './viewport';
@@ -52,8 +51,8 @@ export function drawGround(viewport: Viewport, { shapes, scenery }: Geography): 
   const view = visibleBounds(viewport);
   const curve = plane.curves(camera, size);
 
-  const outlinesOf = (whole: MultiPolygon | MultiLineString): Outline[] =>
-    partsOf(whole).flatMap((part) => (touches(view, part.bounds) ? plane.outlines(part) : []));
+  const outlinesOf = (parts: readonly Part[]): Outline[] =>
+    parts.flatMap((part) => (touches(view, part.bounds) ? plane.outlines(part) : []));
   const area = (outlines: Outline[], detail = 0.9): string =>
     trace(outlines, camera, size, { closed: true, detail });
   const lines = (name: keyof typeof SHOWN_BELOW): string =>
@@ -65,7 +64,7 @@ export function drawGround(viewport: Viewport, { shapes, scenery }: Geography): 
   const regions = shapes
     .filter((shape) => touches(view, shape.bounds))
     .map((shape) => {
-      const outlines = outlinesOf(shape.geometry);
+      const outlines = outlinesOf(shape.parts);
       return {
         code: shape.code,
         outlines,

@@ -1,5 +1,5 @@
-import type { Bounds } from '@milestones/atlas/atlas';
-import { distanceKm, EARTH_RADIUS_KM, KM_PER_DEGREE, type Position } from '@milestones/atlas/distance';
+import type { Bounds, Part } from '@milestones/atlas/atlas';
+import { EARTH_RADIUS_KM, type Position } from '@milestones/atlas/distance';
 import {
   geoAlbersUsa,
   geoNaturalEarth1,
@@ -11,7 +11,6 @@ import {
 } from 'd3-geo';
 import { lonLat, touches } from '../bounds';
 import type { Box, Camera, Point, Size } from './camera';
-import type { Part } from './parts';
 
 /** A projected ring or line: x, y, x, y, … and the box around them. */
 export interface Outline extends Box {
@@ -32,50 +31,72 @@ export interface Plane {
   follow(line: readonly Position[], camera: Camera, size: Size): Outline[];
 }
 
+/** Null for a point that the plane does not show. */
+type Place = (lonLat: [number, number]) => Point | null;
+
+const RADIANS = Math.PI / 180;
+
 const nothing = (): void => undefined;
 
+const begin = (): Outline => ({
+  points: [],
+  left: Infinity,
+  top: Infinity,
+  right: -Infinity,
+  bottom: -Infinity,
+});
+
+function extend(outline: Outline, x: number, y: number): void {
+  outline.points.push(x, y);
+  if (x < outline.left) outline.left = x;
+  if (x > outline.right) outline.right = x;
+  if (y < outline.top) outline.top = y;
+  if (y > outline.bottom) outline.bottom = y;
+}
+
+/** Cuts the object wherever it reaches the edge of the projection. */
 function flatten(object: GeoPermissibleObjects, projection: GeoProjection): Outline[] {
   const outlines: Outline[] = [];
-  const begin = (): Outline => ({
-    points: [],
-    left: Infinity,
-    top: Infinity,
-    right: -Infinity,
-    bottom: -Infinity,
-  });
-  let outline = begin();
   const sink = {
-    point(x: number, y: number): void {
-      if (outline.points.push(x, y) === 2) outlines.push(outline);
-      if (x < outline.left) outline.left = x;
-      if (x > outline.right) outline.right = x;
-      if (y < outline.top) outline.top = y;
-      if (y > outline.bottom) outline.bottom = y;
-    },
-    lineEnd(): void {
-      outline = begin();
-    },
-    lineStart: nothing,
+    lineStart: () => outlines.push(begin()),
+    point: (x: number, y: number) => extend(outlines[outlines.length - 1], x, y),
+    lineEnd: nothing,
     polygonStart: nothing,
     polygonEnd: nothing,
   };
   geoStream(object, projection.stream(sink));
+  return outlines.filter(({ points }) => points.length > 0);
+}
+
+/** Several times quicker, since it looks for nowhere to cut. Null if some of the part is not shown. */
+function flattenWhole({ geometry }: Part, place: Place): Outline[] | null {
+  const outlines: Outline[] = [];
+  for (const line of geometry.type === 'Polygon' ? geometry.coordinates : [geometry.coordinates]) {
+    const outline = begin();
+    for (let i = 0; i < line.length; i++) {
+      const point = place(line[i] as [number, number]);
+      if (!point) return null;
+      extend(outline, point[0], point[1]);
+    }
+    outlines.push(outline);
+  }
   return outlines;
 }
 
-/** `isClear` says of a shape's bounds that it cannot reach the edge of the plane. */
-function createPlane(create: () => GeoProjection, extent: Box, isClear?: (bounds: Bounds) => boolean): Plane {
-  // Shapes have points enough of their own, so resampling them would only cost time.
-  const flat = (): GeoProjection => create().scale(EARTH_RADIUS_KM).translate([0, 0]).precision(0);
-  const projection = flat();
-  // Looking for where to cut a shape takes longer than projecting it.
-  const uncut = isClear ? flat().preclip((stream) => stream) : projection;
-  const projected = new WeakMap<Part, Outline[]>();
+interface PlaneOptions {
+  extent: Box;
+  /** Gives what the projection would, sooner. */
+  place?: Place;
+  /** Whether a shape within these bounds may need cutting, though every point of it is shown. */
+  mayCut?: (bounds: Bounds) => boolean;
+}
 
-  function project(position: Position): Point | null {
-    const [found] = flatten({ type: 'Point', coordinates: lonLat(position) }, projection);
-    return found ? [found.left, found.top] : null;
-  }
+function createPlane(create: () => GeoProjection, options: PlaneOptions): Plane {
+  // Shapes have points enough of their own, so resampling them would only cost time.
+  const projection = create().scale(EARTH_RADIUS_KM).translate([0, 0]).precision(0);
+  const { extent, place = projection, mayCut } = options;
+  const projected = new WeakMap<Part, Outline[]>();
+  const project = (position: Position): Point | null => place(lonLat(position));
 
   const onScreen = ({ scale, x, y }: Camera, { width, height }: Size): GeoProjection =>
     create()
@@ -99,7 +120,8 @@ function createPlane(create: () => GeoProjection, extent: Box, isClear?: (bounds
     outlines(part) {
       let outlines = projected.get(part);
       if (!outlines) {
-        outlines = flatten(part.geometry, isClear?.(part.bounds) ? uncut : projection);
+        outlines =
+          (mayCut?.(part.bounds) ? null : flattenWhole(part, place)) ?? flatten(part.geometry, projection);
         projected.set(part, outlines);
       }
       return outlines;
@@ -136,28 +158,41 @@ const radii = (left: number, top: number, right: number, bottom: number): Box =>
 export function worldPlane(middleLon = 0): Plane {
   const lon = Math.round(middleLon);
   const edge = lon > 0 ? lon - 180 : lon + 180;
-  const isClear = (bounds: Bounds): boolean =>
-    lon === 0 || !touches({ south: -90, west: edge, north: 90, east: edge }, bounds);
   return kept(`world ${lon}`, () =>
-    createPlane(() => geoNaturalEarth1().rotate([-lon, 0]), radii(-2.736, -1.423, 2.736, 1.423), isClear),
+    createPlane(() => geoNaturalEarth1().rotate([-lon, 0]), {
+      extent: radii(-2.736, -1.423, 2.736, 1.423),
+      mayCut: (bounds) => lon !== 0 && touches({ south: -90, west: edge, north: 90, east: edge }, bounds),
+    }),
   );
+}
+
+/** The orthographic projection, with half the trigonometry that d3 spends on turning the globe first. */
+function seenFromAbove(centreLon: number, centreLat: number): Place {
+  const [sinCentre, cosCentre] = [Math.sin(centreLat * RADIANS), Math.cos(centreLat * RADIANS)];
+  return (point) => {
+    const lon = (point[0] - centreLon) * RADIANS;
+    const north = EARTH_RADIUS_KM * Math.sin(point[1] * RADIANS);
+    const fromAxis = EARTH_RADIUS_KM * Math.cos(point[1] * RADIANS);
+    const forward = fromAxis * Math.cos(lon);
+    if (sinCentre * north + cosCentre * forward < 0) return null;
+    return [fromAxis * Math.sin(lon), sinCentre * forward - cosCentre * north];
+  };
 }
 
 /** The Earth seen from above a place: true shapes there, at a pole or on the antimeridian as anywhere. */
 export function globePlane(centre: Position): Plane {
   const [lon, lat] = lonLat(centre).map(Math.round);
-  const isClear = ({ south, west, north, east }: Bounds): boolean =>
-    [south, north].every((y) =>
-      [west, (west + east) / 2, east].every((x) => distanceKm(lat, lon, y, x) < 85 * KM_PER_DEGREE),
-    ) && east - west <= 180;
   return kept(`globe ${lon} ${lat}`, () =>
-    createPlane(() => geoOrthographic().rotate([-lon, -lat]), radii(-1, -1, 1, 1), isClear),
+    createPlane(() => geoOrthographic().rotate([-lon, -lat]), {
+      extent: radii(-1, -1, 1, 1),
+      place: seenFromAbove(lon, lat),
+    }),
   );
 }
 
 /** The United States with Alaska and Hawaii as insets, across which no curve could run. Florida is kept clear of the zoom buttons. */
 export const usaPlane = (): Plane =>
   kept('usa', () => ({
-    ...createPlane(geoAlbersUsa, radii(-0.385, -0.226, 0.362, 0.285)),
+    ...createPlane(geoAlbersUsa, { extent: radii(-0.385, -0.226, 0.362, 0.285) }),
     curves: () => () => '',
   }));

@@ -1,5 +1,4 @@
 import type { Detail, RegionLevel, Shapes } from '@milestones/atlas/atlas';
-import { useDeferredValue } from 'react';
 import { useRead } from '../../state/read';
 import type { Geography } from './ground';
 
@@ -22,17 +21,11 @@ async function load(shapes: Shapes, sheet: Sheet, detail: Detail): Promise<Geogr
   };
 }
 
-function useDetail(sheet: Sheet, detail: Detail, enabled: boolean): Geography | undefined {
-  const { data } = useRead(['geography', sheet, detail], (app) => load(app.shapes, sheet, detail), {
-    follows: 'nothing',
-    enabled,
-  });
-  return enabled ? data : undefined;
-}
-
-/** A map first appears with the coarse shapes, so that the fine ones never hold up the screen around it. */
 export function useGeography(sheet: Sheet, kmPerPoint: number): Geography {
-  const close = useDeferredValue(kmPerPoint < FINE_BELOW, false);
-  const coarse = useDetail(sheet, 'coarse', true);
-  return useDetail(sheet, 'fine', close) ?? coarse ?? NOT_YET;
+  const detail = kmPerPoint < FINE_BELOW ? 'fine' : 'coarse';
+  const { data = NOT_YET } = useRead(['geography', sheet, detail], (app) => load(app.shapes, sheet, detail), {
+    follows: 'nothing',
+    keepPrevious: true,
+  });
+  return data;
 }
