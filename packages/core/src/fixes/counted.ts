@@ -59,17 +59,18 @@ export const countedFixes = ({ db, countFlights }: Counting): SelectQueryBuilder
 
 /**
  * Counted fixes from one time to another, both included, in (time, id) order: backwards if `to` is the earlier.
- * Pages start small, because most callers find what they want in the first few fixes.
+ * Pages start small unless told, because most callers find what they want in the first few fixes.
  */
 export async function* scanCounted(
   counting: Counting,
   from: number,
   to: number,
+  firstPage = 16,
 ): AsyncGenerator<CountedFix[]> {
   const [direction, beyond, within] =
     to >= from ? (['asc', '>', '<='] as const) : (['desc', '<', '>='] as const);
   let after = { takenAt: from, id: to >= from ? '' : '~' };
-  for (let size = 16; ; size = Math.min(size * 8, ROWS_AT_ONCE)) {
+  for (let size = firstPage; ; size = Math.min(size * 8, ROWS_AT_ONCE)) {
     const query = countedFixes(counting)
       .where(sql<SqlBool>`(taken_at, id) ${sql.raw(beyond)} (${after.takenAt}, ${after.id})`)
       .where('taken_at', within, to)

@@ -100,21 +100,41 @@ export function createRecords(ledger: Ledger, places: PlaceLookup): Records {
     remove: (id) =>
       setUndoably(ledger, { entity: 'record_events', id, field: 'dismissal' }, (write) => dismiss(write, id)),
 
-    bests: (range) => reading(db, (scope) => readPeriodBests(scope, places, range)),
+    async bests(range) {
+      const bests = await reading(db, (scope) => readPeriodBests(scope, places, ALL_KINDS, range));
+      return byKind((kind) => bests.find((best) => best.kind === kind) ?? null);
+    },
+
+    best: (kind, range) =>
+      reading(db, async (scope) => (await readPeriodBests(scope, places, [kind], range))[0] ?? null),
 
     peaks: (range) => reading(db, (scope) => readPeaks(scope, range)),
 
     async months() {
+      // Looks once into each month, since dating every span takes ten times as long.
       const { rows } = await sql<{ month: string }>`
-        select distinct strftime('%Y-%m', local_day * 86400, 'unixepoch') as month
-        from spans where left_behind = 0 order by month desc`.execute(db);
+        with recursive months (first, next) as (
+          select null, unixepoch((min(utc_day) - 1) * 86400, 'unixepoch', 'start of month') / 86400 from spans
+          union all
+          select next, unixepoch(next * 86400, 'unixepoch', '+1 month') / 86400 from months
+          where next <= (select max(utc_day) + 1 from spans)
+        )
+        select strftime('%Y-%m', first * 86400, 'unixepoch') as month from months
+        where exists (
+          select 1 from spans
+          where utc_day between first - 1 and next and local_day between first and next - 1 and not left_behind
+        )
+        order by first desc`.execute(db);
       return rows.map(({ month }) => month);
     },
 
-    next: (kind) =>
-      reading(db, async (scope) => {
+    async next(kind) {
+      // Before taking the connection, which other reads would otherwise wait for while the gazetteer opens.
+      const wellKnown = await places.wellKnown();
+      return reading(db, async (scope) => {
         const record = (await current(scope))[kind];
-        return record && nextGoal(record, scope, await places.wellKnown());
-      }),
+        return record && nextGoal(record, scope, wellKnown);
+      });
+    },
   };
 }

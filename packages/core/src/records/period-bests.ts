@@ -2,15 +2,15 @@ import type { PlaceLookup } from '@milestones/atlas/atlas';
 import { byTime, scanCounted, type CountedFix } from '../fixes/counted';
 import { readSpots } from '../fixes/spots';
 import { eventId } from '../ids';
-import { daysOf, readSpanBests, type SpanBest } from '../replay/spans';
+import { bestOf, daysOf, readSpanBests, readTravelledSpans, type SpanBest } from '../replay/spans';
 import type { Scope } from '../settings/account-settings';
-import { dateOfDay } from '../time/local-time';
+import { anyOf, ROWS_AT_ONCE } from '../storage/bulk';
 import type { DateRange } from '../time/period';
 import { readStays } from './dismissed-stays';
 import { isDismissed, type Valued } from './judge';
-import { ALL_KINDS, KINDS, TOLERANCE, byKind, type Kind } from './kinds';
-import { findEventRow } from './read-events';
-import type { PeriodBest, Records } from './records';
+import { KINDS, TOLERANCE, type Kind } from './kinds';
+import { readOutdone } from './read-events';
+import type { Peak, PeriodBest } from './records';
 import { mayDismissWithin, type Stay } from './stay';
 import { standingEvents } from './stored-events';
 
@@ -25,7 +25,7 @@ async function bestIn(
   for (const span of spans.sort((a, b) => b.best - a.best)) {
     if (best && span.best < best.value) break;
     if (span.best === best?.value && span.firstAt > best.fix.takenAt) continue;
-    for await (const page of scanCounted(scope, span.firstAt, span.lastAt)) {
+    for await (const page of scanCounted(scope, span.firstAt, span.lastAt, ROWS_AT_ONCE)) {
       for (const fix of page) {
         const value = KINDS[kind].value(fix.lat, fix.lon, fix.altitudeM, scope.home);
         // As with records, the earlier of two equals wins.
@@ -37,29 +37,45 @@ async function bestIn(
   return best;
 }
 
+/** Leaves out a kind that has no value in the range. */
 export async function readPeriodBests(
   scope: Scope,
   places: PlaceLookup,
+  kinds: readonly Kind[],
   range: DateRange,
-): Promise<Record<Kind, PeriodBest | null>> {
-  const [stays, standing] = [await readStays(scope), await standingEvents(scope.db)];
-  const bests = byKind((): PeriodBest | null => null);
-  for (const kind of ALL_KINDS) {
-    const best = await bestIn(scope, kind, await readSpanBests(scope.db, kind, daysOf(range)), stays);
-    if (!best) continue;
-    const id = eventId(best.fix.id, kind);
-    bests[kind] = {
-      kind,
-      value: best.value,
-      spot: (await readSpots(scope.db, places, [best.fix.id]))(best.fix.id),
-      eventId: (await findEventRow(scope, id)) ? id : null,
-      beyondRecord: best.value > (standing[kind]?.value ?? Infinity) + TOLERANCE,
-    };
+): Promise<PeriodBest[]> {
+  const { db } = scope;
+  const [stays, spans] = [await readStays(scope), await readTravelledSpans(db, daysOf(range))];
+  const found: (Valued<CountedFix> & { kind: Kind })[] = [];
+  for (const kind of kinds) {
+    const valued = spans
+      .map((span) => ({ ...span, best: bestOf(span, kind) }))
+      .filter(({ best }) => best > -Infinity);
+    const best = await bestIn(scope, kind, valued, stays);
+    if (best) found.push({ ...best, kind });
   }
-  return bests;
+
+  const stored = await db
+    .selectFrom('record_events')
+    .select(['kind', 'fix_id'])
+    .where('kind', 'in', anyOf(kinds))
+    .where('taken_at', 'in', anyOf(found.map(({ fix }) => fix.takenAt)))
+    .execute();
+  const events = [...stored, ...(await readOutdone(scope))];
+  const standing = await standingEvents(db);
+  const fixIds = found.map(({ fix }) => fix.id);
+  const spotOf = await readSpots(db, places, fixIds);
+  return found.map(({ kind, value, fix: { id } }) => ({
+    kind,
+    value,
+    spot: spotOf(id),
+    eventId: events.some((row) => row.kind === kind && row.fix_id === id) ? eventId(id, kind) : null,
+    isRecord: standing[kind]?.fix_id === id,
+    beyondRecord: value > (standing[kind]?.value ?? Infinity) + TOLERANCE,
+  }));
 }
 
-export async function readPeaks(scope: Scope, range: DateRange): ReturnType<Records['peaks']> {
+export async function readPeaks(scope: Scope, range: DateRange): Promise<Peak[]> {
   const stays = (await readStays(scope)).filter(({ kind }) => kind === 'highest');
   const peaks = new Map<number, number>();
   for (const span of await readSpanBests(scope.db, 'highest', daysOf(range))) {
@@ -68,7 +84,5 @@ export async function readPeaks(scope: Scope, range: DateRange): ReturnType<Reco
       : span.best;
     if (peak > (peaks.get(span.localDay) ?? -Infinity)) peaks.set(span.localDay, peak);
   }
-  return [...peaks]
-    .sort((a, b) => a[0] - b[0])
-    .map(([day, altitudeM]) => ({ date: dateOfDay(day), altitudeM }));
+  return [...peaks].sort((a, b) => a[0] - b[0]).map(([day, altitudeM]) => ({ day, altitudeM }));
 }

@@ -3,7 +3,7 @@ import { at } from '@milestones/test/histories/legs';
 import { openTraveller } from '@milestones/test/histories/open-traveller';
 import { BERLIN, BOULDER, PARIS, ROME, SYDNEY, TROMSO } from '@milestones/test/histories/places';
 import { openTestJournal } from '@milestones/test/node/open-test-journal';
-import { HOUR_MS } from '../time/local-time';
+import { dayOfDate, HOUR_MS } from '../time/local-time';
 import { rangeOfPeriod } from '../time/period';
 
 const T = Date.UTC(2027, 2, 1, 15);
@@ -213,15 +213,21 @@ test('a period has its own bests, which follow deletions and say when they pass 
   expect(await journal.records.months()).toEqual(['2021-01', '2020-08', '2020-03', '2019-01']);
   expect((await bests('2020')).north).toMatchObject({ value: PARIS.lat, eventId: null, beyondRecord: false });
   expect((await bests('2021-01')).north).toMatchObject({ value: 69.7, eventId: null, beyondRecord: true });
+  expect((await bests('2019')).north).toMatchObject({ eventId: await currentId(journal), isRecord: true });
+  expect((await bests('2019')).south).toMatchObject({ eventId: expect.any(String), isRecord: false });
   expect((await bests('2018')).north).toBeNull();
+  for (const period of ['2018', '2020', '2021-01'])
+    expect(await journal.records.best('south', rangeOfPeriod(period))).toEqual((await bests(period)).south);
   expect(await journal.records.peaks(rangeOfPeriod('2020'))).toEqual([
-    { date: '2020-03-05', altitudeM: 310 },
-    { date: '2020-08-05', altitudeM: 30 },
+    { day: dayOfDate('2020-03-05'), altitudeM: 310 },
+    { day: dayOfDate('2020-08-05'), altitudeM: 30 },
   ]);
 
   await journal.records.remove((await bests('2020')).highest.eventId);
   expect((await bests('2020')).highest.value).toBe(30);
-  expect(await journal.records.peaks(rangeOfPeriod('2020'))).toEqual([{ date: '2020-08-05', altitudeM: 30 }]);
+  expect(await journal.records.peaks(rangeOfPeriod('2020'))).toEqual([
+    { day: dayOfDate('2020-08-05'), altitudeM: 30 },
+  ]);
 });
 
 test('what is next names a place that really beats the record, until nothing can', async () => {

@@ -1,7 +1,7 @@
 import type { Place } from '@milestones/atlas/atlas';
 import type { Spot } from '../fixes/spot';
 import type { Undo } from '../ledger/ledger';
-import type { LocalDate, LocalTime } from '../time/local-time';
+import type { LocalTime } from '../time/local-time';
 import type { DateRange, Period } from '../time/period';
 import type { Kind } from './kinds';
 
@@ -28,8 +28,15 @@ export interface PeriodBest {
   spot: Spot;
   /** Set where this fix is an event of the kind. */
   eventId: string | null;
+  /** That event is the all-time record. */
+  isRecord: boolean;
   /** It is beyond the all-time record, by less than the threshold. */
   beyondRecord: boolean;
+}
+
+export interface Peak {
+  day: number;
+  altitudeM: number;
 }
 
 export interface NextGoal {
@@ -50,8 +57,10 @@ export interface Records {
   remove(eventId: string): Promise<Undo>;
   /** The extremes among the counted fixes of some dates, records or not. */
   bests(range: DateRange): Promise<Record<Kind, PeriodBest | null>>;
-  /** The highest counted altitude of each date that has one, oldest first. */
-  peaks(range: DateRange): Promise<{ date: LocalDate; altitudeM: number }[]>;
+  /** One of those. */
+  best(kind: Kind, range: DateRange): Promise<PeriodBest | null>;
+  /** The highest counted altitude of each local day that has one, oldest first. Days count from 1970. */
+  peaks(range: DateRange): Promise<Peak[]>;
   /** The months that hold a counted fix, newest first. */
   months(): Promise<Period[]>;
   /** Null while the kind has no record, and where nothing on Earth could beat it. */

@@ -13,12 +13,17 @@ import { countRegions, type RegionDays, type Regions } from './regions';
 import { regionsOfArea } from './sightings';
 
 function byYear(days: Iterable<number>): RegionDays['years'] {
-  const years = new Map<number, number>();
-  for (const day of days) {
-    const year = new Date(day * DAY_MS).getUTCFullYear();
-    years.set(year, (years.get(year) ?? 0) + 1);
+  const years: RegionDays['years'] = [];
+  let newYear = Infinity;
+  for (const day of [...days].sort((a, b) => b - a)) {
+    if (day < newYear) {
+      const year = new Date(day * DAY_MS).getUTCFullYear();
+      newYear = Date.UTC(year, 0) / DAY_MS;
+      years.push({ year, days: 0 });
+    }
+    years[years.length - 1].days++;
   }
-  return [...years].map(([year, count]) => ({ year, days: count })).sort((a, b) => b.year - a.year);
+  return years;
 }
 
 /** A fix can be dated a little ahead of this device's clock, and deleting its visit must still take it. */

@@ -17,13 +17,13 @@ export function BestScreen({ route }: ScreenProps<'Best'>): ReactElement {
   const { kind, period } = route.params;
   const { navigate } = useNav();
   const name = useFormat().period(period);
-  const bests = useRead(['period-bests', period], (app) => app.records.bests(rangeOfPeriod(period)), {
+  const read = useRead(['best', kind, period], (app) => app.records.best(kind, rangeOfPeriod(period)), {
     follows: 'facts',
   });
   return (
     <Screen title={KINDS[kind].title} width="full">
-      <Loaded read={bests}>
-        {({ [kind]: best }) => {
+      <Loaded read={read}>
+        {(best) => {
           if (!best)
             return (
               <Gone title={`Nothing left in ${name}`} message="No position from then counts any more." />

@@ -29,15 +29,15 @@ interface Shown {
 }
 
 async function readExtremes({ records }: App, period: Period | null): Promise<Shown> {
-  const current = await records.current();
-  const bests = period === null ? null : await records.bests(rangeOfPeriod(period));
-  const extremes = ALL_KINDS.flatMap((kind): Extreme[] => {
-    const record = current[kind];
-    if (!bests) return record ? [{ ...record, eventId: record.id }] : [];
-    const best = bests[kind];
-    if (!best) return [];
-    const remark = best.eventId === record?.id ? 'All-time record' : undefined;
-    return [{ ...best, remark: best.beyondRecord ? 'Just beyond your record' : remark }];
+  if (period === null) {
+    const current = await records.current();
+    const events = ALL_KINDS.flatMap((kind) => current[kind] ?? []);
+    return { period, extremes: events.map((event) => ({ ...event, eventId: event.id })) };
+  }
+  const bests = await records.bests(rangeOfPeriod(period));
+  const extremes = ALL_KINDS.flatMap((kind) => bests[kind] ?? []).map((best) => {
+    const remark = best.isRecord ? 'All-time record' : undefined;
+    return { ...best, remark: best.beyondRecord ? 'Just beyond your record' : remark };
   });
   return { period, extremes };
 }

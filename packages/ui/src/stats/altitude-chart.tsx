@@ -1,4 +1,5 @@
-import { DAY_MS, dayOfDate, type LocalDate } from '@milestones/core/time/local-time';
+import type { Peak } from '@milestones/core/records/records';
+import { dateOfDay, DAY_MS, dayOfDate, type LocalDate } from '@milestones/core/time/local-time';
 import type { DateRange } from '@milestones/core/time/period';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -17,7 +18,7 @@ import { ReadingChart, useSelection } from './reading-chart';
 
 interface PeaksProps {
   /** One or more. */
-  peaks: readonly { date: LocalDate; altitudeM: number }[];
+  peaks: readonly Peak[];
   range: DateRange;
   now: number;
 }
@@ -34,10 +35,11 @@ function Peaks({ peaks, range, now }: PeaksProps): ReactElement {
     0,
   );
   const [selected, onSelect] = useSelection(peaks, highest);
-  const { date, altitudeM } = peaks[selected];
+  const { day, altitudeM } = peaks[selected];
+  const date = dateOfDay(day);
   const { data: best } = useRead(
     ['peak', date],
-    async ({ records }) => (await records.bests({ from: date, to: date })).highest,
+    ({ records }) => records.best('highest', { from: date, to: date }),
     { follows: 'facts' },
   );
 
@@ -46,7 +48,7 @@ function Peaks({ peaks, range, now }: PeaksProps): ReactElement {
     return {
       ...axis,
       shape: 'bars' as const,
-      samples: peaks.map((peak) => ({ time: timeOf(peak.date), value: axis.shown(peak.altitudeM) })),
+      samples: peaks.map((peak) => ({ time: peak.day * DAY_MS, value: axis.shown(peak.altitudeM) })),
       from: range.from ? timeOf(range.from) : undefined,
       to: Math.min(now, range.to ? timeOf(range.to) + DAY_MS / 2 : now),
     };
