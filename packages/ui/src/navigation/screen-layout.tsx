@@ -1,16 +1,38 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import {
+  use,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Layer } from '../components/layer';
-import { VisibleContext } from '../state/read';
+import { IsVisibleContext, VisibleContext } from '../state/read';
+import { catchUp } from '../state/read-cache';
 
 function Visibility({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
+  const cache = useQueryClient();
+  const visible = useRef(focused);
+  const isVisible = useCallback(() => visible.current, []);
+  useLayoutEffect(() => {
+    visible.current = focused;
+  }, [focused]);
+  useEffect(() => {
+    if (focused) catchUp(cache);
+  }, [cache, focused]);
+
   // A change of tab leaves the keyboard on the tab bar.
   const inTab = use(BottomTabBarHeightContext) !== undefined;
   return (
     <Layer isCovered={!focused} keepsFocus={!inTab}>
-      <VisibleContext value={focused}>{children}</VisibleContext>
+      <IsVisibleContext value={isVisible}>
+        <VisibleContext value={focused}>{children}</VisibleContext>
+      </IsVisibleContext>
     </Layer>
   );
 }

@@ -1,7 +1,7 @@
 import type { PhotoSubject } from '@milestones/core/photos/cover';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useRead } from '../state/read';
+import { together, useRead } from '../state/read';
 import { Picture } from './picture';
 
 interface Props extends PhotoSubject {
@@ -15,7 +15,7 @@ const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });
 
 /** The one photo that stands for a record, a visit or any other fix. */
 export function SpotPhoto({ fixId, eventId, style, fallback }: Props): ReactElement | null {
-  const cover = useRead(['cover', fixId, eventId], (app) => app.photos.cover({ fixId, eventId }));
+  const cover = useRead(['cover', fixId, eventId], (app) => together(app.photos.cover({ fixId, eventId })));
   if (!cover.data && fallback === undefined) return null;
   return (
     <View style={[styles.frame, style]}>

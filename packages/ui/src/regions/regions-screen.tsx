@@ -112,9 +112,10 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
           <FlatList
             ref={list}
             data={listRegions(shown, query, order)}
-            keyExtractor={({ key }) => key}
-            initialNumToRender={4}
-            windowSize={5}
+            // A browser tells the list of a row's new size but not of its new place, and it would then draw them all.
+            keyExtractor={({ key }, index) => `${index} ${key}`}
+            initialNumToRender={6}
+            windowSize={3}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
             ListHeaderComponent={

@@ -9,6 +9,7 @@ import Info from 'lucide-react-native/icons/info';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { AccountSection } from '../account/account-section';
+import { Afterwards } from '../components/afterwards';
 import { Row } from '../components/row';
 import { Screen } from '../components/screen';
 import { Section } from '../components/section';
@@ -55,28 +56,30 @@ export function SettingsScreen(): ReactElement {
           </Section>
         </Stack>
         <Stack gap="lg" fill={wide}>
-          <AccountSection />
-          <Section title="Your data">
-            <Row icon={Images} title="Import from photos" onPress={() => navigate('ImportPhotos')} />
-            <Row
-              icon={FileInput}
-              title="Import from files"
-              detail="Google Timeline, GPX, KML, CSV and more"
-              onPress={() => navigate('ImportFiles')}
-            />
-            <Row icon={Undo} title="Past imports" onPress={() => navigate('PastImports')} />
-            <Row icon={Archive} title="Backup and export" onPress={() => navigate('Export')} />
-          </Section>
-          <Section title="This app">
-            <SettingSwitch
-              setting="crashReports"
-              icon={Bug}
-              title="Send crash reports"
-              detail="Never with a place or a note"
-            />
-            <Row icon={Info} title="About" onPress={() => navigate('About')} />
-          </Section>
-          <DeleteAllData />
+          <Afterwards>
+            <AccountSection />
+            <Section title="Your data">
+              <Row icon={Images} title="Import from photos" onPress={() => navigate('ImportPhotos')} />
+              <Row
+                icon={FileInput}
+                title="Import from files"
+                detail="Google Timeline, GPX, KML, CSV and more"
+                onPress={() => navigate('ImportFiles')}
+              />
+              <Row icon={Undo} title="Past imports" onPress={() => navigate('PastImports')} />
+              <Row icon={Archive} title="Backup and export" onPress={() => navigate('Export')} />
+            </Section>
+            <Section title="This app">
+              <SettingSwitch
+                setting="crashReports"
+                icon={Bug}
+                title="Send crash reports"
+                detail="Never with a place or a note"
+              />
+              <Row icon={Info} title="About" onPress={() => navigate('About')} />
+            </Section>
+            <DeleteAllData />
+          </Afterwards>
         </Stack>
       </Stack>
     </Screen>

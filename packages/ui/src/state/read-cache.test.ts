@@ -1,6 +1,6 @@
 import { createSystem } from '@milestones/test/stand-ins/system';
 import { QueryObserver } from '@tanstack/react-query';
-import { createReadCache, followChanges } from './read-cache';
+import { catchUp, createReadCache, followChanges } from './read-cache';
 
 const settle = () => new Promise((resolve) => setTimeout(resolve, 5));
 
@@ -23,9 +23,11 @@ afterEach(() => client.clear());
 
 function screenReading(follows, wait = () => undefined) {
   const reads = [];
+  let visible = true;
   const observer = new QueryObserver(client, {
     queryKey: [follows],
     meta: { follows },
+    enabled: () => visible,
     async queryFn() {
       const seen = version;
       reads.push(seen);
@@ -33,8 +35,12 @@ function screenReading(follows, wait = () => undefined) {
       return seen;
     },
   });
-  const show = () => observer.subscribe(() => undefined);
-  return { reads, show, hide: show(), shown: () => observer.getCurrentResult().data };
+  observer.subscribe(() => undefined);
+  function show() {
+    visible = true;
+    catchUp(client);
+  }
+  return { reads, show, hide: () => (visible = false), shown: () => observer.getCurrentResult().data };
 }
 
 test('a read is repeated only for the changes that it follows', async () => {

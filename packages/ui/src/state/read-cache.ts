@@ -1,12 +1,14 @@
 import type { Ledger } from '@milestones/core/ledger/ledger';
 import type { ErrorReports } from '@milestones/core/ports/error-reports';
 import type { System } from '@milestones/core/ports/system';
-import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 
 /** What makes a read stale: any change or a return to the app, only a change of facts, or nothing. */
 export type Follows = 'anything' | 'facts' | 'nothing';
 
 export function createReadCache(errors: ErrorReports): QueryClient {
+  // Its own timer would let a frame go by between a read's end and its drawing.
+  notifyManager.setScheduler(queueMicrotask);
   return new QueryClient({
     queryCache: new QueryCache({ onError: (error) => errors.report(error) }),
     defaultOptions: {
@@ -14,6 +16,14 @@ export function createReadCache(errors: ErrorReports): QueryClient {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false, refetchOnWindowFocus: false },
     },
   });
+}
+
+/** Once a screen is on show again, reads whatever went stale while it was hidden. */
+export function catchUp(client: QueryClient): void {
+  void client.refetchQueries(
+    { type: 'active', predicate: (query) => query.isStaleByTime(Infinity) },
+    { cancelRefetch: false },
+  );
 }
 
 /** Marks reads stale as things change. Only those on show are read again at once. Returns a function that stops. */

@@ -1,5 +1,4 @@
 import type { App } from '@milestones/core/app';
-import { HOUR_MS } from '@milestones/core/time/local-time';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -15,6 +14,9 @@ import type { Follows } from './read-cache';
 
 /** False inside a screen that another covers, or in a tab that is not the open one. */
 export const VisibleContext = createContext(true);
+
+/** The same as a question to ask at any time, so that covering a screen does not render all that reads in it. */
+export const IsVisibleContext = createContext((): boolean => true);
 
 interface ReadOptions {
   follows?: Follows;
@@ -35,14 +37,28 @@ export function useRead<T>(
   { follows = 'anything', enabled = true, keepPrevious = false }: ReadOptions = {},
 ): Read<T> {
   const app = useApp();
+  const isVisible = use(IsVisibleContext);
   return useQuery({
     queryKey: key,
     queryFn: async () => read(app),
     meta: { follows },
-    enabled,
-    subscribed: use(VisibleContext),
+    // What never changes has nothing to share with an earlier result, and comparing shapes would decode them all.
+    structuralSharing: follows !== 'nothing',
+    enabled: () => enabled && isVisible(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
+}
+
+const underWay = new Set<Promise<unknown>>();
+
+/** For the small read that each card or row makes: those begun together finish together, and are drawn at once. */
+export async function together<T>(read: Promise<T>): Promise<T> {
+  underWay.add(read);
+  // By the next microtask, the rest have begun.
+  await Promise.resolve();
+  await Promise.allSettled([...underWay]);
+  underWay.delete(read);
+  return read;
 }
 
 /** Like `useRead`, for a long list of facts. Each page names the cursor of the next. */
@@ -51,15 +67,14 @@ export function usePagedRead<Page extends { next: string | null }>(
   read: (app: App, cursor: string | null) => Promise<Page>,
 ): UseInfiniteQueryResult<InfiniteData<Page>> {
   const app = useApp();
+  const isVisible = use(IsVisibleContext);
   return useInfiniteQuery({
     queryKey: key,
     queryFn: ({ pageParam }) => read(app, pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
     meta: { follows: 'facts' },
-    subscribed: use(VisibleContext),
+    enabled: isVisible,
     placeholderData: keepPreviousData,
-    // Forgetting the pages of a hidden list would lose the user's place in it.
-    gcTime: HOUR_MS,
   });
 }

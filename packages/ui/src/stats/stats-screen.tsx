@@ -1,8 +1,9 @@
 import { ALL_KINDS } from '@milestones/core/records/kinds';
 import { countRegions } from '@milestones/core/regions/regions';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Afterwards } from '../components/afterwards';
 import { EmptyState } from '../components/empty-state';
 import { FirstSteps } from '../components/first-steps';
 import { Loaded } from '../components/loaded';
@@ -16,11 +17,6 @@ import { KindChart } from './kind-chart';
 import { ReachChart } from './reach-chart';
 
 const styles = StyleSheet.create({ cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.lg } });
-
-/** Lets the charts at the top appear without waiting for those under them. */
-function Afterwards({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children;
-}
 
 export function StatsScreen(): ReactElement {
   const read = useRead(['stats'], async ({ records, regions, ports }) => {

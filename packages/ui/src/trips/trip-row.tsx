@@ -1,3 +1,4 @@
+import type { App } from '@milestones/core/app';
 import type { Trip } from '@milestones/core/trips/trips';
 import { readHighlights } from '@milestones/core/year/highlights';
 import type { ReactElement } from 'react';
@@ -10,16 +11,19 @@ import { MiniMap } from '../map/mini-map';
 import { useNav } from '../navigation/routes';
 import { Picture } from '../photos/picture';
 import { useFormat } from '../state/format';
-import { useRead } from '../state/read';
+import { together, useRead } from '../state/read';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
 import { useTripLength } from './trip-length';
 
-function Cover({ trip: { id, from, to, centre } }: { trip: Trip }): ReactElement {
-  const cover = useRead(['trip cover', id, from, to], async (app) => {
-    const best = (await readHighlights(app, { from, to })).find(({ tripId }) => tripId === id);
-    return best ? app.photos.cover(best) : null;
-  });
+async function readCover(app: App, { id, from, to }: Trip): Promise<string | null> {
+  const best = (await readHighlights(app, { from, to })).find(({ tripId }) => tripId === id);
+  return best ? app.photos.cover(best) : null;
+}
+
+function Cover({ trip }: { trip: Trip }): ReactElement {
+  const { id, from, to, centre } = trip;
+  const cover = useRead(['trip cover', id, from, to], (app) => together(readCover(app, trip)));
   return (
     <View aria-hidden style={useStyles().cover}>
       {!cover.isPending && (

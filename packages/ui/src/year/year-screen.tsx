@@ -5,6 +5,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Afterwards } from '../components/afterwards';
 import { EmptyState } from '../components/empty-state';
 import { FirstSteps } from '../components/first-steps';
 import { IconButton } from '../components/icon-button';
@@ -104,18 +105,20 @@ function YearPage({ review }: { review: YearReview }): ReactElement {
           <YearTrips {...review} />
         </Stack>
         <Stack gap="lg" fill={wide}>
-          <Section title={records.length > 0 ? 'Records set' : 'Records'}>
-            {records.map((event) => (
-              <RecordRow key={event.id} event={event} />
-            ))}
-            <Row
-              icon={Award}
-              title={`Bests of ${year}`}
-              detail="How far you went each way, record or not"
-              onPress={() => popTo('Tabs', { screen: 'Records', params: { period: String(year) } })}
-            />
-          </Section>
-          <RegionSections {...review} />
+          <Afterwards>
+            <Section title={records.length > 0 ? 'Records set' : 'Records'}>
+              {records.map((event) => (
+                <RecordRow key={event.id} event={event} />
+              ))}
+              <Row
+                icon={Award}
+                title={`Bests of ${year}`}
+                detail="How far you went each way, record or not"
+                onPress={() => popTo('Tabs', { screen: 'Records', params: { period: String(year) } })}
+              />
+            </Section>
+            <RegionSections {...review} />
+          </Afterwards>
         </Stack>
       </Stack>
     </>
