@@ -23,8 +23,7 @@ export async function openJournal(ports: JournalPorts, givenAtlas?: Atlas): Prom
   });
 
   const settings = createSettings(ledger, ports);
-  const records = createRecords(ledger, atlas.places);
-  const alerts = createAlerts({ ledger, atlas, settings, records }, ports);
+  const alerts = createAlerts({ ledger, atlas, settings }, ports);
   const fixes = createFixes(ledger, atlas, alerts, ports);
   const deliveries = createDeliveries({ ledger, borders: atlas.borders, settings, alerts }, ports);
   const tracking = startTracking({ ledger, settings, deliveries }, ports);
@@ -36,7 +35,7 @@ export async function openJournal(ports: JournalPorts, givenAtlas?: Atlas): Prom
     settings,
     tracking,
     fixes,
-    records,
+    records: createRecords(ledger, atlas.places),
     history: createHistory(db, atlas),
     regions: createRegions(ledger, atlas, fixes, ports.clock),
     trips: createTrips(ledger, atlas),

@@ -81,7 +81,9 @@ export async function replayRecords(
   stays: Stay[],
 ): Promise<{ events: EventRow[]; news: News['records'] }> {
   const { db } = scope;
-  const [before, standing] = [await standingEvents(db, change.from), await standingEvents(db)];
+  const standing = await standingEvents(db);
+  const isLatest = ALL_KINDS.every((kind) => (standing[kind]?.taken_at ?? -Infinity) < change.from);
+  const before = isLatest ? standing : await standingEvents(db, change.from);
   const runs = ALL_KINDS.map((kind): Run => ({
     kind,
     best: before[kind]?.value ?? -Infinity,

@@ -1,6 +1,7 @@
 import type { Position } from '@milestones/atlas/distance';
+import { CompiledQuery } from 'kysely';
 import { markOfRow } from '../storage/marks';
-import type { Database } from '../storage/schema';
+import type { Database, MarksTable } from '../storage/schema';
 import { dayOfDate } from '../time/local-time';
 import type { AccountSettings, PastHome } from './settings';
 
@@ -22,12 +23,11 @@ export interface Scope extends AccountSettings {
   homeOn(day: number): Position | null;
 }
 
+// Nearly every read and write starts with this, and building it costs more than running it.
+const SCOPE_MARKS = CompiledQuery.raw("select * from marks where entity in ('settings', 'past_homes')");
+
 export async function readScope(db: Database): Promise<Scope> {
-  const rows = await db
-    .selectFrom('marks')
-    .selectAll()
-    .where('entity', 'in', ['settings', 'past_homes'])
-    .execute();
+  const { rows } = await db.executeQuery<MarksTable>(SCOPE_MARKS);
   const settings = { ...DEFAULT_ACCOUNT_SETTINGS };
   const pastHomes: PastHome[] = [];
   for (const mark of rows.map(markOfRow)) {

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import type { Database } from './schema';
 
 /** One JSON value that belongs to this device and never syncs. Erasing the facts leaves it. */
@@ -8,13 +8,10 @@ export interface DeviceState<T> {
 }
 
 export function deviceState<T>(key: string, initial: T): DeviceState<T> {
+  const read = CompiledQuery.raw('select value from device_state where key = ?', [key]);
   return {
     async get(db) {
-      const row = await db
-        .selectFrom('device_state')
-        .select('value')
-        .where('key', '=', key)
-        .executeTakeFirst();
+      const [row] = (await db.executeQuery<{ value: string }>(read)).rows;
       return row ? (JSON.parse(row.value) as T) : initial;
     },
     async set(db, value) {

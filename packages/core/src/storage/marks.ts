@@ -32,7 +32,7 @@ export async function readMarks<E extends Entity, F extends Field<E>>(
     .selectFrom('marks')
     .select(['id', 'value'])
     .where(isEntity(entity))
-    .where('field', '=', field as string)
+    .where('field', '=', sql.lit<string>(field))
     .where('value', 'is not', null)
     .$narrowType<{ value: string }>();
   const rows = await (ids ? all.where('id', 'in', anyOf(ids)) : all).execute();

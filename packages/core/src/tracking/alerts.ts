@@ -1,19 +1,21 @@
 import type { Atlas } from '@milestones/atlas/atlas';
 import { firstCounted } from '../fixes/counted';
-import { visitId } from '../ids';
+import { readSpots } from '../fixes/spots';
+import { eventId, visitId } from '../ids';
 import type { JournalPorts } from '../journal';
 import type { Ledger, News } from '../ledger/ledger';
 import { oneAtATime } from '../one-at-a-time';
 import type { Notice } from '../ports/notifications';
 import { ALL_KINDS, type Kind } from '../records/kinds';
-import type { RecordEvent, Records } from '../records/records';
+import { standingEvents } from '../records/stored-events';
 import { countRegions } from '../regions/regions';
 import type { Settings } from '../settings/settings';
 import { deviceState } from '../storage/device-state';
+import type { Database } from '../storage/schema';
 import type { Format } from '../text/format';
 import { sharedFormat } from '../text/shared-format';
 import { localDate, type LocalDate } from '../time/local-time';
-import { recordsNotice, regionNotice } from './notices';
+import { recordsNotice, regionNotice, type NewRecord } from './notices';
 
 export interface Alerts {
   /** Tells the user of this news, and of whatever was held and still stands. While in doubt, it holds all of it. */
@@ -33,12 +35,7 @@ const held = deviceState('held-alerts', NOTHING);
 const lastSounded = deviceState<Partial<Record<Kind, LocalDate>>>('sounded-alerts', {});
 
 export function createAlerts(
-  {
-    ledger,
-    atlas,
-    settings,
-    records,
-  }: { ledger: Ledger; atlas: Atlas; settings: Settings; records: Records },
+  { ledger, atlas, settings }: { ledger: Ledger; atlas: Atlas; settings: Settings },
   { notifications, system }: JournalPorts,
 ): Alerts {
   const { db } = ledger;
@@ -57,13 +54,25 @@ export function createAlerts(
   });
   const isEmpty = ({ eventIds, visitIds }: Waiting): boolean => eventIds.length + visitIds.length === 0;
 
+  async function stillStanding(db: Database, eventIds: string[]): Promise<NewRecord[]> {
+    const standing = await standingEvents(db);
+    const events = ALL_KINDS.flatMap((kind) => standing[kind] ?? [])
+      .map((row) => ({ ...row, id: eventId(row.fix_id, row.kind) }))
+      .filter(({ id }) => eventIds.includes(id));
+    const spotOf = await readSpots(
+      db,
+      atlas.places,
+      events.map((event) => event.fix_id),
+    );
+    return events.map((event) => ({ ...event, spot: spotOf(event.fix_id) }));
+  }
+
   async function ofRecords(eventIds: string[], format: Format): Promise<Notice[]> {
     if (eventIds.length === 0) return [];
-    const current = await records.current();
-    const events = ALL_KINDS.flatMap((kind) => current[kind] ?? []).filter(({ id }) => eventIds.includes(id));
+    const events = await db.connection().execute((connection) => stillStanding(connection, eventIds));
     if (events.length === 0) return [];
     const sounded = await lastSounded.get(db);
-    const dayOf = (event: RecordEvent): [Kind, LocalDate] => [event.kind, localDate(event.spot)];
+    const dayOf = (event: NewRecord): [Kind, LocalDate] => [event.kind, localDate(event.spot)];
     const sound = events.map(dayOf).some(([kind, date]) => sounded[kind] !== date);
     if (sound) await lastSounded.set(db, { ...sounded, ...Object.fromEntries(events.map(dayOf)) });
     return [recordsNotice(events, sound, format, atlas.regions)];

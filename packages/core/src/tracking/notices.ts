@@ -6,6 +6,8 @@ import type { RecordEvent } from '../records/records';
 import type { RegionCounts, Visit } from '../regions/regions';
 import type { Format } from '../text/format';
 
+export type NewRecord = Pick<RecordEvent, 'id' | 'kind' | 'value' | 'spot'>;
+
 /** What a region is called, and what it is called when it is counted apart. */
 const NOUNS: Record<RegionLevel, [string, string]> = {
   us_state: ['state', 'region'],
@@ -15,7 +17,7 @@ const NOUNS: Record<RegionLevel, [string, string]> = {
 
 /** Always under one id, so that each replaces the last: a road trip beats Farthest with every fix. */
 export function recordsNotice(
-  events: RecordEvent[],
+  events: NewRecord[],
   sound: boolean,
   format: Format,
   regions: RegionCatalog,
