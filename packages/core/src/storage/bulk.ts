@@ -16,7 +16,7 @@ export function* inChunks<T>(items: readonly T[], size = ROWS_AT_ONCE): Generato
 export const anyOf = <T extends string | number>(values: readonly T[]): RawBuilder<T> =>
   sql<T>`(select value from json_each(${JSON.stringify(values)}))`;
 
-/** Rows must all have the same keys. With `upsertBy`, a row that is there already is overwritten. */
+/** Rows must all have the same keys, in the same order. With `upsertBy`, a row that is there already is overwritten. */
 export async function insertRows<Table extends keyof Tables>(
   db: Database,
   table: Table,
@@ -24,14 +24,15 @@ export async function insertRows<Table extends keyof Tables>(
   upsertBy?: keyof Tables[Table] & string,
 ): Promise<void> {
   for (const chunk of inChunks(rows as readonly Record<string, unknown>[])) {
-    const [first] = chunk;
-    const names = Object.keys(first);
+    const names = Object.keys(chunk[0]);
+    const cells = chunk.map((row) => Object.values(row));
+    const [first] = cells;
     // Most columns of an import hold one value throughout, and binding it once halves the work.
-    const varying = names.filter((name) => chunk.some((row) => row[name] !== first[name]));
-    const values = names.map((name) =>
-      varying.includes(name) ? sql.raw(`value ->> ${varying.indexOf(name)}`) : first[name],
+    const varying = [...names.keys()].filter((column) => cells.some((row) => row[column] !== first[column]));
+    const values = first.map((value, column) =>
+      varying.includes(column) ? sql.raw(`value ->> ${varying.indexOf(column)}`) : value,
     );
-    const tuples = JSON.stringify(chunk.map((row) => varying.map((name) => row[name])));
+    const tuples = JSON.stringify(cells.map((row) => varying.map((column) => row[column])));
     const overwrite = upsertBy
       ? `where true on conflict (${upsertBy}) do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`
       : '';

@@ -28,7 +28,7 @@ export const emptyPack = (): PackedFixes => ({
 
 export function pack(into: PackedFixes, fix: Measurement): void {
   if (into.length + LONGEST_FIX_BYTES > into.bytes.length) {
-    const larger = new Uint8Array(Math.ceil(into.length * 1.4) + LONGEST_FIX_BYTES);
+    const larger = new Uint8Array(Math.ceil(into.length * 1.4) + 6 * LONGEST_FIX_BYTES);
     larger.set(into.bytes);
     into.bytes = larger;
   }
