@@ -7,7 +7,7 @@ import type { Draft, DraftOptions, ImportResult, ImportSource, Report, Stage } f
 import type { Job } from './job';
 import { createPace } from './pace';
 import { openReview } from './review/review';
-import { readStanding } from './review/standing';
+import { NO_STANDING, readStanding } from './review/standing';
 import { createStage } from './staging/stage';
 import { vetterOf } from './staging/vet-pieces';
 import { thin } from './thinning/thin';
@@ -54,7 +54,8 @@ export async function draftImport(
     pace,
     progress,
   };
-  const standing = await readStanding(job);
+  // Each return to the app looks for new photos, and mostly finds none.
+  const standing = staged.tracks.size > 0 ? await readStanding(job) : NO_STANDING;
   const { additions, spikes, airborne, span } = await thin(
     source,
     [...staged.tracks.values()],

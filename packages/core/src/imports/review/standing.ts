@@ -2,11 +2,15 @@ import { byTime, FOREVER, scanCounted } from '../../fixes/counted';
 import { eventId } from '../../ids';
 import { readContenders } from '../../records/contenders';
 import { readStays } from '../../records/dismissed-stays';
+import { byKind } from '../../records/kinds';
 import { followStay, type Stay } from '../../records/stay';
 import { readMarks } from '../../storage/marks';
 import type { Job } from '../job';
 import type { Standing } from '../thinning/record-steps';
 import { walkFrom, type NewFixes } from './new-fixes';
+
+/** All that is needed where there is no new fix to judge. */
+export const NO_STANDING: Standing = { stays: [], contenders: byKind(() => []) };
 
 export async function readStanding(job: Job): Promise<Standing> {
   const stays = await readStays(job);
