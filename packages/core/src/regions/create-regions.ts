@@ -78,9 +78,9 @@ export function createRegions(ledger: Ledger, atlas: Atlas, fixes: Fixes, clock:
     async days(level, range) {
       const regions = await reading(ledger.db, ({ db }) => readRegionDays(db, daysOf(range)));
       return [...regions.values()]
-        .filter((region) => region.level === level)
-        .map(({ code, days }) => ({
-          region: atlas.regions.get(level, code),
+        .filter((region) => level === 'all' || region.level === level)
+        .map(({ days, ...key }) => ({
+          region: atlas.regions.get(key.level, key.code),
           total: days.size,
           years: byYear(days),
         }))

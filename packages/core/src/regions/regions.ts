@@ -35,7 +35,7 @@ export interface Regions {
   /** "I've been here": adds a fix by hand at the region's main town. */
   addByHand(level: RegionLevel, code: string, date: LocalDate): Promise<News & { undo: Undo }>;
   /** Local dates with a counted fix, most days first. */
-  days(level: RegionLevel, range?: DateRange): Promise<RegionDays[]>;
+  days(level: RegionLevel | 'all', range?: DateRange): Promise<RegionDays[]>;
 }
 
 /** The one source of every count on a screen, a widget or a summary. */

@@ -14,9 +14,9 @@ import { Text } from '../components/text';
 import { useAction } from '../state/action';
 import { useApp } from '../state/app';
 import { useToast } from '../state/overlays';
-import { useRead } from '../state/read';
 import { RegionEmblem } from './region-emblem';
 import { RegionPicture } from './region-picture';
+import { useVisited } from './use-visited';
 import { VisitDetails } from './visit-details';
 
 interface Props {
@@ -33,16 +33,10 @@ export function RegionSheet({ region, onClose, onShow }: Props): ReactElement | 
   const { regions } = useApp();
   const toast = useToast();
   const [date, setDate] = useState<LocalDate | null>(null);
-  const read = useRead(
-    ['region', level, code],
-    async () => {
-      const [visits, days] = await Promise.all([regions.visits(), regions.days(level)]);
-      const isThis = (each: { region: Region }): boolean =>
-        each.region.level === level && each.region.code === code;
-      return { visit: visits.find(isThis), days: days.find(isThis) };
-    },
-    { follows: 'facts' },
-  );
+  const read = useVisited(null);
+  const isThis = (each: { region: Region }): boolean =>
+    each.region.level === level && each.region.code === code;
+  const [visit, days] = [read.data?.visits.find(isThis), read.data?.days.find(isThis)];
 
   const remove = useAction(async () => {
     const undo = await regions.remove(level, code);
@@ -57,7 +51,7 @@ export function RegionSheet({ region, onClose, onShow }: Props): ReactElement | 
 
   // Opening before the read is in would make the sheet jump to its height.
   if (read.isPending) return null;
-  const footer = read.data?.visit ? (
+  const footer = visit ? (
     <Button label="Delete visit" variant="secondary" icon={Trash} busy={remove.busy} onPress={remove.run} />
   ) : (
     <Button label="I’ve been here" busy={add.busy} onPress={add.run} />
@@ -65,7 +59,7 @@ export function RegionSheet({ region, onClose, onShow }: Props): ReactElement | 
   return (
     <Sheet title={name} onClose={onClose} footer={read.isSuccess && footer}>
       <Loaded read={read}>
-        {({ visit, days }) => (
+        {() => (
           <>
             <Stack row wrap gap="md">
               <RegionEmblem region={region} visited={visit !== undefined} />

@@ -1,8 +1,8 @@
 import type { Region, RegionLevel } from '@milestones/atlas/atlas';
-import { rangeOfPeriod, type Period } from '@milestones/core/time/period';
+import type { Period } from '@milestones/core/time/period';
 import { useScrollToTop } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../components/button';
 import { EmptyState } from '../components/empty-state';
@@ -18,7 +18,6 @@ import { Text } from '../components/text';
 import type { ScreenProps } from '../navigation/routes';
 import { ShareButton } from '../share/share-button';
 import { useApp } from '../state/app';
-import { useRead } from '../state/read';
 import { SPACE } from '../theme/metrics';
 import { LEVELS, PLURALS, readLink } from './levels';
 import { ListHeading } from './list-heading';
@@ -27,6 +26,7 @@ import { RegionRow } from './region-row';
 import { RegionSheet } from './region-sheet';
 import { RegionsMap } from './regions-map';
 import { RegionsTally } from './regions-tally';
+import { useVisited } from './use-visited';
 
 const ORDERS: Choice<Order>[] = [
   { value: 'date', label: 'Newest first' },
@@ -46,8 +46,12 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
 });
 
+const ofLevel = <T extends { region: Region }>(all: readonly T[], level: RegionLevel): T[] =>
+  all.filter(({ region }) => region.level === level);
+
 export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): ReactElement {
-  const link = readLink(useApp().atlas.regions, params);
+  const catalog = useApp().atlas.regions;
+  const link = readLink(catalog, params);
   const [followed, setFollowed] = useState(params);
   const [level, setLevel] = useState(link.level);
   const [open, setOpen] = useState(link.region);
@@ -72,23 +76,9 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
     setOpen(link.region);
   }
 
-  const read = useRead(
-    ['regions', level, period],
-    async ({ regions, atlas }) => {
-      const range = period ? rangeOfPeriod(period) : undefined;
-      const [everywhere, days] = await Promise.all([regions.visits(range), regions.days(level, range)]);
-      const visits = everywhere.filter(({ region }) => region.level === level);
-      return {
-        level,
-        period,
-        regions: atlas.regions.list(level),
-        visits,
-        days,
-        nowhere: everywhere.length === 0,
-      };
-    },
-    { follows: 'facts', keepPrevious: true },
-  );
+  const read = useVisited(period);
+  const visits = useMemo(() => ofLevel(read.data?.visits ?? [], level), [read.data, level]);
+  const regions = catalog.list(level);
 
   function search(text: string): void {
     setQuery(text);
@@ -105,13 +95,13 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
     <Screen
       title="Regions"
       scroll={false}
-      actions={!!read.data?.visits.length && <ShareButton type="regions" level={level} period={period} />}
+      actions={visits.length > 0 && <ShareButton type="regions" level={level} period={period} />}
     >
       <Loaded read={read}>
         {(shown) => (
           <FlatList
             ref={list}
-            data={listRegions(shown, query, order)}
+            data={listRegions({ regions, visits, days: ofLevel(shown.days, level) }, query, order)}
             // A browser tells the list of a row's new size but not of its new place, and it would then draw them all.
             keyExtractor={({ key }, index) => `${index} ${key}`}
             initialNumToRender={6}
@@ -126,16 +116,16 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
                 {/* While searching, the map makes room for the results above the keyboard. */}
                 <View style={query !== '' && styles.hidden}>
                   <RegionsMap
-                    level={shown.level}
-                    visits={shown.visits}
+                    level={level}
+                    visits={visits}
                     selected={open}
                     focus={focus}
                     onSelect={setOpen}
                     onFocus={setFocus}
                   />
                   <Stack gap="md" style={[styles.padded, styles.tally]}>
-                    <RegionsTally {...shown} />
-                    {shown.nowhere && !shown.period ? (
+                    <RegionsTally {...{ level, regions, visits }} period={shown.period} />
+                    {shown.visits.length === 0 && !shown.period ? (
                       <>
                         <Text tone="muted" centered>
                           The map fills in as you travel. Tap anywhere you have already been.
@@ -156,7 +146,7 @@ export function RegionsScreen({ route: { params } }: ScreenProps<'Regions'>): Re
                       onChangeText={search}
                     />
                   </View>
-                  {shown.visits.length > 1 && (
+                  {visits.length > 1 && (
                     <Select
                       label="Sort"
                       options={ORDERS}
