@@ -17,6 +17,8 @@ async function download(asset: number): Promise<Uint8Array> {
 export function createBrowserStorage(): Storage {
   // Its worker sets itself up on the first call, and breaks if a second arrives meanwhile.
   const connect = oneAtATime((open: () => Promise<SQLiteDatabase>) => open().then(createSqlConnection));
+  // That takes as long as fetching the borders, which come first. A failure shows when the app's database opens.
+  connect(() => openDatabaseAsync(':memory:')).catch(() => undefined);
   return {
     async openDatabase() {
       const connection = await connect(() => openDatabaseAsync('milestones.db'));

@@ -2,6 +2,7 @@ import type { PlaceLookup } from '@milestones/atlas/atlas';
 import { LIMITS } from '@milestones/protocol/limits';
 import { sql } from 'kysely';
 import type { JudgedFix } from '../fixes/counted';
+import { readSpots } from '../fixes/spots';
 import { eventId } from '../ids';
 import { InputError } from '../input-error';
 import type { Ledger, Write } from '../ledger/ledger';
@@ -132,8 +133,10 @@ export function createRecords(ledger: Ledger, places: PlaceLookup): Records {
       // Before taking the connection, which other reads would otherwise wait for while the gazetteer opens.
       const wellKnown = await places.wellKnown();
       return reading(db, async (scope) => {
-        const record = (await current(scope))[kind];
-        return record && nextGoal(record, scope, wellKnown);
+        const record = (await standingEvents(scope.db))[kind];
+        if (!record) return null;
+        const spotOf = await readSpots(scope.db, places, [record.fix_id]);
+        return nextGoal({ ...record, spot: spotOf(record.fix_id) }, scope, wellKnown);
       });
     },
   };

@@ -58,7 +58,13 @@ export function PeriodPicker({ value, onChange }: Props): ReactElement {
           <Stack style={styles.select}>
             <Select
               label={span.label}
-              options={periods.map((period) => ({ value: period, label: format.period(period) }))}
+              options={periods.map((period) => ({
+                value: period,
+                // Until the list opens, only one of a hundred months is shown.
+                get label() {
+                  return format.period(period);
+                },
+              }))}
               value={value}
               onChange={onChange}
             />

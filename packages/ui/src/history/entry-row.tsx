@@ -76,7 +76,9 @@ export function EntryRow({ entry }: { entry: HistoryEntry }): ReactElement {
     <Touchable
       testID="history-row"
       onPress={() =>
-        event ? navigate('Record', { eventId: event.id }) : navigate('Spot', { fixId: spot.fixId, title })
+        event
+          ? navigate('Record', { eventId: event.id, known: event })
+          : navigate('Spot', { fixId: spot.fixId, title })
       }
       style={styles.row}
     >

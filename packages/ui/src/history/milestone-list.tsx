@@ -85,6 +85,8 @@ export function MilestoneList({ filter, header, empty }: Props): ReactElement {
       getItemType={(item) => item.type}
       // Otherwise a new record, or a wider filter, would arrive out of sight above the row that was first.
       maintainVisibleContentPosition={{ disabled: true }}
+      // It would otherwise fill the screen two rows at a time, and lay out after each.
+      overrideProps={{ initialDrawBatchSize: 16 }}
       onEndReachedThreshold={2}
       onEndReached={() => void (pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: false }))}
       ListHeaderComponent={header}

@@ -19,17 +19,19 @@ export interface Opened {
 /** By when the first screen is drawn, and the user has yet to touch it. */
 const SETTLED_MS = 600;
 
+/** The start does without these, but the first detail or search would have to wait for them. */
+async function warmUp({ atlas, shapes }: App): Promise<void> {
+  await atlas.places.wellKnown();
+  await shapes.scenery('fine');
+}
+
 export function OpenedApp({ app, launchLink }: Opened): ReactElement {
   const { errors, system } = app.ports;
   const [cache] = useState(() => createReadCache(errors));
   const [link, setLink] = useState(launchLink);
   useEffect(() => followChanges(cache, app.ledger, system), [cache, app, system]);
-  // The start does without the gazetteer, but the first detail or search would have to wait for it to open.
   useEffect(() => {
-    const timer = setTimeout(
-      () => void app.atlas.places.wellKnown().catch((error) => errors.report(error)),
-      SETTLED_MS,
-    );
+    const timer = setTimeout(() => void warmUp(app).catch((error) => errors.report(error)), SETTLED_MS);
     return () => clearTimeout(timer);
   }, [app, errors]);
 

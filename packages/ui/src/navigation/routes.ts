@@ -2,6 +2,7 @@ import type { RegionLevel } from '@milestones/atlas/atlas';
 import type { CardSubject } from '@milestones/core/cards/cards';
 import type { PhotoSubject } from '@milestones/core/photos/cover';
 import type { Kind } from '@milestones/core/records/kinds';
+import type { PeriodBest, RecordEvent } from '@milestones/core/records/records';
 import type { PastHome } from '@milestones/core/settings/settings';
 import type { DateRange, Period, TimeFrame } from '@milestones/core/time/period';
 import { useNavigation, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native';
@@ -22,8 +23,9 @@ export type StackRoutes = {
   OfferImport: undefined;
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Record: { eventId: string };
-  Best: { kind: Kind; period: Period };
+  /** With `known`, these two open filled. */
+  Record: { eventId: string; known?: RecordEvent };
+  Best: { kind: Kind; period: Period; known?: PeriodBest };
   /** Any fix on its map, under a title that says why it matters. */
   Spot: { fixId: string; title: string; setAside?: boolean };
   AddPlace: undefined;

@@ -1,7 +1,8 @@
 import type { PhotoSubject } from '@milestones/core/photos/cover';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { together, useRead } from '../state/read';
+import { together, type PartRead } from '../state/part-reads';
+import { useRead } from '../state/read';
 import { Picture } from './picture';
 
 interface Props extends PhotoSubject {
@@ -13,9 +14,14 @@ interface Props extends PhotoSubject {
 
 const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });
 
+export const coverOf = ({ fixId, eventId = null }: PhotoSubject): PartRead<string | null> => [
+  ['cover', fixId, eventId],
+  (app) => together(app.photos.cover({ fixId, eventId })),
+];
+
 /** The one photo that stands for a record, a visit or any other fix. */
 export function SpotPhoto({ fixId, eventId, style, fallback }: Props): ReactElement | null {
-  const cover = useRead(['cover', fixId, eventId], (app) => together(app.photos.cover({ fixId, eventId })));
+  const cover = useRead(...coverOf({ fixId, eventId }));
   if (!cover.data && fallback === undefined) return null;
   return (
     <View style={[styles.frame, style]}>

@@ -14,11 +14,12 @@ import { FixChanges } from './fix-changes';
 import { Gone, SpotPage } from './spot-page';
 
 export function BestScreen({ route }: ScreenProps<'Best'>): ReactElement {
-  const { kind, period } = route.params;
+  const { kind, period, known } = route.params;
   const { navigate } = useNav();
   const name = useFormat().period(period);
   const read = useRead(['best', kind, period], (app) => app.records.best(kind, rangeOfPeriod(period)), {
     follows: 'facts',
+    known,
   });
   return (
     <Screen title={KINDS[kind].title} width="full">

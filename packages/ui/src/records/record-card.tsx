@@ -1,5 +1,6 @@
-import type { Spot } from '@milestones/core/fixes/spot';
+import type { PhotoSubject } from '@milestones/core/photos/cover';
 import { KINDS, type Kind } from '@milestones/core/records/kinds';
+import type { PeriodBest, RecordEvent } from '@milestones/core/records/records';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../components/button';
@@ -18,18 +19,23 @@ import { KIND_ICONS } from '../theme/kind-icons';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { createStyles, useColors } from '../theme/theme';
 
-/** A record, or the best of a period. */
-export interface Extreme {
-  kind: Kind;
-  value: number;
-  spot: Spot;
-  eventId: string | null;
-  /** How a period's best stands to the record. */
-  remark?: string;
+export type Extreme = RecordEvent | PeriodBest;
+
+export const subjectOf = (extreme: Extreme): PhotoSubject => ({
+  fixId: extreme.spot.fixId,
+  eventId: 'id' in extreme ? extreme.id : extreme.eventId,
+});
+
+/** How a period's best stands to the record. */
+function remarkOn(extreme: Extreme): string | null {
+  if ('id' in extreme) return null;
+  if (extreme.beyondRecord) return 'Just beyond your record';
+  return extreme.isRecord ? 'All-time record' : null;
 }
 
 export function RecordCard({ extreme, onPress }: { extreme: Extreme; onPress: () => void }): ReactElement {
-  const { kind, value, spot, eventId, remark } = extreme;
+  const { kind, value, spot } = extreme;
+  const remark = remarkOn(extreme);
   const styles = useStyles();
   const color = useColors().kind[kind];
   const format = useFormat();
@@ -45,8 +51,7 @@ export function RecordCard({ extreme, onPress }: { extreme: Extreme; onPress: ()
     <Touchable testID={`record-${kind}`} onPress={onPress} style={styles.card}>
       <View aria-hidden style={styles.water}>
         <SpotPhoto
-          fixId={spot.fixId}
-          eventId={eventId ?? undefined}
+          {...subjectOf(extreme)}
           style={picture}
           fallback={<MiniMap position={spot} kind={kind} style={picture} />}
         />

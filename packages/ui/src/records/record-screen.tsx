@@ -23,8 +23,8 @@ const STANDINGS: Record<RecordEvent['standing'], string> = {
 };
 
 export function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
-  const { eventId } = route.params;
-  const record = useRead(['record', eventId], (app) => app.records.get(eventId), { follows: 'facts' });
+  const { eventId, known } = route.params;
+  const record = useRead(['record', eventId], (app) => app.records.get(eventId), { follows: 'facts', known });
   return (
     <Screen
       title={record.data ? KINDS[record.data.kind].title : 'Record'}

@@ -15,11 +15,13 @@ import { Text } from '../components/text';
 import { OverviewMap } from '../map/overview-map';
 import { useNav, type ScreenProps } from '../navigation/routes';
 import { CatchUpPrompt } from '../photos/catch-up-prompt';
+import { coverOf } from '../photos/spot-photo';
 import { useFormat } from '../state/format';
 import { useLayout } from '../state/layout';
+import type { ReadAhead } from '../state/part-reads';
 import { useRead } from '../state/read';
 import { useSettings } from '../state/settings';
-import { BlankCard, RecordCard, type Extreme } from './record-card';
+import { BlankCard, RecordCard, subjectOf, type Extreme } from './record-card';
 import { RecordGrid } from './record-grid';
 import { TrackingBanners } from './tracking-banners';
 
@@ -28,24 +30,17 @@ interface Shown {
   extremes: Extreme[];
 }
 
-async function readExtremes({ records }: App, period: Period | null): Promise<Shown> {
-  if (period === null) {
-    const current = await records.current();
-    const events = ALL_KINDS.flatMap((kind) => current[kind] ?? []);
-    return { period, extremes: events.map((event) => ({ ...event, eventId: event.id })) };
-  }
-  const bests = await records.bests(rangeOfPeriod(period));
-  const extremes = ALL_KINDS.flatMap((kind) => bests[kind] ?? []).map((best) => {
-    const remark = best.isRecord ? 'All-time record' : undefined;
-    return { ...best, remark: best.beyondRecord ? 'Just beyond your record' : remark };
-  });
+async function readShown({ records }: App, ahead: ReadAhead, period: Period | null): Promise<Shown> {
+  const all = await (period === null ? records.current() : records.bests(rangeOfPeriod(period)));
+  const extremes = ALL_KINDS.flatMap((kind) => all[kind] ?? []);
+  await ahead(extremes.map(subjectOf).map(coverOf));
   return { period, extremes };
 }
 
 export function RecordsScreen({ route, navigation }: ScreenProps<'Records'>): ReactElement {
   const { navigate } = useNav();
   const period = route.params?.period ?? null;
-  const shown = useRead(['extremes', period], (app) => readExtremes(app, period), {
+  const shown = useRead(['extremes', period], (app, ahead) => readShown(app, ahead, period), {
     follows: 'facts',
     keepPrevious: true,
   });
@@ -76,9 +71,9 @@ const Extremes = memo(function Extremes({ period, extremes }: Shown): ReactEleme
   const { home } = useSettings();
   const { wide } = useLayout();
 
-  function open({ kind, eventId }: Extreme): void {
-    if (period) navigate('Best', { kind, period });
-    else if (eventId) navigate('Record', { eventId });
+  function open(known: Extreme): void {
+    if ('id' in known) navigate('Record', { eventId: known.id, known });
+    else if (period) navigate('Best', { kind: known.kind, period, known });
   }
 
   if (period && extremes.length === 0) {

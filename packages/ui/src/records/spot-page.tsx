@@ -2,7 +2,6 @@ import type { Spot } from '@milestones/core/fixes/spot';
 import { KINDS, type Kind } from '@milestones/core/records/kinds';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Afterwards } from '../components/afterwards';
 import { Button } from '../components/button';
 import { Card } from '../components/card';
 import { EmptyState } from '../components/empty-state';
@@ -43,20 +42,17 @@ export function SpotPage({ spot, figure, changes, children }: Props): ReactEleme
       <Plate spot={spot} figure={figure} />
       <Stack gap="lg" fill={wide}>
         {children}
-        <Afterwards>
-          <Section title="Position">
-            <Row title="Coordinates" value={format.coordinates(spot)} />
-            <Row
-              title="Altitude"
-              value={
-                spot.altitudeM === null ? 'Not known' : format.altitude(spot.altitudeM) + altitudeAccuracy
-              }
-            />
-            <Row title="Accuracy" value={spot.accuracyM === null ? 'Not known' : within(spot.accuracyM)} />
-            <Row title="Source" value={SOURCES[spot.source]} />
-          </Section>
-          <Section title="Not right?">{changes}</Section>
-        </Afterwards>
+
+        <Section title="Position">
+          <Row title="Coordinates" value={format.coordinates(spot)} />
+          <Row
+            title="Altitude"
+            value={spot.altitudeM === null ? 'Not known' : format.altitude(spot.altitudeM) + altitudeAccuracy}
+          />
+          <Row title="Accuracy" value={spot.accuracyM === null ? 'Not known' : within(spot.accuracyM)} />
+          <Row title="Source" value={SOURCES[spot.source]} />
+        </Section>
+        <Section title="Not right?">{changes}</Section>
       </Stack>
     </Stack>
   );

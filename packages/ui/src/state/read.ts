@@ -1,15 +1,18 @@
 import type { App } from '@milestones/core/app';
 import {
   keepPreviousData,
+  replaceEqualDeep,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { useApp } from './app';
+import { readAhead, type ReadAhead } from './part-reads';
 import type { Follows } from './read-cache';
 
 /** False inside a screen that another covers, or in a tab that is not the open one. */
@@ -18,11 +21,13 @@ export const VisibleContext = createContext(true);
 /** The same as a question to ask at any time, so that covering a screen does not render all that reads in it. */
 export const IsVisibleContext = createContext((): boolean => true);
 
-interface ReadOptions {
+interface ReadOptions<T> {
   follows?: Follows;
   enabled?: boolean;
   /** While a new key loads, keep showing the last key's data. */
   keepPrevious?: boolean;
+  /** What the screen before showed of it, which stands in until the read is done. */
+  known?: UseQueryOptions<T>['placeholderData'];
 }
 
 export type Read<T> = UseQueryResult<T>;
@@ -33,32 +38,23 @@ export type Read<T> = UseQueryResult<T>;
  */
 export function useRead<T>(
   key: QueryKey,
-  read: (app: App) => Promise<T> | T,
-  { follows = 'anything', enabled = true, keepPrevious = false }: ReadOptions = {},
+  read: (app: App, ahead: ReadAhead) => Promise<T> | T,
+  { follows = 'anything', enabled = true, keepPrevious = false, known }: ReadOptions<NoInfer<T>> = {},
 ): Read<T> {
   const app = useApp();
   const isVisible = use(IsVisibleContext);
-  return useQuery({
+  return useQuery<T>({
     queryKey: key,
-    queryFn: async () => read(app),
+    async queryFn({ client }) {
+      const data = await read(app, readAhead(client, app));
+      return known ? replaceEqualDeep(known, data) : data;
+    },
     meta: { follows },
     // What never changes has nothing to share with an earlier result, and comparing shapes would decode them all.
     structuralSharing: follows !== 'nothing',
     enabled: () => enabled && isVisible(),
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    placeholderData: keepPrevious ? keepPreviousData : known,
   });
-}
-
-const underWay = new Set<Promise<unknown>>();
-
-/** For the small read that each card or row makes: those begun together finish together, and are drawn at once. */
-export async function together<T>(read: Promise<T>): Promise<T> {
-  underWay.add(read);
-  // By the next microtask, the rest have begun.
-  await Promise.resolve();
-  await Promise.allSettled([...underWay]);
-  underWay.delete(read);
-  return read;
 }
 
 /** Like `useRead`, for a long list of facts. Each page names the cursor of the next. */

@@ -15,7 +15,7 @@ import { useRead } from '../state/read';
 import { SPACE } from '../theme/metrics';
 import { createStyles, useColors } from '../theme/theme';
 import { NoTrips } from './no-trips';
-import { TripRow } from './trip-row';
+import { coverOfTrip, TripRow } from './trip-row';
 
 interface Props {
   range: DateRange;
@@ -26,6 +26,8 @@ interface Props {
 /** A number is the heading of the trips that began in that year. */
 type Item = Trip | number;
 
+const SCREENFUL = 7;
+
 const yearOf = ({ from }: Trip): number => Number(from.slice(0, 4));
 
 const underYears = (trips: readonly Trip[]): Item[] =>
@@ -34,10 +36,18 @@ const underYears = (trips: readonly Trip[]): Item[] =>
 export function TripList({ range, header, onShowAll }: Props): ReactElement {
   const styles = useStyles();
   const columns = useLayout().wide ? 2 : 1;
-  const trips = useRead(['trips', range], (app) => app.trips.list(range), {
-    follows: 'facts',
-    keepPrevious: true,
-  });
+  const trips = useRead(
+    ['trips', range],
+    async (app, ahead) => {
+      const all = await app.trips.list(range);
+      await ahead(all.slice(0, SCREENFUL).map(coverOfTrip));
+      return all;
+    },
+    {
+      follows: 'facts',
+      keepPrevious: true,
+    },
+  );
 
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
@@ -55,6 +65,7 @@ export function TripList({ range, header, onShowAll }: Props): ReactElement {
       keyExtractor={(item) => (typeof item === 'number' ? String(item) : item.id)}
       getItemType={(item) => typeof item}
       numColumns={columns}
+      overrideProps={{ initialDrawBatchSize: SCREENFUL }}
       overrideItemLayout={(layout, item) => {
         layout.span = typeof item === 'number' ? columns : 1;
       }}

@@ -1,7 +1,7 @@
 import type { App } from '@milestones/core/app';
 import type { Trip } from '@milestones/core/trips/trips';
 import { readHighlights } from '@milestones/core/year/highlights';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Flag } from '../components/flag';
 import { Stack } from '../components/stack';
@@ -11,7 +11,8 @@ import { MiniMap } from '../map/mini-map';
 import { useNav } from '../navigation/routes';
 import { Picture } from '../photos/picture';
 import { useFormat } from '../state/format';
-import { together, useRead } from '../state/read';
+import { together, type PartRead } from '../state/part-reads';
+import { useRead } from '../state/read';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
 import { useTripLength } from './trip-length';
@@ -21,22 +22,26 @@ async function readCover(app: App, { id, from, to }: Trip): Promise<string | nul
   return best ? app.photos.cover(best) : null;
 }
 
+export const coverOfTrip = (trip: Trip): PartRead<string | null> => [
+  ['trip cover', trip.id, trip.from, trip.to],
+  (app) => together(readCover(app, trip)),
+];
+
 function Cover({ trip }: { trip: Trip }): ReactElement {
-  const { id, from, to, centre } = trip;
-  const cover = useRead(['trip cover', id, from, to], (app) => together(readCover(app, trip)));
+  const cover = useRead(...coverOfTrip(trip));
   return (
     <View aria-hidden style={useStyles().cover}>
       {!cover.isPending && (
         <Picture
           uris={[cover.data ?? null]}
-          fallback={<MiniMap position={centre} spanKm={1400} style={StyleSheet.absoluteFill} />}
+          fallback={<MiniMap position={trip.centre} spanKm={1400} style={StyleSheet.absoluteFill} />}
         />
       )}
     </View>
   );
 }
 
-export function TripRow({ trip }: { trip: Trip }): ReactElement {
+export const TripRow = memo(function TripRow({ trip }: { trip: Trip }): ReactElement {
   const styles = useStyles();
   const { navigate } = useNav();
   return (
@@ -60,7 +65,7 @@ export function TripRow({ trip }: { trip: Trip }): ReactElement {
       </Stack>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   row: {

@@ -23,9 +23,10 @@ import { useRead } from '../state/read';
 import { AlbumSection } from '../trips/album-section';
 import { RecordRow } from '../trips/record-row';
 import { RegionSections } from '../trips/region-sections';
+import { coverOfTrip } from '../trips/trip-row';
 import { useYears } from './year-links';
 import { YearPlate } from './year-plate';
-import { YearTrips } from './year-trips';
+import { MOST_TRIPS, YearTrips } from './year-trips';
 
 const MOST_PHOTOS = 9;
 
@@ -33,10 +34,18 @@ const styles = StyleSheet.create({ columns: { alignItems: 'flex-start' } });
 
 export function YearScreen({ route, navigation }: ScreenProps<'Year'>): ReactElement {
   const { year } = route.params;
-  const review = useRead(['year', year], (app) => readYearReview(app, year), {
-    follows: 'facts',
-    keepPrevious: true,
-  });
+  const review = useRead(
+    ['year', year],
+    async (app, ahead) => {
+      const read = await readYearReview(app, year);
+      if (read) await ahead(read.trips.slice(0, MOST_TRIPS).map(coverOfTrip));
+      return read;
+    },
+    {
+      follows: 'facts',
+      keepPrevious: true,
+    },
+  );
   return (
     <Screen
       title="Year in review"

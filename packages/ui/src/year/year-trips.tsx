@@ -8,7 +8,7 @@ import { useNav } from '../navigation/routes';
 import { useSettings } from '../state/settings';
 import { TripRow } from '../trips/trip-row';
 
-const MOST_TRIPS = 8;
+export const MOST_TRIPS = 8;
 
 export function YearTrips({ year, trips }: Pick<YearReview, 'year' | 'trips'>): ReactElement {
   const { popTo, navigate } = useNav();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { G, Path, Rect } from 'react-native-svg';
+import { G, Path, Rect, type PathProps } from 'react-native-svg';
 import { useColors } from '../../theme/theme';
 import type { MapScene } from '../scene';
 import { clamp } from './camera';
@@ -10,6 +10,9 @@ interface Props extends Pick<MapScene, 'fills' | 'selected'> {
   ground: Ground;
   viewport: Viewport;
 }
+
+/** On a phone each path is a view, and most maps have no lake, state line or horizon to put in one. */
+const pathOf = (d: string, look: PathProps): ReactElement | null => (d ? <Path d={d} {...look} /> : null);
 
 export function GroundLayer({ ground, viewport, fills, selected }: Props): ReactElement {
   const { map } = useColors();
@@ -62,12 +65,12 @@ export function GroundLayer({ ground, viewport, fills, selected }: Props): React
               </G>
             ),
         )}
-        <Path d={ground.rivers} stroke={map.river} strokeWidth={0.8 * weight} />
-        <Path d={ground.stateLines} stroke={map.label} strokeOpacity={0.3} strokeWidth={0.6 * weight} />
-        <Path d={ground.lakes} fill={map.shallows} stroke={map.river} strokeWidth={0.4 * weight} />
+        {pathOf(ground.rivers, { stroke: map.river, strokeWidth: 0.8 * weight })}
+        {pathOf(ground.stateLines, { stroke: map.label, strokeOpacity: 0.3, strokeWidth: 0.6 * weight })}
+        {pathOf(ground.lakes, { fill: map.shallows, stroke: map.river, strokeWidth: 0.4 * weight })}
       </G>
       <Path d={ground.graticule} stroke={map.coast} strokeOpacity={0.22} strokeWidth={0.5} />
-      <Path d={ground.horizon} stroke={map.graticule} />
+      {pathOf(ground.horizon, { stroke: map.graticule })}
       {!outlined?.seamed && outline}
     </G>
   );

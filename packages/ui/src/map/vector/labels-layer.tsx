@@ -1,5 +1,5 @@
 import type { Place, Region } from '@milestones/atlas/atlas';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Circle, G, Text, type TextProps } from 'react-native-svg';
 import { useApp } from '../../state/app';
 import { useRead } from '../../state/read';
@@ -114,12 +114,15 @@ export function LabelsLayer(props: Props): ReactElement {
       return point ? [{ role: 'town', text: town.name, point }] : [];
     }),
   ).filter((town) => !own.some(({ text }) => text === town.text));
-  const outlinesOf = new Map(ground.regions.map(({ code, outlines }) => [code, outlines]));
-  const named = [...regions.list(level), ...(level === 'us_state' ? regions.list('country') : [])];
-  const regionNames = (1 / camera.scale < NAMED_BELOW.regions ? named : []).flatMap((region) => {
-    const outlines = outlinesOf.get(region.code);
-    return outlines ? nameOf(region, outlines, seen, margin) : [];
-  });
+  const regionNames = useMemo(() => {
+    if (1 / viewport.camera.scale >= NAMED_BELOW.regions) return [];
+    const outlinesOf = new Map(ground.regions.map(({ code, outlines }) => [code, outlines]));
+    const named = [...regions.list(level), ...(level === 'us_state' ? regions.list('country') : [])];
+    return named.flatMap((region) => {
+      const outlines = outlinesOf.get(region.code);
+      return outlines ? nameOf(region, outlines, withMargin(viewport, -margin), margin) : [];
+    });
+  }, [ground, regions, level, viewport, margin]);
 
   // A region's name can move out of a city's way, but not the other way round.
   const names = [

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { useColors } from '../../theme/theme';
 import { lonLat } from '../bounds';
@@ -6,6 +6,9 @@ import { ringAround } from '../lines';
 import { dotShows, type MapScene } from '../scene';
 import { clamp } from './camera';
 import { pointOf, type Viewport } from './viewport';
+
+/** The world has nearly a hundred, and choosing a region changes one at most. */
+const Dot = memo(Circle);
 
 /** What a scene lays over the ground: its reach, lines and dots. */
 export function MarksLayer({ scene, viewport }: { scene: MapScene; viewport: Viewport }): ReactElement {
@@ -43,7 +46,7 @@ export function MarksLayer({ scene, viewport }: { scene: MapScene; viewport: Vie
         const point = dotShows(dot, 1 / camera.scale) && pointOf(viewport, dot.position);
         return (
           point && (
-            <Circle
+            <Dot
               key={dot.id}
               testID={`dot-${dot.id}`}
               cx={point[0]}

@@ -35,11 +35,13 @@ const EDGE_ROOM = 6;
 
 /** Where a globe is seen from to show one position or more, if they fit on one side of it. */
 export function vantageOver(points: readonly Position[]): Position | undefined {
+  const showsAll = (from: Position): boolean =>
+    points.every((to) => distanceKm(from.lat, from.lon, to.lat, to.lon) < GLOBE_REACH_KM);
   // From above the middle of their box a long flight bows as people expect; from their centroid it is straight.
+  const middle = centreOf(boundsAround(points));
+  if (showsAll(middle)) return middle;
   const [lon, lat] = geoCentroid({ type: 'MultiPoint', coordinates: points.map(lonLat) });
-  return [centreOf(boundsAround(points)), { lat, lon }].find((from) =>
-    points.every((to) => distanceKm(from.lat, from.lon, to.lat, to.lon) < GLOBE_REACH_KM),
-  );
+  return showsAll({ lat, lon }) ? { lat, lon } : undefined;
 }
 
 function planeFor({ projection, points }: MapFrame): Plane {
