@@ -127,6 +127,7 @@ const stored = zipSync({ 'a.gpx': strToU8(capeTown) }, { level: 0 });
 test.each([
   ['is empty', ''],
   ['is empty', ' \r\n'],
+  ['is not UTF-8 text', new Uint8Array(Buffer.from('\ufefflat,lon,time\n48.85,2.29,2024-05-01', 'utf16le'))],
   ['starts with “```json”, and is not in a format', '```json\n{}\n```'],
   ['is not in a format that can be imported', '<html><body/></html>'],
   ['is not in a format that can be imported', '{"songs":[{"title":"a"}]}'],

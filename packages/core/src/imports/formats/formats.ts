@@ -39,6 +39,8 @@ const TEXT_FORMATS: TextFormat[] = [
 export function openParser(firstBytes: Uint8Array, sink: Sink): Parser {
   const head = new TextDecoder().decode(firstBytes);
   if (head.trim() === '') throw faults.empty();
+  // UTF-16, whose zero bytes would otherwise come out as some fault of its columns or tags.
+  if (/^\ufffd{2}/.test(head) && head.slice(2, 4).includes('\0')) throw faults.notUtf8();
   for (const open of TEXT_FORMATS) {
     const parser = open(head, sink);
     if (parser) return parser;

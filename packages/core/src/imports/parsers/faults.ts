@@ -20,6 +20,7 @@ export const faults = {
     new UnknownFormat(
       `${start ? `starts with “${start}”, and ` : ''}is not in a format that can be imported. Choose ${KNOWN}.`,
     ),
+  notUtf8: (): InputError => new UnknownFormat('is not UTF-8 text. Save it as UTF-8, and choose it again.'),
   nothingInArchive: (): InputError => new UnknownFormat(`holds no file with locations. Choose ${KNOWN}.`),
   backup: (): InputError =>
     new InputError('is a backup of this app. To restore it, choose it by itself, unpacked.'),
