@@ -1,6 +1,6 @@
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Thresholds } from '../records/kinds';
-import { ROWS_AT_ONCE, readColumns } from '../storage/bulk';
+import { ROWS_AT_ONCE, anyOf, readColumns } from '../storage/bulk';
 import { E7, thresholdsOfText } from '../storage/fix-rows';
 import type { Database, Tables } from '../storage/schema';
 import type { LocalTime } from '../time/local-time';
@@ -57,6 +57,28 @@ export function isCounted(countFlights: boolean): RawBuilder<SqlBool> {
 export const countedFixes = ({ db, countFlights }: Counting): SelectQueryBuilder<Tables, 'fixes', object> =>
   db.selectFrom('fixes').where(isCounted(countFlights));
 
+async function readCounted(db: Database, query: ReturnType<typeof countedFixes>): Promise<CountedFix[]> {
+  const columns = await readColumns(db, query, ['id', ...COUNTED_COLUMNS]);
+  return columns.id.map((id, at): CountedFix => ({
+    id,
+    takenAt: columns.taken_at[at],
+    utcOffsetMin: columns.utc_offset_min[at],
+    lat: columns.lat_e7[at] / E7,
+    lon: columns.lon_e7[at] / E7,
+    altitudeM: (columns.altitude_cm[at] ?? NaN) / 100,
+    track: columns.track[at],
+    area: columns.area[at],
+    thresholds: thresholdsOfText(columns.thresholds[at]),
+  }));
+}
+
+/** The counted fixes of some instants, in (time, id) order. */
+export const countedAt = (counting: Counting, times: number[]): Promise<CountedFix[]> =>
+  readCounted(
+    counting.db,
+    countedFixes(counting).where('taken_at', 'in', anyOf(times)).orderBy('taken_at').orderBy('id'),
+  );
+
 /**
  * Counted fixes from one time to another, both included, in (time, id) order: backwards if `to` is the earlier.
  * Pages start small unless told, because most callers find what they want in the first few fixes.
@@ -77,18 +99,7 @@ export async function* scanCounted(
       .orderBy('taken_at', direction)
       .orderBy('id', direction)
       .limit(sql.lit(size));
-    const columns = await readColumns(counting.db, query, ['id', ...COUNTED_COLUMNS]);
-    const page = columns.id.map((id, at): CountedFix => ({
-      id,
-      takenAt: columns.taken_at[at],
-      utcOffsetMin: columns.utc_offset_min[at],
-      lat: columns.lat_e7[at] / E7,
-      lon: columns.lon_e7[at] / E7,
-      altitudeM: (columns.altitude_cm[at] ?? NaN) / 100,
-      track: columns.track[at],
-      area: columns.area[at],
-      thresholds: thresholdsOfText(columns.thresholds[at]),
-    }));
+    const page = await readCounted(counting.db, query);
     if (page.length > 0) yield page;
     if (page.length < size) return;
     after = page[size - 1];

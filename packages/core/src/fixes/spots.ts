@@ -75,6 +75,7 @@ export async function nameFixes(db: Database, places: PlaceLookup, fixIds: reado
     .where('id', 'in', anyOf(fixIds))
     .where('place', 'is', null)
     .execute();
+  if (rows.length === 0) return;
   const names: Record<string, string> = {};
   for (const row of rows) names[row.id] = await lookUpPlace(places, row);
   await sql`update fixes set place = names.value

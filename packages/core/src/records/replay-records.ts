@@ -5,7 +5,7 @@ import { endOfDay } from '../replay/pages';
 import { reachOf, type Span } from '../replay/spans';
 import type { Stretch } from '../replay/stale';
 import type { Scope } from '../settings/account-settings';
-import { inChunks } from '../storage/bulk';
+import { ROWS_AT_ONCE, inChunks } from '../storage/bulk';
 import type { Database } from '../storage/schema';
 import { localDay } from '../time/local-time';
 import { judge } from './judge';
@@ -44,7 +44,7 @@ async function rerun(
       if (active.length === 0) return;
     }
     judgedTo = endOfDay(from);
-    for await (const page of scanCounted(scope, from, judgedTo)) {
+    for await (const page of scanCounted(scope, from, judgedTo, ROWS_AT_ONCE)) {
       for (const run of active) {
         for (const { fix, value } of judge(run.kind, page, { home: scope.home, stays }, run.best)) {
           run.best = value;

@@ -23,7 +23,8 @@ export interface Span extends Position {
   leftBehind: boolean;
   /** In the order of `ALL_KINDS`; read them with `bestOf` and `reachOf`. */
   bests: (number | null)[];
-  reaches: (number | null)[];
+  /** The least that any of its fixes is judged by. */
+  thresholds: readonly number[];
 }
 
 /** Days since 1970, both included. */
@@ -41,8 +42,9 @@ export const daysOf = ({ from, to }: DateRange = {}): Days => ({
 
 export const bestOf = (span: Span, kind: Kind): number => span.bests[ALL_KINDS.indexOf(kind)] ?? -Infinity;
 
-/** The highest record that a fix of the span could beat. */
-export const reachOf = (span: Span, kind: Kind): number => span.reaches[ALL_KINDS.indexOf(kind)] ?? -Infinity;
+/** No fix of the span can beat a record above this. */
+export const reachOf = (span: Span, kind: Kind): number =>
+  bestOf(span, kind) - span.thresholds[ALL_KINDS.indexOf(kind)];
 
 export const rowOfSpan = (span: Span): SpansTable => ({
   utc_day: span.utcDay,
@@ -57,7 +59,7 @@ export const rowOfSpan = (span: Span): SpansTable => ({
   away: span.away ? 1 : 0,
   left_behind: span.leftBehind ? 1 : 0,
   bests: JSON.stringify(span.bests),
-  reaches: JSON.stringify(span.reaches),
+  thresholds: JSON.stringify(span.thresholds),
 });
 
 const COLUMNS = [
@@ -73,15 +75,15 @@ const COLUMNS = [
   'away',
   'left_behind',
   'bests',
-  'reaches',
+  'thresholds',
 ] as const;
 
 /** The spans of some UTC days, in order of their first fix. */
 export async function readSpans(db: Database, first = -ANY_DAY, last = ANY_DAY): Promise<Span[]> {
   const query = db.selectFrom('spans').where('utc_day', '>=', first).where('utc_day', '<=', last);
   const columns = await readColumns(db, query.orderBy('utc_day').orderBy('position'), COLUMNS);
-  const parsed = (texts: string[]): Span['bests'][] => JSON.parse(`[${texts.join()}]`) as Span['bests'][];
-  const [bests, reaches] = [parsed(columns.bests), parsed(columns.reaches)];
+  const parsed = (texts: string[]): number[][] => JSON.parse(`[${texts.join()}]`) as number[][];
+  const [bests, thresholds] = [parsed(columns.bests), parsed(columns.thresholds)];
   return columns.utc_day.map((utcDay, at) => ({
     utcDay,
     position: columns.position[at],
@@ -95,7 +97,7 @@ export async function readSpans(db: Database, first = -ANY_DAY, last = ANY_DAY):
     away: columns.away[at] === 1,
     leftBehind: columns.left_behind[at] === 1,
     bests: bests[at],
-    reaches: reaches[at],
+    thresholds: thresholds[at],
   }));
 }
 

@@ -7,14 +7,13 @@ import { E7, thresholdsOfText, type FixRow } from '../storage/fix-rows';
 import { localDay, utcDay } from '../time/local-time';
 import { AWAY_KM } from '../trips/find-trips';
 import { pagesOfDays } from './pages';
-import { bestOf, reachOf, readSpans, rowOfSpan, type Span } from './spans';
+import { bestOf, readSpans, rowOfSpan, type Span } from './spans';
 import type { Stretch } from './stale';
 
 const RULES = ALL_KINDS.map((kind) => KINDS[kind]);
 
 interface OpenSpan extends Span {
   bests: number[];
-  reaches: number[];
   farthestKm: number;
 }
 
@@ -25,7 +24,6 @@ const reopened = (span: Span, scope: Scope): OpenSpan => ({
   ...span,
   farthestKm: kmFrom(scope.homeOn(span.localDay), span.lat, span.lon),
   bests: ALL_KINDS.map((kind) => bestOf(span, kind)),
-  reaches: ALL_KINDS.map((kind) => reachOf(span, kind)),
 });
 
 /** `fixes` are whole UTC days of counted fixes, in order, less those of the first day that `begun` sums up. */
@@ -49,6 +47,10 @@ function spansOf(
     if (day !== today.day) today = { day, home: scope.homeOn(day) };
     const km = kmFrom(today.home, lat, lon);
     const away = km > AWAY_KM;
+    const text = fixes.thresholds[at];
+    if (text !== thresholds.text) {
+      thresholds = { text, byKind: RULES.map((rules) => rules.threshold(thresholdsOfText(text))) };
+    }
 
     let span = open.get(track);
     if (span?.utcDay !== utcDay(time) || span.localDay !== day || span.area !== area || span.away !== away) {
@@ -67,7 +69,7 @@ function spansOf(
         away,
         leftBehind: false,
         bests: RULES.map(() => -Infinity),
-        reaches: RULES.map(() => -Infinity),
+        thresholds: thresholds.byKind,
       };
       open.set(track, span);
       spans.push(span);
@@ -79,16 +81,12 @@ function spansOf(
       span.lat = lat;
       span.lon = lon;
     }
-    const text = fixes.thresholds[at];
-    if (text !== thresholds.text) {
-      thresholds = { text, byKind: RULES.map((rules) => rules.threshold(thresholdsOfText(text))) };
-    }
+    if (span.thresholds !== thresholds.byKind)
+      span.thresholds = span.thresholds.map((least, kind) => Math.min(least, thresholds.byKind[kind]));
     const altitudeM = (fixes.altitude_cm[at] ?? NaN) / 100;
     for (let kind = 0; kind < RULES.length; kind++) {
       const value = RULES[kind].value(lat, lon, altitudeM, scope.home);
-      const reach = value - thresholds.byKind[kind];
       if (value > span.bests[kind]) span.bests[kind] = value;
-      if (reach > span.reaches[kind]) span.reaches[kind] = reach;
     }
   }
   return spans;

@@ -67,9 +67,9 @@ export interface SpansTable {
   away: Flag;
   /** From a device that stayed at home during a trip. */
   left_behind: Flag;
-  /** JSON, by kind: the best value, and the best of value less threshold. They let a replay skip the day. */
+  /** JSON, by kind: the best value, and the least threshold. They let a replay skip the day. */
   bests: string;
-  reaches: string;
+  thresholds: string;
 }
 
 export interface Tables {

@@ -59,7 +59,7 @@ export const journalTables: readonly string[] = [
     away integer not null,
     left_behind integer not null,
     bests text not null,
-    reaches text not null,
+    thresholds text not null,
     primary key (utc_day, position)
   ) without rowid`,
 
