@@ -26,6 +26,17 @@ test('territories and DC are shown, but counted apart', async () => {
     usStates: 1,
     continents: 2,
   });
+  const days = (await journal.regions.days('all')).map(
+    ({ region, total }) => `${region.level} ${region.code} ${total}`,
+  );
+  expect(days.sort()).toEqual([
+    'continent NA 2',
+    'continent SA 1',
+    'country GF 1',
+    'country US 2',
+    'us_state US-CO 1',
+    'us_state US-DC 1',
+  ]);
 });
 
 test('the first visit is the earliest fix, whenever it arrives', async () => {

@@ -47,6 +47,7 @@ export function useRead<T>(
     queryKey: key,
     async queryFn({ client }) {
       const data = await read(app, readAhead(client, app));
+      // The same object, if nothing has changed, causes no second render.
       return known ? replaceEqualDeep(known, data) : data;
     },
     meta: { follows },
