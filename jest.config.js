@@ -12,6 +12,8 @@ const nativeModules = [
 
 const compiling = (packages) => [`/node_modules/(?!(${packages.join('|')}))`];
 
+const swc = ['@swc/jest', { jsc: { target: 'es2022' }, module: { type: 'commonjs' } }];
+
 const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -19,6 +21,8 @@ const onPhone = (platform) => ({
   testMatch: ['<rootDir>/packages/ui/**/*.test.tsx', '<rootDir>/apps/phone/**/*.test.{ts,tsx}'],
   transform: {
     '\\.(bin|db)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    // These need nothing of Expo's preset, and Babel takes many times as long over them.
+    [`/node_modules/(${esModules.join('|')})/`]: swc,
     '\\.m?[jt]sx?$': [
       'babel-jest',
       {
@@ -38,9 +42,7 @@ export default {
       displayName: 'node',
       testMatch: ['<rootDir>/{apps,packages,test,tools}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/apps/phone/'],
-      transform: {
-        '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' }, module: { type: 'commonjs' } }],
-      },
+      transform: { '\\.m?[jt]s$': swc },
       transformIgnorePatterns: compiling(esModules),
     },
     onPhone('ios'),
