@@ -36,7 +36,8 @@ const onPhone = (platform) => ({
 });
 
 export default {
-  testTimeout: 60_000,
+  // With a cold cache, the first test to load the screens compiles a thousand files.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',

@@ -80,7 +80,7 @@ test('the screens load only when the app comes forward', async () => {
   AppState.currentState = 'active';
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
 
-  expect(await screen.findByText('Get started', {}, { timeout: 30_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('Get started', {}, { timeout: 150_000 })).toBeOnTheScreen();
 });
 
 test('the device’s id can be read while the phone is locked', () => {
