@@ -21,9 +21,12 @@ export interface MapViewProps {
   testID?: string;
 }
 
+/** A browser then moves the drawing as it is, as a phone does anyway, rather than paint it for each frame. */
+const OWN_LAYER: object = Platform.OS === 'web' ? { willChange: 'transform' } : {};
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sheet: { position: 'absolute', left: -MARGIN, top: -MARGIN, pointerEvents: 'none' },
+  sheet: { position: 'absolute', left: -MARGIN, top: -MARGIN, pointerEvents: 'none', ...OWN_LAYER },
 });
 
 /** While a finger is down, one finished drawing is moved and stretched. It is drawn afresh when the map rests. */
@@ -61,9 +64,7 @@ function MovingMap({ scene, label, onPress, size }: MapViewProps & { size: Size 
     const [right, bottom] = [MARGIN + size.width, MARGIN + size.height];
     return {
       viewport: withMargin({ ...opening, camera: drawn }, MARGIN),
-      // With a perspective, a browser moves the drawing as a layer of its own, as a phone does anyway.
       transform: [
-        { perspective: 1000 },
         { translateX: shift('x', size.width / 2) },
         { translateY: shift('y', size.height / 2) },
         { scale },
