@@ -11,7 +11,14 @@ export const SETTINGS_ID = '00000000-0000-8000-8000-000000000000';
 const LEVELS: readonly RegionLevel[] = ['us_state', 'country', 'continent'];
 const BYTES = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
 
-const hex16 = (value: number): string => BYTES[(value >>> 8) & 255] + BYTES[value & 255];
+// An id joined from pieces would be a tree of strings, to be flattened at its first use and then collected.
+const characters = Array.from(SETTINGS_ID, (character) => character.charCodeAt(0));
+const HEX_DIGITS = Array.from('0123456789abcdef', (digit) => digit.charCodeAt(0));
+
+/** Puts the low digits of a value from one place to another, both included. */
+function writeHex(value: number, first: number, last: number): void {
+  for (let at = last, rest = value; at >= first; at--, rest >>>= 4) characters[at] = HEX_DIGITS[rest & 15];
+}
 
 /**
  * The second since 1900, then the position to about a metre, then a zero byte. Ids sort by time, which keeps
@@ -19,14 +26,15 @@ const hex16 = (value: number): string => BYTES[(value >>> 8) & 255] + BYTES[valu
  */
 export function fixId(takenAt: number, lat: number, lon: number): string {
   const second = Math.floor((takenAt - LIMITS.earliestTime) / 1000);
-  const high = Math.floor(second / 256);
   const north = Math.round((lat + 90) * 1e5);
   const east = Math.round((lon + 180) * 1e5);
-  return (
-    `${hex16(high >>> 16)}${hex16(high)}-${BYTES[second % 256]}${BYTES[north >>> 24]}-` +
-    `${hex16(0x8000 | ((north >>> 12) & 0xfff))}-${hex16(0x8000 | (north & 0xfff))}-` +
-    `${hex16(east >>> 16)}${hex16(east)}0000`
-  );
+  writeHex(Math.floor(second / 256), 0, 7);
+  writeHex(second % 256, 9, 10);
+  writeHex(north >>> 24, 11, 12);
+  writeHex(north >>> 12, 15, 17);
+  writeHex(north, 20, 22);
+  writeHex(east, 24, 31);
+  return String.fromCharCode.apply(null, characters);
 }
 
 export const eventId = (fix: string, kind: Kind): string => fix.slice(0, -2) + BYTES[KINDS[kind].code];

@@ -1,3 +1,4 @@
+import { sql, type SqlBool } from 'kysely';
 import { timeOfNth, type FixQuery } from '../replay/pages';
 import type { Stretch } from '../replay/stale';
 import { readColumns } from '../storage/bulk';
@@ -12,13 +13,16 @@ export interface StoredTrack extends Track {
   vetted: number[];
 }
 
+// Spelled out, as in the index that it has to match.
+export const isOnTrack = sql<SqlBool>`source in ('tracked', 'file')`;
+
 /** The fixes that the speed rules see. One that the user has corrected is theirs, and no longer the receiver's. */
 export const fixesOfTrack = (db: Database, track: string): FixQuery =>
   db
     .selectFrom('fixes')
     .where(isPresent)
     .where('track', '=', track)
-    .where('source', 'in', ['tracked', 'file'])
+    .where(isOnTrack)
     .where('uncorrected', 'is', null);
 
 /** A stretch, and as many fixes beyond each end as a verdict can depend on. */

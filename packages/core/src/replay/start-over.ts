@@ -1,6 +1,7 @@
 import type { Borders } from '@milestones/atlas/atlas';
 import { sql } from 'kysely';
 import { isPresent } from '../fixes/counted';
+import { isOnTrack } from '../fixes/stored-track';
 import { ALL_KINDS } from '../records/kinds';
 import { readColumns } from '../storage/bulk';
 import { deviceState } from '../storage/device-state';
@@ -50,7 +51,13 @@ async function relocate(db: Database, borders: Borders): Promise<void> {
 export async function startOver(db: Database, stale: Stale, borders: Borders): Promise<void> {
   for (const table of DERIVED_TABLES) await db.deleteFrom(table).execute();
   await relocate(db, borders);
-  const tracks = await db.selectFrom('fixes').select('track').distinct().where(isPresent).execute();
+  const tracks = await db
+    .selectFrom('fixes')
+    .select('track')
+    .distinct()
+    .where(isPresent)
+    .where(isOnTrack)
+    .execute();
   for (const { track } of tracks) stale.tracks.set(track, [{ ...ALL_TIME }]);
   stale.touchAll();
   await derivedWith.set(db, versionOf(borders));

@@ -26,7 +26,7 @@ export const journalTables: readonly string[] = [
     place text
   )`,
   'create index fixes_by_time on fixes (taken_at, id) where deleted = 0',
-  'create index fixes_by_track on fixes (track, taken_at) where deleted = 0',
+  "create index fixes_by_track on fixes (track, taken_at) where deleted = 0 and source in ('tracked', 'file')",
   "create index fixes_from_photos on fixes (taken_at) where deleted = 0 and source = 'photo'",
   'create index fixes_queued on fixes (row) where queued_at is not null',
   "create index fixes_set_aside on fixes (taken_at) where deleted = 0 and (vetted > 0 or verdict = 'never')",
