@@ -63,6 +63,10 @@ body {
   background: var(--desk);
 }
 
+#panel-slot > [inert] {
+  opacity: 0.5;
+}
+
 /* The second desk lies under this one's header and panel, which step aside to show its panel. */
 .second-desk {
   grid-area: 1 / 2 / 3 / 4;

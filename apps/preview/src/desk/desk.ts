@@ -23,6 +23,8 @@ export function needsDesk(): boolean {
 export function claimPanelSlot(): HTMLElement {
   const container = parent.document.createElement('div');
   findElement('#panel-slot', parent.document).replaceChildren(container);
+  // Its buttons die with this page, a moment before the next one's arrive.
+  addEventListener('pagehide', ({ persisted }) => (container.inert = !persisted));
   return container;
 }
 
