@@ -1,4 +1,5 @@
 import type { Atlas } from '@milestones/atlas/atlas';
+import { isOnEarth } from '@milestones/atlas/distance';
 import { LIMITS } from '@milestones/protocol/limits';
 import { eventId, fixId } from '../ids';
 import { InputError } from '../input-error';
@@ -81,8 +82,7 @@ export function createFixes(
   async function add(write: Write, entry: ManualEntry): Promise<{ fixId: string; undo: Undo }> {
     const { lat, lon, date, placeName } = entry;
     const altitudeM = await altitudeOf(write.db, entry.altitudeM ?? null);
-    const located = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
-    const time = located ? timeOnDate(entry, borders, clock).takenAt : null;
+    const time = isOnEarth(lat, lon) ? timeOnDate(entry, borders, clock).takenAt : null;
     const measured = admit({ lat, lon, time, altitudeM }, 'manual', borders, time ?? 0);
     if (typeof measured === 'string') throw new InputError('Those coordinates are not a place.', 'place');
 

@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Refusal } from '../fixes/reading';
 import { fixId } from '../ids';
 import type { Pace } from '../imports/pace';
-import { ROWS_AT_ONCE, anyOf, inChunks } from '../storage/bulk';
+import { ROWS_AT_ONCE, anyOf, inChunks, tableOf } from '../storage/bulk';
 import { E7, fromHundredths } from '../storage/fix-rows';
 import type { Database } from '../storage/schema';
 import { withPhotoTables } from './photo-tables';
@@ -52,16 +52,14 @@ async function saveAll<Photo>(
   });
 }
 
-// Materialized, so that a row is parsed once and not for each of its columns.
 export const saveScanned = (db: Database, photos: readonly ScannedPhoto[]): Promise<void> =>
   saveAll(
     db,
     photos,
     (chunk) => sql`
-      with parsed as materialized (select jsonb(value) as value from json_each(${JSON.stringify(chunk.map(valuesOf))}))
       insert into photo_assets (asset_id, header_read, refusal, fix_id, lat_e7, lon_e7, taken_at, altitude_cm)
       select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
-      from parsed`,
+      from ${tableOf(chunk.map(valuesOf))}`,
   );
 
 export const saveAltitudes = (db: Database, photos: readonly PendingPhoto[]): Promise<void> =>

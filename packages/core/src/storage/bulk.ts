@@ -16,6 +16,13 @@ export function* inChunks<T>(items: readonly T[], size = ROWS_AT_ONCE): Generato
 export const anyOf = <T extends string | number>(values: readonly T[]): RawBuilder<T> =>
   sql<T>`(select value from json_each(${JSON.stringify(values)}))`;
 
+/**
+ * Tuples to select from, each as `value`. The offset stops SQLite from inlining this, and so from parsing each
+ * tuple again for every column.
+ */
+export const tableOf = (tuples: readonly unknown[][]): RawBuilder<unknown> =>
+  sql`(select jsonb(value) as value from json_each(${JSON.stringify(tuples)}) limit -1 offset 0)`;
+
 /** Rows must all have the same keys, in the same order. With `upsertBy`, a row that is there already is overwritten. */
 export async function insertRows<Table extends keyof Tables>(
   db: Database,
@@ -32,14 +39,12 @@ export async function insertRows<Table extends keyof Tables>(
     const values = first.map((value, column) =>
       varying.includes(column) ? sql.raw(`value ->> ${varying.indexOf(column)}`) : value,
     );
-    const tuples = JSON.stringify(cells.map((row) => varying.map((column) => row[column])));
+    const tuples = tableOf(cells.map((row) => varying.map((column) => row[column])));
     const overwrite = upsertBy
       ? `where true on conflict (${upsertBy}) do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`
       : '';
-    // The offset stops SQLite from inlining this, and so from parsing each tuple again for every column.
-    const parsed = sql`(select jsonb(value) as value from json_each(${tuples}) limit -1 offset 0)`;
     await sql`insert into ${sql.table(table)} (${sql.raw(names.join())})
-      select ${sql.join(values)} from ${parsed} ${sql.raw(overwrite)}`.execute(db);
+      select ${sql.join(values)} from ${tuples} ${sql.raw(overwrite)}`.execute(db);
   }
 }
 
