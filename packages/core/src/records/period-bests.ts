@@ -49,7 +49,10 @@ export async function readPeriodBests(
   const found: (Valued<CountedFix> & { kind: Kind })[] = [];
   for (const kind of kinds) {
     const valued = spans
-      .map((span) => ({ ...span, best: bestOf(span, kind) }))
+      .map((span): SpanBest => {
+        const { localDay, track, firstAt, lastAt } = span;
+        return { localDay, track, firstAt, lastAt, best: bestOf(span, kind) };
+      })
       .filter(({ best }) => best > -Infinity);
     const best = await bestIn(scope, kind, valued, stays);
     if (best) found.push({ ...best, kind });
