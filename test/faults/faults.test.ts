@@ -66,9 +66,11 @@ describe('a process that is killed', () => {
     const old = new Sqlite(file);
     old.exec(`${journalTables.join(';')}; pragma user_version = 1`);
     old.prepare('attach ? as lived').run(original);
-    old
-      .exec('insert into fixes select * from lived.fixes; insert into marks select * from lived.marks')
-      .close();
+    for (const table of ['fixes', 'marks']) {
+      const columnNames = old.pragma(`main.table_info(${table})`).map(({ name }) => name);
+      old.exec(`insert into ${table} select ${columnNames.join()} from lived.${table}`);
+    }
+    old.close();
     const before = contentsOf(file, ['sqlite_schema', 'fixes', 'marks']);
 
     dieMidway(file, 'migration', 2);

@@ -43,10 +43,11 @@ export interface Write {
   /**
    * Joins stamped facts from elsewhere with those here. With `queue`, what changes waits to be pushed, as for a
    * backup file. Without it, a row stays queued only if it was queued and still holds something more.
+   * `writtenAt` is the local write time of the rows that `queue` queues, and defaults to the current time.
    */
   merge(
     facts: { fixes?: readonly Fix[]; marks?: readonly Mark[] },
-    options: { queue: boolean },
+    options: { queue: boolean; writtenAt?: number },
   ): Promise<void>;
   /** Drops every fact, leaving no tombstone, but for queued ones written after a time on this device's clock. */
   erase(options?: { keepWrittenAfter: number }): Promise<void>;

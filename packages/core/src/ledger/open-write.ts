@@ -61,11 +61,12 @@ export function openWrite(writing: Writing, stamps: Stamps): Write {
       await storeMarks(writing, [mark.data], true);
     },
 
-    async merge({ fixes = [], marks = [] }, { queue }) {
+    async merge({ fixes = [], marks = [] }, { queue, writtenAt = writing.now }) {
       for (const fix of fixes) stamps.observe(fix.stamp);
       for (const mark of marks) stamps.observe(mark.stamp);
-      await storeMarks(writing, marks, queue);
-      await storeFixes(writing, fixes, { queue });
+      const mergeWriting = { ...writing, now: writtenAt };
+      await storeMarks(mergeWriting, marks, queue);
+      await storeFixes(mergeWriting, fixes, { queue });
     },
 
     async erase(options) {
@@ -78,6 +79,7 @@ export function openWrite(writing: Writing, stamps: Stamps): Write {
           );
         await (older ?? all).execute();
       }
+      await db.deleteFrom('superseded_writes').execute();
       // A fix that is kept may have lost the marks that corrected it.
       const edited = await db
         .selectFrom('fixes')

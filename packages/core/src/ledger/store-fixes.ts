@@ -3,10 +3,12 @@ import type { Fix } from '@milestones/protocol/fix';
 import { mergeFix } from '@milestones/protocol/merge-fix';
 import type { Stale } from '../replay/stale';
 import { anyOf, inChunks, insertRows } from '../storage/bulk';
-import { fixOfRow, rowOfFix, type FixEdits, type FixRow } from '../storage/fix-rows';
+import { fixOfRow, rowOfFix, type FixEdits, type FixRow, type FixVersion } from '../storage/fix-rows';
 import { isEntity, markOfRow } from '../storage/marks';
 import type { Database } from '../storage/schema';
+import { getLocalWriteTime, QUEUED_WITHOUT_WRITE } from '../storage/write-time';
 import type { Change } from './ledger';
+import { archiveLocalWrites } from './superseded-writes';
 
 /** What the steps of one write share. */
 export interface Writing {
@@ -18,20 +20,15 @@ export interface Writing {
   changed: Change;
 }
 
-interface Version {
-  fix: Fix;
-  queuedAt: number | null;
-}
-
 async function heldRows(db: Database, ids: readonly string[]): Promise<Map<string, FixRow>> {
   const rows = await db.selectFrom('fixes').selectAll().where('id', 'in', anyOf(ids)).execute();
   return new Map(rows.map((row) => [row.id, row]));
 }
 
 /** A correction can arrive before its fix does, so every fix is stored with whatever marks there are on it. */
-async function save(
+async function saveFixVersions(
   writing: Writing,
-  versions: readonly Version[],
+  versions: readonly FixVersion[],
   held: Map<string, FixRow>,
 ): Promise<void> {
   if (versions.length === 0) return;
@@ -56,7 +53,7 @@ async function save(
   for (const { id, field, value } of marks.map(markOfRow))
     edits.set(id, { ...edits.get(id), [field]: value });
 
-  const rows = versions.map(({ fix, queuedAt }) => rowOfFix(fix, edits.get(fix.id), queuedAt, borders));
+  const rows = versions.map((version) => rowOfFix(version, edits.get(version.fix.id), borders));
   for (const row of rows) {
     const old = held.get(row.id);
     if (old) stale.touchFix(old);
@@ -82,20 +79,29 @@ export async function storeFixes(
       writing.db,
       chunk.map(({ id }) => id),
     );
-    const versions = new Map<string, Version>();
+    const versions = new Map<string, FixVersion>();
+    const supersededRows: FixRow[] = [];
     for (const incoming of chunk) {
       const row = held.get(incoming.id);
-      const old = versions.get(incoming.id) ?? (row && { fix: fixOfRow(row), queuedAt: row.queued_at });
-      const fix = old ? mergeFix(old.fix, offer?.(incoming, old.fix) ?? incoming) : incoming;
-      const holdsMore = old !== undefined && mergeFix(incoming, fix) !== incoming;
-      if (fix === old?.fix) {
-        if (!queue && !holdsMore && old.queuedAt !== null) versions.set(fix.id, { fix, queuedAt: null });
+      const previous = versions.get(incoming.id)?.fix ?? (row && fixOfRow(row));
+      const fix = previous ? mergeFix(previous, offer?.(incoming, previous) ?? incoming) : incoming;
+      const isChanged = fix !== previous;
+      if (!fix.deleted && (!previous || previous.deleted)) added++;
+
+      if (queue || !row) {
+        if (isChanged) versions.set(fix.id, { fix, queuedAt: queue ? writing.now : null, writtenAt: null });
         continue;
       }
-      if (!fix.deleted && (!old || old.fix.deleted)) added++;
-      versions.set(fix.id, { fix, queuedAt: queue ? writing.now : holdsMore ? old.queuedAt : null });
+      const needsPush = row.queued_at !== null && mergeFix(incoming, fix) !== incoming;
+      if (isChanged) {
+        supersededRows.push(row);
+        versions.set(fix.id, { fix, queuedAt: needsPush ? QUEUED_WITHOUT_WRITE : null, writtenAt: null });
+      } else if (row.queued_at !== null && !needsPush) {
+        versions.set(fix.id, { fix, queuedAt: null, writtenAt: getLocalWriteTime(row) });
+      }
     }
-    await save(writing, [...versions.values()], held);
+    await archiveLocalWrites(writing.db, supersededRows);
+    await saveFixVersions(writing, [...versions.values()], held);
   }
   return added;
 }
@@ -104,10 +110,11 @@ export async function storeFixes(
 export async function reapplyEdits(writing: Writing, ids: readonly string[]): Promise<void> {
   for (const chunk of inChunks(ids)) {
     const held = await heldRows(writing.db, chunk);
-    await save(
-      writing,
-      [...held.values()].map((row) => ({ fix: fixOfRow(row), queuedAt: row.queued_at })),
-      held,
-    );
+    const versions = [...held.values()].map((row) => ({
+      fix: fixOfRow(row),
+      queuedAt: row.queued_at,
+      writtenAt: row.written_at,
+    }));
+    await saveFixVersions(writing, versions, held);
   }
 }

@@ -11,6 +11,13 @@ export type FixRow = Selectable<FixesTable>;
 export type FixEdits = { [F in Field<'fix_edits'>]?: MarkValue<'fix_edits', F> | null };
 export type AreaCodes = Omit<Area, 'timeZone'>;
 
+/** A fix with the values of its `queued_at` and `written_at` columns. */
+export interface FixVersion {
+  fix: Fix;
+  queuedAt: number | null;
+  writtenAt: number | null;
+}
+
 type Correctable = Pick<Fix, 'takenAt' | 'utcOffsetMin' | 'altitudeM'>;
 
 export const E7 = 1e7;
@@ -72,9 +79,8 @@ export function fixOfRow(row: FixRow): Fix {
 }
 
 export function rowOfFix(
-  fix: Fix,
+  { fix, queuedAt, writtenAt }: FixVersion,
   edits: FixEdits | undefined,
-  queuedAt: number | null,
   borders: Borders,
 ): Omit<FixRow, 'row' | 'place'> {
   const { takenAt, utcOffsetMin } = edits?.time ?? fix;
@@ -100,6 +106,7 @@ export function rowOfFix(
     deleted: fix.deleted ? 1 : 0,
     stamp: fix.stamp,
     queued_at: queuedAt,
+    written_at: writtenAt,
     area: areaText(borders.locate(fix.lat, fix.lon)),
     vetted: vetAlone(altitudeM, fix.flight),
     verdict: edits?.verdict ?? null,

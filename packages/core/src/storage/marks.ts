@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { anyOf } from './bulk';
 import type { Database, MarksTable } from './schema';
 
-export const markOfRow = ({ entity, id, field, value, stamp }: Omit<MarksTable, 'queued_at'>): Mark =>
+export const markOfRow = ({ entity, id, field, value, stamp }: MarksTable): Mark =>
   ({ entity, id, field, stamp, value: JSON.parse(value ?? 'null') as unknown }) as Mark;
 
 export const rowOfMark = (
@@ -16,6 +16,7 @@ export const rowOfMark = (
   value: value === null ? null : JSON.stringify(value),
   stamp,
   queued_at: queuedAt,
+  written_at: null,
 });
 
 // Spelled out: with a partial index on this column, SQLite plans a statement anew each time that it is bound.

@@ -4,10 +4,11 @@ import { dialectOver } from './dialect';
 import { journalTables } from './migrations/0001-journal';
 import { photoTables } from './migrations/0002-photos';
 import { syncTables } from './migrations/0003-sync';
+import { writeTimeTables } from './migrations/0004-write-times';
 import type { Database, Tables } from './schema';
 
 /** A database's version is how many of these it has had. Add to the end, and never change one that has shipped. */
-const MIGRATIONS: readonly (readonly string[])[] = [journalTables, photoTables, syncTables];
+const MIGRATIONS: readonly (readonly string[])[] = [journalTables, photoTables, syncTables, writeTimeTables];
 
 // `synchronous = full` because a phone can lose power just after it has announced a record.
 const PRAGMAS = [

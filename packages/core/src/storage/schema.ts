@@ -31,6 +31,8 @@ export interface FixesTable {
   stamp: string;
   /** When it was written, by this device's clock, while it waits to be pushed. */
   queued_at: number | null;
+  /** The local write time, after the row has left the queue. Read it through `getLocalWriteTime`. */
+  written_at: number | null;
   /** Derived: "state,country,continent". */
   area: string;
   /** Derived: GROUNDED, SPIKE or AIRBORNE. */
@@ -49,6 +51,7 @@ export interface MarksTable {
   value: string | null;
   stamp: string;
   queued_at: number | null;
+  written_at: number | null;
 }
 
 /** A track's unbroken run of counted fixes in one area, on one local and one UTC day, at home or away. */
@@ -75,6 +78,8 @@ export interface SpansTable {
 export interface Tables {
   fixes: FixesTable;
   marks: MarksTable;
+  /** `fact` is a fix or a mark as JSON. */
+  superseded_writes: { written_at: number; fact: string };
   device_state: { key: string; value: string };
   spans: SpansTable;
   record_events: {

@@ -1,6 +1,7 @@
 import { isProblem, type Problem } from '@milestones/protocol/api/problem';
 import { FACTS_VERSION } from '@milestones/protocol/api/sync';
 import type { Ledger } from '../ledger/ledger';
+import { deleteExpiredSupersededWrites } from '../ledger/superseded-writes';
 import type { Clock } from '../ports/clock';
 import type { Thumbnails } from '../ports/thumbnails';
 import { inChunks } from '../storage/bulk';
@@ -10,7 +11,6 @@ import { pullAll } from './pull';
 import { pushAll } from './push';
 import { requeueAll } from './queue';
 import { headsOf } from './receipts';
-import { forgetOldWrites } from './recent-writes';
 import {
   downloadThumbnails,
   thumbnailsToDownload,
@@ -107,6 +107,6 @@ export async function runExchange(given: Exchange): Promise<void> {
   }
   await ledger.db.transaction().execute(async (db) => {
     await updateLink(db, { lastSyncedAt: clock.now() });
-    await forgetOldWrites(db, clock.now());
+    await deleteExpiredSupersededWrites(db, clock.now());
   });
 }

@@ -1,4 +1,5 @@
 import type { Ledger, Write } from '../ledger/ledger';
+import { archiveLocalWrites } from '../ledger/superseded-writes';
 import type { Database } from '../storage/schema';
 import type { Backend } from './backend';
 import { readLink, updateLink, type Link } from './link';
@@ -17,12 +18,14 @@ async function giveWayToAccount({ db }: Write, { marks }: Page): Promise<void> {
     .filter(({ entity, value }) => entity === 'settings' && value !== null)
     .map(({ field }) => field);
   if (!joinedAt || fields.length === 0) return;
-  await db
+  const deletedRows = await db
     .deleteFrom('marks')
     .where('entity', '=', 'settings')
     .where('field', 'in', fields)
     .where('stamp', '<', joinedAt)
+    .returningAll()
     .execute();
+  await archiveLocalWrites(db, deletedRows);
 }
 
 async function movePast(db: Database, page: Page): Promise<Link['restoring']> {

@@ -6,7 +6,6 @@ import type { Backend } from './backend';
 import { readLink, updateLink } from './link';
 import { dequeue, factsOf, nextBatch, type Batch } from './queue';
 import { followReceipts, type Position } from './receipts';
-import { rememberWrites } from './recent-writes';
 
 /** Enough for the device, the network and the server each to have one in hand. */
 const PUSHES_AT_ONCE = 3;
@@ -55,7 +54,6 @@ export async function pushAll(
     for (let more = true; more && travelling.size + taken.length < PUSHES_AT_ONCE;) {
       const batch = await nextBatch(db, limit, [...travelling.keys(), ...taken]);
       if (sizeOf(batch) === 0) break;
-      await rememberWrites(db, batch);
       taken.push(batch);
       more = sizeOf(batch) === limit;
     }

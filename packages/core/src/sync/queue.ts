@@ -5,6 +5,7 @@ import { anyOf } from '../storage/bulk';
 import { fixOfRow, type FixRow } from '../storage/fix-rows';
 import { markOfRow } from '../storage/marks';
 import type { Database, MarksTable } from '../storage/schema';
+import { LOCAL_WRITE_TIME, QUEUED_WITHOUT_WRITE } from '../storage/write-time';
 import { refuse, requeueRefused } from './refusals';
 import { withSync } from './sync-tables';
 
@@ -72,13 +73,13 @@ export async function dequeue(
 ): Promise<void> {
   const sentFixes = JSON.stringify(fixes.map(({ row, version }) => [row, version]));
   await sql`
-    update fixes set queued_at = null where row in (
+    update fixes set written_at = ${LOCAL_WRITE_TIME}, queued_at = null where row in (
       select row from json_each(${sentFixes}) as sent cross join fixes on row = sent.value ->> 0
       where ${FIX_VERSION} = sent.value ->> 1)`.execute(db);
 
   const sentMarks = JSON.stringify(marks.map(({ entity, id, field, stamp }) => [entity, id, field, stamp]));
   await sql`
-    update marks set queued_at = null where (entity, id, field, stamp) in (
+    update marks set written_at = ${LOCAL_WRITE_TIME}, queued_at = null where (entity, id, field, stamp) in (
       select value ->> 0, value ->> 1, value ->> 2, value ->> 3 from json_each(${sentMarks}))`.execute(db);
 
   for (const { list, index, reason } of refused) {
@@ -99,7 +100,11 @@ export async function countQueued(db: Database): Promise<number> {
 export async function requeueAll(db: Database): Promise<void> {
   await requeueRefused(db);
   for (const table of ['fixes', 'marks'] as const) {
-    await db.updateTable(table).set({ queued_at: 0 }).where('queued_at', 'is', null).execute();
+    await db
+      .updateTable(table)
+      .set({ queued_at: QUEUED_WITHOUT_WRITE })
+      .where('queued_at', 'is', null)
+      .execute();
   }
   await withSync(db).deleteFrom('sync_thumbnails').execute();
 }
@@ -108,4 +113,16 @@ export async function requeueAll(db: Database): Promise<void> {
 export async function queueAsNew(db: Database, now: number): Promise<void> {
   for (const table of ['fixes', 'marks'] as const)
     await db.updateTable(table).set({ queued_at: now }).execute();
+  await db.deleteFrom('superseded_writes').execute();
+}
+
+/** Queues the rows whose local write time is later than `time`, including those that were already pushed. */
+export async function requeueWrittenAfter(db: Database, time: number): Promise<void> {
+  for (const table of ['fixes', 'marks'] as const) {
+    await db
+      .updateTable(table)
+      .set({ queued_at: LOCAL_WRITE_TIME })
+      .where(LOCAL_WRITE_TIME, '>', time)
+      .execute();
+  }
 }

@@ -15,8 +15,6 @@ export interface Refusal {
 
 type SyncTables = {
   sync_refusals: Refusal;
-  /** Runs of rows that were pushed lately, with when they had been written by this device's clock. */
-  sync_writes: { written_at: number; stamp: string; first_id: string; last_id: string };
   /** Thumbnails that the server is known to hold, with the stamp that their reference had. */
   sync_thumbnails: { id: string; stamp: string };
 };
@@ -24,7 +22,7 @@ type SyncTables = {
 export const withSync = (db: Database): Kysely<Tables & SyncTables> => db.$extendTables<SyncTables>();
 
 export async function clearSyncTables(db: Database): Promise<void> {
-  for (const table of ['sync_refusals', 'sync_writes', 'sync_thumbnails'] as const) {
+  for (const table of ['sync_refusals', 'sync_thumbnails'] as const) {
     await withSync(db).deleteFrom(table).execute();
   }
 }

@@ -1,10 +1,12 @@
 import type { Problem } from '@milestones/protocol/api/problem';
 import { sql } from 'kysely';
-import type { Ledger, Write } from '../ledger/ledger';
+import type { Ledger } from '../ledger/ledger';
+import { readSupersededWrites } from '../ledger/superseded-writes';
 import type { Clock } from '../ports/clock';
+import type { Database } from '../storage/schema';
 import type { Backend } from './backend';
 import { UNLINKED, updateLink, type Link } from './link';
-import { requeueWrittenAfter } from './recent-writes';
+import { requeueWrittenAfter } from './queue';
 import { requeueRefused } from './refusals';
 import { clearSyncTables } from './sync-tables';
 
@@ -16,23 +18,22 @@ const startingAt = (cursor: string): Partial<Link> => ({
   joinedAt: null,
 });
 
-async function erase(
-  write: Write,
-  link: Partial<Link>,
-  options?: { keepWrittenAfter: number },
-): Promise<void> {
-  await write.erase(options);
-  // These are written by the app itself, so a late one can picture a fix that is gone.
+/** Resets the sync state to `link` after `write.erase`. */
+async function finishWipe(db: Database, link: Partial<Link>): Promise<void> {
+  // The app creates source photo references asynchronously, so one written after the wipe can refer to an erased fix.
   await sql`
     delete from marks where entity = 'photo_refs' and field = 'photo' and value is not null
-      and value ->> 'eventId' is null and value ->> 'fixId' not in (select id from fixes)`.execute(write.db);
-  await clearSyncTables(write.db);
-  await updateLink(write.db, link);
+      and value ->> 'eventId' is null and value ->> 'fixId' not in (select id from fixes)`.execute(db);
+  await clearSyncTables(db);
+  await updateLink(db, link);
 }
 
 /** Also forgets the last account, so that signing in to it again brings everything back. */
 export async function wipeDevice(ledger: Ledger): Promise<void> {
-  await ledger.write((write) => erase(write, UNLINKED));
+  await ledger.write(async (write) => {
+    await write.erase();
+    await finishWipe(write.db, UNLINKED);
+  });
 }
 
 /**
@@ -46,9 +47,10 @@ export async function wipeEverywhere(ledger: Ledger, backend: Backend, clock: Cl
     await ledger.db.updateTable(table).set({ queued_at: before }).where('queued_at', '>', before).execute();
   }
   const cursor = await backend.wipe();
-  await ledger.write((write) =>
-    erase(write, { ...startingAt(cursor), wipe: null }, { keepWrittenAfter: before }),
-  );
+  await ledger.write(async (write) => {
+    await write.erase({ keepWrittenAfter: before });
+    await finishWipe(write.db, { ...startingAt(cursor), wipe: null });
+  });
 }
 
 /** @param askedAt When the refused request left. Counting back from then, a slow reply drops nothing newer. */
@@ -60,7 +62,12 @@ export async function followWipe(
   const at = askedAt - agoMs;
   await ledger.write(async (write) => {
     await requeueRefused(write.db);
+    // The server accepted pushes between the restore of its backup and the repeated wipe, which deleted them.
     if (repeated) await requeueWrittenAfter(write.db, at);
-    await erase(write, { ...startingAt(cursor), wipe: { at, noticedAt: askedAt } }, { keepWrittenAfter: at });
+    // A write time later than `askedAt` means that the clock was set back, so it says nothing about the wipe.
+    const supersededWrites = await readSupersededWrites(write.db, { after: at, until: askedAt });
+    await write.erase({ keepWrittenAfter: at });
+    for (const [writtenAt, facts] of supersededWrites) await write.merge(facts, { queue: true, writtenAt });
+    await finishWipe(write.db, { ...startingAt(cursor), wipe: { at, noticedAt: askedAt } });
   });
 }
