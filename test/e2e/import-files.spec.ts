@@ -1,4 +1,5 @@
 import { expectAccessible } from '../browser/accessibility';
+import { signIn, unusedEmail } from '../browser/account';
 import { expect, test } from '../browser/fixtures';
 import { openInSettings } from '../browser/photos';
 import { at, flight } from '../histories/legs';
@@ -63,6 +64,35 @@ test('a Timeline is reviewed, imported without a friend’s trip, and undone', a
   await press(page, 'Back');
   await press(page, 'Done');
   await expect(page.getByTestId('record-north')).toContainText('Not yet set');
+});
+
+test('undoing one of two imports of the same file from different devices keeps the history', async ({
+  page,
+  openPhone,
+}) => {
+  const email = unusedEmail();
+  async function importAndSignIn(devicePage, fileName, signInAnswer) {
+    await openInSettings(devicePage, 'Import from files');
+    await choose(devicePage, { [fileName]: timeline });
+    await press(devicePage, 'Import');
+    await press(devicePage, 'Done');
+    await openInSettings(devicePage, 'Sign in');
+    await signIn(devicePage, email);
+    await press(devicePage, signInAnswer);
+    await expect(devicePage.getByTestId('sync-status')).toContainText('Up to date');
+  }
+  await importAndSignIn(page, 'Phone.json', 'Done');
+  const tabletPage = (await openPhone({ start: 'empty' })).page;
+  await importAndSignIn(tabletPage, 'Tablet.json', 'Don’t track here');
+
+  await tabletPage.getByRole('button', { name: 'Past imports' }).click();
+  await press(tabletPage, 'Undo import of Tablet.json');
+  await press(tabletPage, 'Remove');
+
+  await expect(tabletPage.getByTestId('toast')).toContainText('Import undone');
+  await press(tabletPage, 'Back');
+  await press(tabletPage, 'Back');
+  await expect(tabletPage.getByTestId('record-north')).toContainText('69.65°');
 });
 
 test('a long import shows its progress, and Cancel changes nothing', async ({ page }) => {

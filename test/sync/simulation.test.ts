@@ -42,10 +42,11 @@ test.each(seeds)('three devices agree, lose nothing and bring nothing back: seed
     const wipedAt = Number(user.wiped_at);
     expect(wipedAt).toBeGreaterThanOrEqual(confirmedWipeAt);
 
-    // Exactly what was written since the last wipe is left, each field at its latest. `thumbUrl` is sync's own.
+    // Exactly what was written since the last wipe is left, each field at its latest. Sync itself writes
+    // `thumbUrl` and `origin`.
     const held = joinAll([
       ...view.facts.fixes,
-      ...view.facts.marks.filter(({ field }) => field !== 'thumbUrl'),
+      ...view.facts.marks.filter(({ field }) => field !== 'thumbUrl' && field !== 'origin'),
     ]);
     const kept = joinAll(writes.filter(({ at }) => at > wipedAt).map(({ row }) => row));
     expect(held).toEqual(kept);

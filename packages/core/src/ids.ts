@@ -4,6 +4,7 @@
  */
 import type { RegionLevel } from '@milestones/atlas/atlas';
 import { LIMITS } from '@milestones/protocol/limits';
+import type { Stamp } from '@milestones/protocol/stamp';
 import { ALL_KINDS, KINDS, type Kind } from './records/kinds';
 
 export const SETTINGS_ID = '00000000-0000-8000-8000-000000000000';
@@ -51,3 +52,7 @@ export function visitId(level: RegionLevel, code: string): string {
 }
 
 export const tripId = (startedAt: number): string => fixId(startedAt, -90, -180);
+
+/** For a mark that is written once: its stamp is unique across devices. */
+export const createIdFromStamp = (stamp: Stamp): string =>
+  stamp.replace(/^(.{8})(.{4})(.{3})(.)(.{12})$/, '$1-$2-8$3-800$4-$5');

@@ -30,8 +30,8 @@ const measurementSchema = z.object({
   flight: z.boolean(),
 });
 
-/** How the fix entered the history, or left it. Of two copies, the later stamp wins. */
-const entrySchema = z.object({
+/** How the fix entered the history. */
+export const originSchema = z.object({
   source: z.enum(['tracked', 'photo', 'file', 'manual']),
   /** The device, or the import and the device within it. Speeds are measured within one track. */
   track: trackSchema,
@@ -40,9 +40,10 @@ const entrySchema = z.object({
   thresholdLatDeg: thresholdDegSchema,
   thresholdLonDeg: thresholdDegSchema,
   thresholdAltM: thresholdAltSchema,
-  deleted: z.boolean(),
-  stamp: stampSchema,
 });
+
+/** The origin and the deletion state. Of two copies, the later stamp wins. */
+const entrySchema = originSchema.extend({ deleted: z.boolean(), stamp: stampSchema });
 
 export const fixSchema = z.object({ id: idSchema, ...measurementSchema.shape, ...entrySchema.shape });
 

@@ -3,6 +3,8 @@ export const LIMITS = {
   noteLength: 10_000,
   nameLength: 200,
   trackLength: 80,
+  /** Keeps a full push of `fix_origins` marks small enough for a slow connection. */
+  fixIdsPerOrigin: 50,
   lowestAltitudeM: -450,
   highestAltitudeM: 1_000_000,
   earliestTime: Date.UTC(1900, 0, 1),

@@ -3,6 +3,7 @@
  * so a note survives another phone's correction. Null is a mark's tombstone.
  */
 import { z } from 'zod';
+import { originSchema } from './fix';
 import { LIMITS } from './limits';
 import { stampSchema, type Stamp } from './stamp';
 import {
@@ -47,6 +48,10 @@ export const MARK_FIELDS = {
     time: z.object({ takenAt: timeSchema, utcOffsetMin: utcOffsetSchema }),
     altitude: z.object({ altitudeM: altitudeSchema.nullable() }),
     placeName: nameSchema,
+  },
+  fix_origins: {
+    /** An origin that also added `fixIds`, and that a merge replaced with an import. The app writes it, once. */
+    origin: originSchema.extend({ fixIds: z.array(idSchema).min(1).max(LIMITS.fixIdsPerOrigin) }),
   },
   record_events: {
     note: textSchema(LIMITS.noteLength),

@@ -3,6 +3,7 @@ import { Migrator, type Migration } from 'kysely/migration';
 import pg from 'pg';
 import { accounts } from './migrations/0001-accounts';
 import { facts } from './migrations/0002-facts';
+import { fixOrigins } from './migrations/0003-fix-origins';
 import type { Database } from './tables';
 
 // Under the app's 15 s, so that it hears why a request failed.
@@ -12,7 +13,11 @@ const running = (statements: string): Migration => ({
   up: async (db) => void (await sql.raw(statements).execute(db)),
 });
 
-const MIGRATIONS = { '0001-accounts': running(accounts), '0002-facts': running(facts) };
+const MIGRATIONS = {
+  '0001-accounts': running(accounts),
+  '0002-facts': running(facts),
+  '0003-fix-origins': running(fixOrigins),
+};
 
 /** SQL_ASCII stores any bytes. Any other encoding would fail a whole push over one letter in a note. */
 async function checkEncoding(db: Database): Promise<void> {

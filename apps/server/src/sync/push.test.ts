@@ -34,6 +34,17 @@ test('every field of every entity comes back as it went in', async () => {
       altitude: { altitudeM: null },
       placeName: '',
     },
+    fix_origins: {
+      origin: {
+        source: 'file',
+        track: text,
+        importId: idOf(2),
+        thresholdLatDeg: 0.1,
+        thresholdLonDeg: 0.1,
+        thresholdAltM: 50,
+        fixIds: [idOf(3)],
+      },
+    },
     record_events: {
       note: text,
       dismissal: { ...made, lat: 1, lon: 2, altitudeM: null, track: 't', threshold: 0.1, from: 0, to: 1 },

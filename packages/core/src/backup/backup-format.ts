@@ -11,7 +11,7 @@ import { idSchema, timeSchema } from '@milestones/protocol/values';
 import { z } from 'zod';
 
 export const BACKUP_FORMAT = 'milestones-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 /** A fix is written as a list in this order, which halves the file. */
 export const FIX_COLUMNS = [

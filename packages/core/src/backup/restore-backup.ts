@@ -45,6 +45,7 @@ export async function restoreBackup(
       onProgress?.(fractionRead * READING);
       await pace();
     });
+    await write.reconcileOrigins();
     return { createdAt, ...read, newFixes: Math.max(0, (await countFixes(write.db)) - fixesBefore) };
   }
 

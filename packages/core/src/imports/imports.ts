@@ -1,7 +1,7 @@
 import type { Region } from '@milestones/atlas/atlas';
 import type { MarkValue } from '@milestones/protocol/marks';
 import type { Reading, Refusal } from '../fixes/reading';
-import type { Undo, WriteOptions } from '../ledger/ledger';
+import type { ImportRemoval, Undo, WriteOptions } from '../ledger/ledger';
 import type { Kind } from '../records/kinds';
 import type { LocalTime } from '../time/local-time';
 import type { DateRange } from '../time/period';
@@ -141,8 +141,8 @@ export interface Imports {
   draft(source: ImportSource, options?: DraftOptions): Promise<Draft>;
   /** Newest first. */
   past(): Promise<PastImport[]>;
-  /** Removes the fixes that the import added. Those with a note or an attached photo are `kept`. */
-  undo(importId: string, options?: WriteOptions): Promise<{ removed: number; kept: number }>;
+  /** Removes the fixes that the import added, with the exceptions that `ImportRemoval` counts. */
+  undo(importId: string, options?: WriteOptions): Promise<ImportRemoval>;
   skipped(): Promise<SkippedItem[]>;
   /** Lets a skipped item count after all. */
   include(item: SkippedItem): Promise<Undo>;

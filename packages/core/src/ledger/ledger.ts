@@ -21,6 +21,15 @@ export interface Origin {
   importId: string | null;
 }
 
+/** The numbers of fixes of an undone import, by outcome. */
+export interface ImportRemoval {
+  removed: number;
+  /** Not removed, because an event of theirs has a note or an attached photo. */
+  kept: number;
+  /** Not removed, because another active origin also added them. */
+  shared: number;
+}
+
 /** One open transaction. Use its `db` for every query inside it: the ledger's would wait for ever. */
 export interface Write {
   readonly db: Database;
@@ -31,8 +40,8 @@ export interface Write {
    * A fix that is already there keeps its origin and takes the better measurement.
    */
   addFixes(measurements: readonly Measurement[], origin: Origin): Promise<number>;
-  /** Tombstones the fixes that an import added, but for those whose events have a note or an attached photo. */
-  removeImport(importId: string): Promise<{ removed: number; kept: number }>;
+  /** Tombstones the fixes that an import added. Delete the import's summary first, which marks it as undone. */
+  removeImport(importId: string): Promise<ImportRemoval>;
   /** Rejects with an `InputError` on a value that the server would refuse. */
   setMark<E extends Entity, F extends Field<E>>(
     entity: E,
@@ -49,6 +58,8 @@ export interface Write {
     facts: { fixes?: readonly Fix[]; marks?: readonly Mark[] },
     options: { queue: boolean; writtenAt?: number },
   ): Promise<void>;
+  /** Applies merged import undos to the fixes on this device. Call it after the last `merge` of a pull or a backup. */
+  reconcileOrigins(): Promise<void>;
   /** Drops every fact, leaving no tombstone, but for queued ones written after a time on this device's clock. */
   erase(options?: { keepWrittenAfter: number }): Promise<void>;
 }

@@ -6,6 +6,8 @@ import { startOver } from '../replay/start-over';
 import { readScope } from '../settings/account-settings';
 import { inChunks } from '../storage/bulk';
 import type { Write } from './ledger';
+import { mergeFacts } from './merge-facts';
+import { reassignOrphanedFixes, reconcileOrigins } from './reconcile-origins';
 import { removeImport } from './remove-import';
 import type { Stamps } from './stamps';
 import { reapplyEdits, storeFixes, type Writing } from './store-fixes';
@@ -52,7 +54,11 @@ export function openWrite(writing: Writing, stamps: Stamps): Write {
       return added;
     },
 
-    removeImport: (importId) => removeImport(writing, importId, stamps.next()),
+    async removeImport(importId) {
+      const previousImportIds = await reassignOrphanedFixes(writing, stamps);
+      const shared = previousImportIds.filter((id) => id === importId).length;
+      return { ...(await removeImport(writing, importId, stamps.next())), shared };
+    },
 
     async setMark(entity, id, field, value) {
       const mark = markSchema.safeParse({ entity, id, field, value, stamp: stamps.next() });
@@ -61,13 +67,10 @@ export function openWrite(writing: Writing, stamps: Stamps): Write {
       await storeMarks(writing, [mark.data], true);
     },
 
-    async merge({ fixes = [], marks = [] }, { queue, writtenAt = writing.now }) {
-      for (const fix of fixes) stamps.observe(fix.stamp);
-      for (const mark of marks) stamps.observe(mark.stamp);
-      const mergeWriting = { ...writing, now: writtenAt };
-      await storeMarks(mergeWriting, marks, queue);
-      await storeFixes(mergeWriting, fixes, { queue });
-    },
+    merge: (facts, { queue, writtenAt = writing.now }) =>
+      mergeFacts({ ...writing, now: writtenAt }, stamps, facts, queue),
+
+    reconcileOrigins: () => reconcileOrigins(writing, stamps),
 
     async erase(options) {
       for (const table of ['fixes', 'marks'] as const) {
@@ -80,6 +83,7 @@ export function openWrite(writing: Writing, stamps: Stamps): Write {
         await (older ?? all).execute();
       }
       await db.deleteFrom('superseded_writes').execute();
+      await db.deleteFrom('displaced_origins').execute();
       // A fix that is kept may have lost the marks that corrected it.
       const edited = await db
         .selectFrom('fixes')

@@ -5,7 +5,7 @@ import { isPresent } from '../fixes/counted';
 import { parseEventId } from '../ids';
 import { readAnnotated } from '../records/annotated';
 import { ROWS_AT_ONCE, anyOf } from '../storage/bulk';
-import type { Write } from './ledger';
+import type { ImportRemoval } from './ledger';
 import type { Writing } from './store-fixes';
 import { storeMarks } from './store-marks';
 
@@ -27,7 +27,7 @@ export async function removeImport(
   writing: Writing,
   importId: string,
   stamp: Stamp,
-): ReturnType<Write['removeImport']> {
+): Promise<Omit<ImportRemoval, 'shared'>> {
   const { db, stale, changed } = writing;
   const annotated = anyOf((await readAnnotated(db)).flatMap((id) => parseEventId(id)?.fixId ?? []));
   const imported = db.selectFrom('fixes').select('row').where(isPresent).where('import_id', '=', importId);

@@ -3,6 +3,8 @@ import type { Stamp } from '@milestones/protocol/stamp';
 /** A hybrid logical clock: it follows the wall clock, but never goes back, and never behind a stamp it has seen. */
 export interface Stamps {
   next(): Stamp;
+  /** Returns this device's earliest stamp with a later time or counter than `stamp`, regardless of the wall clock. */
+  createSuccessor(stamp: Stamp): Stamp;
   observe(stamp: Stamp): void;
   latest(): Stamp;
 }
@@ -11,19 +13,31 @@ export const FIRST_STAMP: Stamp = '0'.repeat(28);
 
 const hex = (value: number, digits: number): string => value.toString(16).padStart(digits, '0');
 
+function incrementStamp(stamp: Stamp, deviceId: string): Stamp {
+  const count = parseInt(stamp.slice(12, 16), 16) + 1;
+  const time = parseInt(stamp.slice(0, 12), 16) + (count >>> 16);
+  return hex(time, 12) + hex(count & 0xffff, 4) + deviceId;
+}
+
 export function createStamps(deviceId: string, now: () => number, start: Stamp): Stamps {
   let latest = start;
+
+  function observe(stamp: Stamp): void {
+    if (stamp > latest) latest = stamp;
+  }
+
   return {
     next() {
-      const count = parseInt(latest.slice(12, 16), 16) + 1;
-      const time = parseInt(latest.slice(0, 12), 16) + (count >>> 16);
-      const wall = Math.floor(now());
-      latest = (wall > time ? hex(wall, 12) + hex(0, 4) : hex(time, 12) + hex(count & 0xffff, 4)) + deviceId;
+      latest = incrementStamp(latest, deviceId);
+      observe(hex(Math.floor(now()), 12) + hex(0, 4) + deviceId);
       return latest;
     },
-    observe(stamp) {
-      if (stamp > latest) latest = stamp;
+    createSuccessor(stamp) {
+      const successor = incrementStamp(stamp, deviceId);
+      observe(successor);
+      return successor;
     },
+    observe,
     latest: () => latest,
   };
 }

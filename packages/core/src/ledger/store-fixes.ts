@@ -26,7 +26,7 @@ async function heldRows(db: Database, ids: readonly string[]): Promise<Map<strin
 }
 
 /** A correction can arrive before its fix does, so every fix is stored with whatever marks there are on it. */
-async function saveFixVersions(
+export async function saveFixVersions(
   writing: Writing,
   versions: readonly FixVersion[],
   held: Map<string, FixRow>,
@@ -64,14 +64,20 @@ async function saveFixVersions(
   await insertRows(db, 'fixes', rows, 'id');
 }
 
-/**
- * Joins fixes with the stored ones. `offer` may change what is offered once it sees what is held, and `queue` says
- * whether what changes is news to the server. Gives the number that were not in the history before, and are now.
- */
+interface StoreFixesOptions {
+  /** True if changed rows need a push, and false if `fixes` came from the server. */
+  queue: boolean;
+  /** Returns the version to merge in place of `incoming`, where a fix with its id is stored. */
+  offer?: (incoming: Fix, stored: Fix) => Fix;
+  /** Called before the merge, where a fix with the id of `incoming` is stored. */
+  onConflict?: (stored: Fix, incoming: Fix) => void;
+}
+
+/** Merges `fixes` with the stored ones. Returns the number that were absent or deleted before, and are present now. */
 export async function storeFixes(
   writing: Writing,
   fixes: readonly Fix[],
-  { queue, offer }: { queue: boolean; offer?: (fix: Fix, held: Fix) => Fix },
+  { queue, offer, onConflict }: StoreFixesOptions,
 ): Promise<number> {
   let added = 0;
   for (const chunk of inChunks(fixes)) {
@@ -84,6 +90,7 @@ export async function storeFixes(
     for (const incoming of chunk) {
       const row = held.get(incoming.id);
       const previous = versions.get(incoming.id)?.fix ?? (row && fixOfRow(row));
+      if (previous) onConflict?.(previous, incoming);
       const fix = previous ? mergeFix(previous, offer?.(incoming, previous) ?? incoming) : incoming;
       const isChanged = fix !== previous;
       if (!fix.deleted && (!previous || previous.deleted)) added++;

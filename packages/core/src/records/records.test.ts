@@ -87,6 +87,7 @@ test('undoing an import keeps the fixes that were there before, and any with a n
   expect((await journal.ledger.write((write) => write.removeImport(importId))).result).toEqual({
     removed: 1,
     kept: 1,
+    shared: 0,
   });
   expect(await values('north')).toEqual([40, 42]);
   expect((await journal.records.current()).south.spot).toMatchObject({ source: 'tracked', accuracyM: 5 });

@@ -5,10 +5,17 @@ import { journalTables } from './migrations/0001-journal';
 import { photoTables } from './migrations/0002-photos';
 import { syncTables } from './migrations/0003-sync';
 import { writeTimeTables } from './migrations/0004-write-times';
+import { displacedOriginTables } from './migrations/0005-displaced-origins';
 import type { Database, Tables } from './schema';
 
 /** A database's version is how many of these it has had. Add to the end, and never change one that has shipped. */
-const MIGRATIONS: readonly (readonly string[])[] = [journalTables, photoTables, syncTables, writeTimeTables];
+const MIGRATIONS: readonly (readonly string[])[] = [
+  journalTables,
+  photoTables,
+  syncTables,
+  writeTimeTables,
+  displacedOriginTables,
+];
 
 // `synchronous = full` because a phone can lose power just after it has announced a record.
 const PRAGMAS = [

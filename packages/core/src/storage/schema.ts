@@ -80,6 +80,8 @@ export interface Tables {
   marks: MarksTable;
   /** `fact` is a fix or a mark as JSON. */
   superseded_writes: { written_at: number; fact: string };
+  /** Origins, as JSON, that a merge has discarded and that no `fix_origins` mark records yet. */
+  displaced_origins: { fix_id: string; origin: string };
   device_state: { key: string; value: string };
   spans: SpansTable;
   record_events: {

@@ -9,7 +9,7 @@ import type { Backend } from './backend';
 import { FROM_THE_START, readLink, updateLink, type Link } from './link';
 import { pullAll } from './pull';
 import { pushAll } from './push';
-import { requeueAll } from './queue';
+import { hasQueuedImportedFixes, requeueAll } from './queue';
 import { headsOf } from './receipts';
 import {
   downloadThumbnails,
@@ -38,12 +38,14 @@ async function exchangeFacts({ ledger, backend, onPushed, onPage }: Exchange): P
   const link = await readLink(ledger.db);
   const updated = link.factsVersion !== FACTS_VERSION;
   if (updated) await ledger.db.transaction().execute((db) => updateLink(db, FROM_THE_START));
-  // A whole pull goes first: it takes out of the queue the fixes that the server turns out to have.
-  const restoring = updated || link.restoring !== null;
-  if (restoring) await pullAll(ledger, backend, onPage);
-  const heard = (await pushAll(ledger.db, backend, onPushed)) || restoring;
+  // A full pull runs first because it dequeues the fixes that the server already has.
+  const isRestoring = updated || link.restoring !== null;
+  // Pushing an imported fix overwrites its origin on the server, so the device must pull and record that origin first.
+  const pullsFirst = isRestoring || (await hasQueuedImportedFixes(ledger.db));
+  if (pullsFirst) await pullAll(ledger, backend, onPage);
+  const knowsServerHead = (await pushAll(ledger.db, backend, onPushed)) || pullsFirst;
   const { since, seen } = await readLink(ledger.db);
-  if (!heard || since !== seen) await pullAll(ledger, backend, onPage);
+  if (!knowsServerHead || since !== seen) await pullAll(ledger, backend, onPage);
 }
 
 async function exchangeThumbnails(exchange: Exchange): Promise<void> {

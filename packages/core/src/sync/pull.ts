@@ -1,4 +1,5 @@
 import type { Ledger, Write } from '../ledger/ledger';
+import { isReconciliationPending } from '../ledger/reconcile-origins';
 import { archiveLocalWrites } from '../ledger/superseded-writes';
 import type { Database } from '../storage/schema';
 import type { Backend } from './backend';
@@ -67,4 +68,5 @@ export async function pullAll(
     coming?.catch(() => undefined);
     onPage(await store(ledger, page));
   }
+  if (await isReconciliationPending(ledger.db)) await ledger.write((write) => write.reconcileOrigins());
 }

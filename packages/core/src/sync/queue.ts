@@ -96,6 +96,17 @@ export async function countQueued(db: Database): Promise<number> {
   return rows[0].count;
 }
 
+export async function hasQueuedImportedFixes(db: Database): Promise<boolean> {
+  const row = await db
+    .selectFrom('fixes')
+    .select('row')
+    .where('queued_at', 'is not', null)
+    .where('import_id', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 /** For a server that may lack anything. The rows count as written long ago, so that any wipe takes them. */
 export async function requeueAll(db: Database): Promise<void> {
   await requeueRefused(db);

@@ -10,6 +10,7 @@ const SUBJECTS: Record<Refusal['entity'], string> = {
   settings: 'A setting',
   past_homes: 'A past home',
   fix_edits: 'A correction',
+  fix_origins: 'Locations that were added twice',
   record_events: 'A change to a record',
   region_visits: 'A deleted visit',
   photo_refs: 'A photo',

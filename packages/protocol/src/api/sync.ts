@@ -7,7 +7,7 @@ import { API_LIMITS } from './limits';
  * Raise it whenever a fix or a mark can hold something new. An updated device then pulls everything again, and so
  * gets what it had to pass over before.
  */
-export const FACTS_VERSION = 1;
+export const FACTS_VERSION = 2;
 
 /** An opaque point in one account's history. */
 export const cursorSchema = z.string().max(100);

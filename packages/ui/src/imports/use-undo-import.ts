@@ -1,9 +1,18 @@
+import type { ImportRemoval } from '@milestones/core/ledger/ledger';
+import type { Format } from '@milestones/core/text/format';
 import type { ReactNode } from 'react';
 import { useRecount } from '../settings/recount';
 import { useAction } from '../state/action';
 import { useApp } from '../state/app';
 import { useFormat } from '../state/format';
 import { useConfirm, useToast } from '../state/overlays';
+
+function describeRemoval({ kept, shared }: ImportRemoval, format: Format): string {
+  const exceptions: string[] = [];
+  if (kept > 0) exceptions.push(`${format.count(kept, 'place')} with your notes or photos`);
+  if (shared > 0) exceptions.push(`${format.count(shared, 'position')} that you also added elsewhere`);
+  return exceptions.length > 0 ? `Import undone, but for ${exceptions.join(' and ')}` : 'Import undone';
+}
 
 /** Asks, undoes and says what came of it. `sheet` is to be rendered. */
 export function useUndoImport(onUndone?: () => void): { undo: (importId: string) => void; sheet: ReactNode } {
@@ -20,12 +29,7 @@ export function useUndoImport(onUndone?: () => void): { undo: (importId: string)
     });
     if (!agreed) return;
     const undone = await recount.run(async (options) => {
-      const { kept } = await imports.undo(importId, options);
-      toast.show(
-        kept > 0
-          ? `Import undone, but for ${format.count(kept, 'place')} with your notes or photos`
-          : 'Import undone',
-      );
+      toast.show(describeRemoval(await imports.undo(importId, options), format));
     });
     if (undone) onUndone?.();
   });

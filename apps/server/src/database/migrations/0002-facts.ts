@@ -14,7 +14,7 @@ const factTable = (name: string, columns: string): string => `
   CREATE INDEX ON ${name} (user_id, version);
 `;
 
-const markTable = (name: string, fields: Record<string, string>): string =>
+export const markTable = (name: string, fields: Record<string, string>): string =>
   factTable(
     name,
     Object.entries(fields)
