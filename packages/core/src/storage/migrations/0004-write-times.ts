@@ -1,10 +1,18 @@
 export const writeTimeTables: readonly string[] = [
-  ...['fixes', 'marks'].flatMap((table) => [
-    `alter table ${table} add column written_at integer`,
-    `update ${table} set written_at = sync_writes.written_at from sync_writes
-      where sync_writes.written_at > 0 and ${table}.id between first_id and last_id
-        and ${table}.stamp = sync_writes.stamp`,
-  ]),
+  'alter table fixes add column written_at integer',
+  // `materialized` and `cross join` make each id range an index search. Otherwise SQLite scans `fixes` for each range.
+  `with pushed as materialized (
+    select fixes.row, sync_writes.written_at from sync_writes cross join fixes
+    where sync_writes.written_at > 0 and id between first_id and last_id and fixes.stamp = sync_writes.stamp
+  )
+  update fixes set written_at = pushed.written_at from pushed where fixes.row = pushed.row`,
+
+  'alter table marks add column written_at integer',
+  'create index sync_writes_by_stamp on sync_writes (stamp)',
+  `update marks set written_at = (
+    select max(written_at) from sync_writes
+    where written_at > 0 and stamp = marks.stamp and marks.id between first_id and last_id
+  )`,
   'drop table sync_writes',
 
   'create table superseded_writes (written_at integer not null, fact text not null)',
