@@ -82,14 +82,15 @@ test('undoing one of two imports of the same file from different devices keeps t
     await expect(devicePage.getByTestId('sync-status')).toContainText('Up to date');
   }
   await importAndSignIn(page, 'Phone.json', 'Done');
-  const tabletPage = (await openPhone({ start: 'empty' })).page;
+  // The later clock makes the tablet's import the origin of every fix.
+  const tabletPage = (await openPhone({ start: 'empty', time: '2027-06-16T12:00' })).page;
   await importAndSignIn(tabletPage, 'Tablet.json', 'Don’t track here');
 
   await tabletPage.getByRole('button', { name: 'Past imports' }).click();
   await press(tabletPage, 'Undo import of Tablet.json');
   await press(tabletPage, 'Remove');
 
-  await expect(tabletPage.getByTestId('toast')).toContainText('Import undone');
+  await expect(tabletPage.getByTestId('toast')).toContainText('109 positions that you also added elsewhere');
   await press(tabletPage, 'Back');
   await press(tabletPage, 'Back');
   await expect(tabletPage.getByTestId('record-north')).toContainText('69.65°');

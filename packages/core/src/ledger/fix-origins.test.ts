@@ -57,7 +57,13 @@ describe('two devices import overlapping fixes before they sync', () => {
     ]);
   });
 
-  test('an undo counts the shared fixes separately', async () => {
+  test('undoing the earlier import counts the shared fixes separately', async () => {
+    await syncBothDevices();
+
+    expect(await undoImport(phone, phoneImportId)).toEqual({ removed: 1, kept: 0, shared: 1 });
+  });
+
+  test('undoing the later import counts the shared fixes separately', async () => {
     await syncBothDevices();
 
     expect(await undoImport(tablet, tabletImportId)).toEqual({ removed: 1, kept: 0, shared: 1 });

@@ -7,8 +7,7 @@ import { readScope } from '../settings/account-settings';
 import { inChunks } from '../storage/bulk';
 import type { Write } from './ledger';
 import { mergeFacts } from './merge-facts';
-import { reassignOrphanedFixes, reconcileOrigins } from './reconcile-origins';
-import { removeImport } from './remove-import';
+import { reconcileOrigins, removeImportExceptSharedFixes } from './reconcile-origins';
 import type { Stamps } from './stamps';
 import { reapplyEdits, storeFixes, type Writing } from './store-fixes';
 import { storeMarks } from './store-marks';
@@ -54,11 +53,7 @@ export function openWrite(writing: Writing, stamps: Stamps): Write {
       return added;
     },
 
-    async removeImport(importId) {
-      const previousImportIds = await reassignOrphanedFixes(writing, stamps);
-      const shared = previousImportIds.filter((id) => id === importId).length;
-      return { ...(await removeImport(writing, importId, stamps.next())), shared };
-    },
+    removeImport: (importId) => removeImportExceptSharedFixes(writing, stamps, importId),
 
     async setMark(entity, id, field, value) {
       const mark = markSchema.safeParse({ entity, id, field, value, stamp: stamps.next() });

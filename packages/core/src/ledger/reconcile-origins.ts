@@ -1,10 +1,13 @@
 /** Enforces one invariant across devices: a fix exists while any of its origins is active. */
+import { sql } from 'kysely';
 import { anyOf, inChunks } from '../storage/bulk';
 import { deviceState } from '../storage/device-state';
 import { fixOfRow, type FixRow, type FixVersion } from '../storage/fix-rows';
+import { isEntity } from '../storage/marks';
 import type { Database } from '../storage/schema';
 import { getLocalWriteTime, QUEUED_WITHOUT_WRITE } from '../storage/write-time';
 import { readImportStates, readRecordedOrigins, recordStagedOrigins, type FixOrigin } from './fix-origins';
+import type { ImportRemoval } from './ledger';
 import { removeImport } from './remove-import';
 import type { Stamps } from './stamps';
 import { saveFixVersions, type Writing } from './store-fixes';
@@ -47,33 +50,56 @@ function createReassignedVersion(row: FixRow, origin: FixOrigin, stamps: Stamps)
   };
 }
 
-/**
- * Moves each fix of an undone import to a recorded origin that is active, and restores the fix if it was deleted.
- * Returns the previous import id of each moved fix.
- */
-export async function reassignOrphanedFixes(writing: Writing, stamps: Stamps): Promise<(string | null)[]> {
+/** A tombstone can arrive before its import's summary, so the import of `row` itself is never a candidate. */
+function findActiveOrigin(row: FixRow, origins: FixOrigin[], activeIds: Set<string>): FixOrigin | undefined {
+  return origins.find(
+    ({ importId }) => importId === null || (importId !== row.import_id && activeIds.has(importId)),
+  );
+}
+
+/** Moves each fix of an undone import to a recorded origin that is active, and restores the fix if it was deleted. */
+async function reassignOrphanedFixes(writing: Writing, stamps: Stamps): Promise<void> {
   const originsByFixId = await readRecordedOrigins(writing.db);
-  if (originsByFixId.size === 0) return [];
   const { activeIds, undoneIds } = await readImportStates(writing.db);
-  const previousImportIds: (string | null)[] = [];
 
   for (const fixIds of inChunks([...originsByFixId.keys()])) {
     const rows = await readOrphanedRows(writing.db, fixIds, undoneIds);
-    const versions: FixVersion[] = [];
-    for (const row of rows) {
-      // A tombstone can arrive before its import's summary, so the row's own import is never a candidate.
-      const activeOrigin = originsByFixId
-        .get(row.id)
-        ?.find(
-          ({ importId }) => importId === null || (importId !== row.import_id && activeIds.has(importId)),
-        );
-      if (!activeOrigin) continue;
-      versions.push(createReassignedVersion(row, activeOrigin, stamps));
-      previousImportIds.push(row.import_id);
-    }
+    const versions = rows.flatMap((row) => {
+      const origin = findActiveOrigin(row, originsByFixId.get(row.id) ?? [], activeIds);
+      return origin ? [createReassignedVersion(row, origin, stamps)] : [];
+    });
     await saveFixVersions(writing, versions, new Map(rows.map((row) => [row.id, row])));
   }
-  return previousImportIds;
+}
+
+/** Returns the ids of the fixes that `importId` added, among those that have a recorded origin. */
+async function readOverlappingFixIds(db: Database, importId: string): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select distinct fixes.id from marks cross join json_each(marks.value, '$.fixIds') as listed
+    cross join fixes on fixes.id = listed.value
+    where ${isEntity('fix_origins')} and ${importId} in (marks.value ->> 'importId', fixes.import_id)`.execute(
+    db,
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Implements `Write.removeImport`. */
+export async function removeImportExceptSharedFixes(
+  writing: Writing,
+  stamps: Stamps,
+  importId: string,
+): Promise<ImportRemoval> {
+  const overlappingIds = await readOverlappingFixIds(writing.db, importId);
+  await reassignOrphanedFixes(writing, stamps);
+  const { removed, kept } = await removeImport(writing, importId, stamps.next());
+  const { shared } = await writing.db
+    .selectFrom('fixes')
+    .select(({ fn }) => fn.countAll<number>().as('shared'))
+    .where('id', 'in', anyOf(overlappingIds))
+    .where('deleted', '=', 0)
+    .where('import_id', 'is not', importId)
+    .executeTakeFirstOrThrow();
+  return { removed, kept, shared };
 }
 
 /** Implements `Write.reconcileOrigins`. */
