@@ -1,9 +1,10 @@
 export const writeTimeTables: readonly string[] = [
   'alter table fixes add column written_at integer',
-  // `materialized` and `cross join` make each id range an index search. Otherwise SQLite scans `fixes` for each range.
+  // Each id range must be a search of the id index, or the cost is quadratic. `materialized` and `cross join` fix the
+  // join order, and the unary `+` stops SQLite from building an index on `stamp`, which a whole import can share.
   `with pushed as materialized (
     select fixes.row, sync_writes.written_at from sync_writes cross join fixes
-    where sync_writes.written_at > 0 and id between first_id and last_id and fixes.stamp = sync_writes.stamp
+    where sync_writes.written_at > 0 and id between first_id and last_id and +fixes.stamp = sync_writes.stamp
   )
   update fixes set written_at = pushed.written_at from pushed where fixes.row = pushed.row`,
 
