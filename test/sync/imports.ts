@@ -3,6 +3,7 @@ import { importTrack } from '@milestones/core/fixes/track-names';
 import { createImports } from '@milestones/core/imports/create-imports';
 import type { Journal } from '@milestones/core/journal';
 import type { ImportRemoval } from '@milestones/core/ledger/ledger';
+import type { Measurement } from '@milestones/protocol/fix';
 import { measurementOf } from './facts';
 import { factsIn } from './syncing-phone';
 
@@ -14,11 +15,11 @@ interface Device {
 export async function importSteps(
   { journal }: Device,
   steps: number[],
-  source: 'file' | 'photo' = 'file',
+  { source = 'file', ...overrides }: { source?: 'file' | 'photo' } & Partial<Measurement> = {},
 ): Promise<string> {
   const { clock, randomness } = journal.ports;
   const importId = randomness.uuid();
-  const measurements = steps.map((step) => measurementOf(step));
+  const measurements = steps.map((step) => measurementOf(step, overrides));
   await journal.ledger.write(async (write) => {
     const fixCount = await write.addFixes(measurements, {
       source,

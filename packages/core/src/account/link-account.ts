@@ -1,4 +1,6 @@
 import type { Write } from '../ledger/ledger';
+import { clearSupersededWrites } from '../ledger/superseded-writes';
+import { localUndos } from '../ledger/undo-import';
 import type { Database } from '../storage/schema';
 import { FROM_THE_START, readLink, UNLINKED, updateLink } from '../sync/link';
 import { queueAsNew } from '../sync/queue';
@@ -14,6 +16,7 @@ async function forgetUndoneImports(db: Database): Promise<void> {
   const undoings = db.selectFrom('fixes').select('stamp').where('deleted', '=', 1);
   await db.deleteFrom('marks').where('value', 'is', null).where('stamp', 'in', undoings).execute();
   await db.deleteFrom('fixes').where('deleted', '=', 1).execute();
+  await localUndos.set(db, {});
 }
 
 /** The account that the device knows carries on where it stopped. Any other is offered the whole history. */
@@ -31,5 +34,6 @@ export async function linkAccount(
   if (account.email !== linked?.email) await forgetUndoneImports(db);
   await (history === 'replace' ? write.erase() : queueAsNew(db, now));
   await clearSyncTables(db);
+  await clearSupersededWrites(db);
   await updateLink(db, { ...UNLINKED, ...FROM_THE_START, account, signedIn: true, joinedAt: write.stamp() });
 }

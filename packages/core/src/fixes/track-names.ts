@@ -13,6 +13,9 @@ export const importTrack = (stamp: Stamp, device: number | ''): string => `${IMP
 export const isFromImport = (track: string, stamp: Stamp): boolean =>
   track.startsWith(importTrack(stamp, ''));
 
+export const isAddedByHandAfterImport = (track: string, importedTrack: string): boolean =>
+  track.startsWith(BY_HAND) && track.slice(BY_HAND.length) > importedTrack.slice(IMPORTED.length);
+
 /**
  * A deletion covers every track but a place added by hand after it. A skipped candidate covers only its own import
  * and later ones, so that unticking never takes away what was in the history before.

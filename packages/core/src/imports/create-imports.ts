@@ -17,10 +17,7 @@ export function createImports(journal: Journal): Imports {
     },
 
     async undo(importId, options) {
-      const { result } = await ledger.write(async (write) => {
-        await write.setMark('imports', importId, 'summary', null);
-        return write.removeImport(importId);
-      }, options);
+      const { result } = await ledger.write((write) => write.removeImport(importId), options);
       return result;
     },
 

@@ -3,6 +3,7 @@ import { fixOf } from '@milestones/test/sync/facts';
 import { importSteps, readPresentSteps, undoImport } from '@milestones/test/sync/imports';
 import { factsIn, walk } from '@milestones/test/sync/syncing-phone';
 import { createTestAccount, syncInOrder } from '@milestones/test/sync/test-account';
+import { eventId } from '../ids';
 import { sourcePhotoId } from '../photos/photo-refs';
 import { sourcePhoto } from '../photos/source-photo';
 import { MINUTE_MS } from '../time/local-time';
@@ -93,7 +94,7 @@ describe('two devices import overlapping fixes before they sync', () => {
 
     await syncBothDevices();
 
-    expect(await readServerSteps()).toEqual([0, 1]);
+    expect(await readPresentSteps(phone)).toEqual([0, 1]);
   });
 
   test('a third device keeps the shared fix when the earlier importer never syncs again', async () => {
@@ -155,8 +156,8 @@ test('an overlap of several pull pages is preserved whole', async () => {
 
 test('a photo that the user removed stays removed when its fix changes origin', async () => {
   const fixId = fixOf(0).id;
-  await importSteps(phone, [0], 'photo');
-  const importId = await importSteps(tablet, [0], 'photo');
+  await importSteps(phone, [0], { source: 'photo' });
+  const importId = await importSteps(tablet, [0], { source: 'photo' });
   await syncBothDevices();
   await tablet.journal.ledger.write((write) =>
     write.setMark('photo_refs', sourcePhotoId(fixId), 'photo', null),
@@ -167,18 +168,84 @@ test('a photo that the user removed stays removed when its fix changes origin', 
   expect(await sourcePhoto(tablet.journal.ledger.db, fixId)).toBeNull();
 });
 
-test('an undo on another device also deletes the fixes that were not uploaded yet', async () => {
-  const importId = await importSteps(phone, createRange(300));
-  let pushCount = 0;
-  phone.network.transport = (url, init) =>
-    url.endsWith('/push') && ++pushCount > 1
-      ? Promise.reject(new TypeError('Network error'))
-      : fetch(url, init);
-  await syncInOrder(phone, tablet);
-  phone.network.transport = fetch;
-  await undoImport(tablet, importId);
+test('undoing a manual entry leaves the imported fix that it replaced to its import', async () => {
+  const place = { lat: 40, lon: -105.2705456, date: '2020-01-01' };
+  const importId = await importSteps(phone, [0], { takenAt: Date.UTC(2020, 0, 1, 19) });
+  const { fixId, undo } = await phone.journal.fixes.addByHand(place);
+  expect((await factsIn(phone.journal)).fixes).toMatchObject([{ id: fixId, source: 'manual' }]);
+  await undo();
+  await phone.sync.restore();
 
-  await syncInOrder(tablet, phone, phone);
+  await undoImport(phone, importId);
 
-  expect(await readServerSteps()).toEqual([]);
+  expect(await readPresentSteps(phone)).toEqual([]);
+});
+
+describe('an import is undone on one device while another is still uploading it', () => {
+  let importId;
+  beforeEach(async () => {
+    importId = await importSteps(phone, createRange(300));
+    let pushCount = 0;
+    phone.network.transport = (url, init) =>
+      url.endsWith('/push') && ++pushCount > 1
+        ? Promise.reject(new TypeError('Network error'))
+        : fetch(url, init);
+    await syncInOrder(phone, tablet);
+    phone.network.transport = fetch;
+  });
+
+  test('the remaining fixes are deleted too', async () => {
+    await undoImport(tablet, importId);
+
+    await syncInOrder(tablet, phone, tablet, tablet, phone);
+
+    expect(await readPresentSteps(phone)).toEqual([]);
+  });
+
+  test('a fix that the undo kept stays after its note is cleared', async () => {
+    const writeNote = (text) =>
+      tablet.journal.ledger.write((write) =>
+        write.setMark('record_events', eventId(fixOf(0).id, 'north'), 'note', text),
+      );
+    await writeNote('Windy');
+    await undoImport(tablet, importId);
+    await writeNote(null);
+
+    await syncInOrder(tablet, phone, tablet, tablet, phone);
+
+    expect(await readPresentSteps(phone)).toEqual([0]);
+  });
+});
+
+describe('an undo is forgotten', () => {
+  let signedOutDevice, accountFacts;
+  beforeEach(async () => {
+    const importId = await importSteps(phone, [0]);
+    await phone.sync.syncNow();
+    accountFacts = await factsIn(phone.journal);
+    signedOutDevice = await account.openDevice(MINUTE_MS);
+    await restoreFacts(signedOutDevice, accountFacts);
+    await undoImport(signedOutDevice, importId);
+  });
+
+  function restoreFacts({ journal }, facts) {
+    return journal.ledger.write(async (write) => {
+      await write.merge(facts, { queue: true });
+      await write.reconcileOrigins();
+    });
+  }
+
+  test('when the device first joins an account that has the import', async () => {
+    await signedOutDevice.signIn(account.email);
+
+    expect(await readPresentSteps(signedOutDevice)).toEqual([0]);
+  });
+
+  test('when all data is deleted and the import is restored', async () => {
+    await signedOutDevice.sync.deleteAllData();
+
+    await restoreFacts(signedOutDevice, accountFacts);
+
+    expect(await readPresentSteps(signedOutDevice)).toEqual([0]);
+  });
 });

@@ -7,33 +7,38 @@ import type { Fix } from '@milestones/protocol/fix';
 import { LIMITS } from '@milestones/protocol/limits';
 import type { Mark, MarkValue } from '@milestones/protocol/marks';
 import { sql } from 'kysely';
+import { isAddedByHandAfterImport } from '../fixes/track-names';
 import { createIdFromStamp } from '../ids';
 import { inChunks, insertRows } from '../storage/bulk';
 import { isEntity, readMarks } from '../storage/marks';
 import type { Database } from '../storage/schema';
+import { getLocalWriteTime } from '../storage/write-time';
 import type { Stamps } from './stamps';
 import type { Writing } from './store-fixes';
 import { storeMarks } from './store-marks';
 
 export type FixOrigin = Omit<MarkValue<'fix_origins', 'origin'>, 'fixIds'>;
 
-/** An import whose summary has not been pulled yet is in neither set. */
+/** An import whose summary has not been pulled yet is neither active nor undone. */
 interface ImportStates {
-  activeIds: Set<string>;
+  /** By id, with the local write time of the summary. */
+  activeImports: Map<string, { writeTime: number | null }>;
   undoneIds: Set<string>;
 }
 
 export async function readImportStates(db: Database): Promise<ImportStates> {
   const summaries = await db
     .selectFrom('marks')
-    .select(['id', 'value'])
+    .selectAll()
     .where(isEntity('imports'))
     .where('field', '=', 'summary')
     .execute();
-  return {
-    activeIds: new Set(summaries.filter(({ value }) => value !== null).map(({ id }) => id)),
-    undoneIds: new Set(summaries.filter(({ value }) => value === null).map(({ id }) => id)),
-  };
+  const states: ImportStates = { activeImports: new Map(), undoneIds: new Set() };
+  for (const summary of summaries) {
+    if (summary.value === null) states.undoneIds.add(summary.id);
+    else states.activeImports.set(summary.id, { writeTime: getLocalWriteTime(summary) });
+  }
+  return states;
 }
 
 function getFixOrigin(fix: FixOrigin): FixOrigin {
@@ -44,8 +49,10 @@ function getFixOrigin(fix: FixOrigin): FixOrigin {
 /** Returns the version whose origin `mergeFix` discards in favour of another import, or null if there is none. */
 export function findDisplacedVersion(stored: Fix, incoming: Fix): Fix | null {
   const [loser, winner] = incoming.stamp > stored.stamp ? [stored, incoming] : [incoming, stored];
-  const isDisplaced = !loser.deleted && winner.importId !== null && winner.importId !== loser.importId;
-  return isDisplaced ? loser : null;
+  if (loser.deleted || winner.importId === null || winner.importId === loser.importId) return null;
+  // Undoing a manual entry writes back the imported version that the entry replaced.
+  const isUndoneManualEntry = !winner.deleted && isAddedByHandAfterImport(loser.track, winner.track);
+  return isUndoneManualEntry ? null : loser;
 }
 
 /** Returns the origins that `fix_origins` marks record, by fix id. */

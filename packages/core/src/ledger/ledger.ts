@@ -40,7 +40,7 @@ export interface Write {
    * A fix that is already there keeps its origin and takes the better measurement.
    */
   addFixes(measurements: readonly Measurement[], origin: Origin): Promise<number>;
-  /** Tombstones the fixes that an import added. Delete the import's summary first, which marks it as undone. */
+  /** Tombstones an import's summary and the fixes that it added, with the exceptions that `ImportRemoval` counts. */
   removeImport(importId: string): Promise<ImportRemoval>;
   /** Rejects with an `InputError` on a value that the server would refuse. */
   setMark<E extends Entity, F extends Field<E>>(
@@ -58,9 +58,12 @@ export interface Write {
     facts: { fixes?: readonly Fix[]; marks?: readonly Mark[] },
     options: { queue: boolean; writtenAt?: number },
   ): Promise<void>;
-  /** Applies merged import undos to the fixes on this device. Call it after the last `merge` of a pull or a backup. */
+  /** Restores or deletes merged fixes by their origins. Call it after the last `merge` of a pull or a backup. */
   reconcileOrigins(): Promise<void>;
-  /** Drops every fact, leaving no tombstone, but for queued ones written after a time on this device's clock. */
+  /**
+   * Deletes every fact without a tombstone, except for queued rows whose write time is later than `keepWrittenAfter`.
+   * Also deletes the superseded writes and the state of origin reconciliation.
+   */
   erase(options?: { keepWrittenAfter: number }): Promise<void>;
 }
 

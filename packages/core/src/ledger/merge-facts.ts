@@ -1,18 +1,17 @@
 import type { Fix } from '@milestones/protocol/fix';
 import type { Mark } from '@milestones/protocol/marks';
 import type { Database } from '../storage/schema';
-import { findDisplacedVersion, readImportStates, stageDisplacedOrigins } from './fix-origins';
+import { findDisplacedVersion, stageDisplacedOrigins } from './fix-origins';
 import { scheduleReconciliation } from './reconcile-origins';
 import type { Stamps } from './stamps';
 import { storeFixes, type Writing } from './store-fixes';
 import { storeMarks } from './store-marks';
+import { localUndos } from './undo-import';
 
-/** Returns the ids of the active imports whose summaries `marks` deletes. */
-async function findNewlyUndoneImports(db: Database, marks: readonly Mark[]): Promise<string[]> {
-  const tombstones = marks.filter(({ entity, value }) => entity === 'imports' && value === null);
-  if (tombstones.length === 0) return [];
-  const { activeIds } = await readImportStates(db);
-  return tombstones.map(({ id }) => id).filter((id) => activeIds.has(id));
+/** Returns the ids of the imports that this device has undone and that have a fix in `fixes` that is not deleted. */
+async function findLocallyUndoneImports(db: Database, fixes: readonly Fix[]): Promise<string[]> {
+  const importIds = new Set(fixes.filter(({ deleted }) => !deleted).map(({ importId }) => importId));
+  return Object.keys(await localUndos.get(db)).filter((importId) => importIds.has(importId));
 }
 
 /** Implements `Write.merge`. */
@@ -25,7 +24,6 @@ export async function mergeFacts(
   for (const fix of fixes) stamps.observe(fix.stamp);
   for (const mark of marks) stamps.observe(mark.stamp);
 
-  const undoneImportIds = await findNewlyUndoneImports(writing.db, marks);
   const displacedFixes: Fix[] = [];
   function collectDisplacedVersion(stored: Fix, incoming: Fix): void {
     const displaced = findDisplacedVersion(stored, incoming);
@@ -35,9 +33,11 @@ export async function mergeFacts(
   await storeFixes(writing, fixes, { queue, onConflict: collectDisplacedVersion });
   await stageDisplacedOrigins(writing.db, displacedFixes);
 
-  const involvesImport =
+  const undoneImportIds = await findLocallyUndoneImports(writing.db, fixes);
+  const needsReconciliation =
     displacedFixes.length > 0 ||
-    fixes.some(({ importId }) => importId !== null) ||
+    undoneImportIds.length > 0 ||
+    fixes.some(({ deleted }) => deleted) ||
     marks.some(({ entity }) => entity === 'imports' || entity === 'fix_origins');
-  if (involvesImport) await scheduleReconciliation(writing.db, undoneImportIds);
+  if (needsReconciliation) await scheduleReconciliation(writing.db, undoneImportIds);
 }

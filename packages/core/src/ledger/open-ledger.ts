@@ -82,7 +82,7 @@ export async function openLedger(
             db: transaction,
             stale: new Stale(),
             borders: atlas.borders,
-            now: clock.now(),
+            queuedAt: clock.now(),
             changed,
           };
           const result = await work(openWrite(writing, stamps));

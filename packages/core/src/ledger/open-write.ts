@@ -7,10 +7,12 @@ import { readScope } from '../settings/account-settings';
 import { inChunks } from '../storage/bulk';
 import type { Write } from './ledger';
 import { mergeFacts } from './merge-facts';
-import { reconcileOrigins, removeImportExceptSharedFixes } from './reconcile-origins';
+import { clearReconciliationState, reconcileOrigins } from './reconcile-origins';
 import type { Stamps } from './stamps';
 import { reapplyEdits, storeFixes, type Writing } from './store-fixes';
 import { storeMarks } from './store-marks';
+import { clearSupersededWrites } from './superseded-writes';
+import { undoImport } from './undo-import';
 
 export function openWrite(writing: Writing, stamps: Stamps): Write {
   const { db, stale, changed } = writing;
@@ -53,7 +55,7 @@ export function openWrite(writing: Writing, stamps: Stamps): Write {
       return added;
     },
 
-    removeImport: (importId) => removeImportExceptSharedFixes(writing, stamps, importId),
+    removeImport: (importId) => undoImport(writing, stamps, importId),
 
     async setMark(entity, id, field, value) {
       const mark = markSchema.safeParse({ entity, id, field, value, stamp: stamps.next() });
@@ -62,8 +64,8 @@ export function openWrite(writing: Writing, stamps: Stamps): Write {
       await storeMarks(writing, [mark.data], true);
     },
 
-    merge: (facts, { queue, writtenAt = writing.now }) =>
-      mergeFacts({ ...writing, now: writtenAt }, stamps, facts, queue),
+    merge: (facts, { queue, writtenAt = writing.queuedAt }) =>
+      mergeFacts({ ...writing, queuedAt: writtenAt }, stamps, facts, queue),
 
     reconcileOrigins: () => reconcileOrigins(writing, stamps),
 
@@ -77,8 +79,8 @@ export function openWrite(writing: Writing, stamps: Stamps): Write {
           );
         await (older ?? all).execute();
       }
-      await db.deleteFrom('superseded_writes').execute();
-      await db.deleteFrom('displaced_origins').execute();
+      await clearSupersededWrites(db);
+      await clearReconciliationState(db);
       // A fix that is kept may have lost the marks that corrected it.
       const edited = await db
         .selectFrom('fixes')

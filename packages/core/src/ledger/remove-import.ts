@@ -5,7 +5,6 @@ import { isPresent } from '../fixes/counted';
 import { parseEventId } from '../ids';
 import { readAnnotated } from '../records/annotated';
 import { ROWS_AT_ONCE, anyOf } from '../storage/bulk';
-import type { ImportRemoval } from './ledger';
 import type { Writing } from './store-fixes';
 import { storeMarks } from './store-marks';
 
@@ -23,24 +22,27 @@ async function removePhotoRefs(writing: Writing, stamp: Stamp): Promise<void> {
   await storeMarks(writing, tombstones, true);
 }
 
+/** Tombstones the fixes of `importId`, except for `exemptFixIds` and those whose events have a note or a photo. */
 export async function removeImport(
   writing: Writing,
   importId: string,
   stamp: Stamp,
-): Promise<Omit<ImportRemoval, 'shared'>> {
+  exemptFixIds: readonly string[] = [],
+): Promise<{ removedCount: number; keptFixIds: string[] }> {
   const { db, stale, changed } = writing;
-  const annotated = anyOf((await readAnnotated(db)).flatMap((id) => parseEventId(id)?.fixId ?? []));
+  const annotatedFixIds = (await readAnnotated(db)).flatMap((id) => parseEventId(id)?.fixId ?? []);
+  const idsToKeep = anyOf([...annotatedFixIds, ...exemptFixIds]);
   const imported = db.selectFrom('fixes').select('row').where(isPresent).where('import_id', '=', importId);
-  let removed = 0;
+  let removedCount = 0;
   for (let after = 0, more = true; more;) {
     const page = imported
       .where('row', '>', after)
-      .where('id', 'not in', annotated)
+      .where('id', 'not in', idsToKeep)
       .orderBy('row')
       .limit(ROWS_AT_ONCE);
     const rows = await db
       .updateTable('fixes')
-      .set({ deleted: 1, stamp, queued_at: writing.now })
+      .set({ deleted: 1, stamp, queued_at: writing.queuedAt, written_at: null })
       .where('row', 'in', page)
       .returning(['row', 'taken_at', 'source', 'track'])
       .execute();
@@ -48,10 +50,11 @@ export async function removeImport(
       stale.touchFix(row);
       after = Math.max(after, row.row);
     }
-    removed += rows.length;
+    removedCount += rows.length;
     more = rows.length === ROWS_AT_ONCE;
   }
-  if (removed > 0) changed.facts = changed.queued = true;
+  if (removedCount > 0) changed.facts = changed.queued = true;
   await removePhotoRefs(writing, stamp);
-  return { removed, kept: (await imported.where('id', 'in', annotated).execute()).length };
+  const keptRows = await imported.select('id').where('id', 'in', idsToKeep).execute();
+  return { removedCount, keptFixIds: keptRows.map(({ id }) => id) };
 }

@@ -15,8 +15,8 @@ export interface Writing {
   db: Database;
   stale: Stale;
   borders: Borders;
-  /** The device's clock when the write began. */
-  now: number;
+  /** The `queued_at` of the rows that are queued: by default, the device's clock when the write began. */
+  queuedAt: number;
   changed: Change;
 }
 
@@ -96,7 +96,8 @@ export async function storeFixes(
       if (!fix.deleted && (!previous || previous.deleted)) added++;
 
       if (queue || !row) {
-        if (isChanged) versions.set(fix.id, { fix, queuedAt: queue ? writing.now : null, writtenAt: null });
+        if (isChanged)
+          versions.set(fix.id, { fix, queuedAt: queue ? writing.queuedAt : null, writtenAt: null });
         continue;
       }
       const needsPush = row.queued_at !== null && mergeFix(incoming, fix) !== incoming;

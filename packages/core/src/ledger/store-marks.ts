@@ -25,7 +25,7 @@ export async function storeMarks(writing: Writing, marks: readonly Mark[], queue
     if (!queue) await archiveLocalWrites(db, await readSupersededMarks(db, chunk));
     const stored = await db
       .insertInto('marks')
-      .values(chunk.map((mark) => rowOfMark(mark, queue ? writing.now : null)))
+      .values(chunk.map((mark) => rowOfMark(mark, queue ? writing.queuedAt : null)))
       .onConflict((conflict) =>
         conflict
           .columns(['entity', 'id', 'field'])

@@ -31,16 +31,12 @@ export async function archiveLocalWrites(
   await insertRows(db, 'superseded_writes', archiveRows);
 }
 
-/** Returns the archived facts with `after` < write time <= `until`, keyed by write time in ascending order. */
-export async function readSupersededWrites(
-  db: Database,
-  { after, until }: { after: number; until: number },
-): Promise<Map<number, Facts>> {
+/** Returns the archived facts whose write time is later than `time`, keyed by write time in ascending order. */
+export async function readSupersededWritesAfter(db: Database, time: number): Promise<Map<number, Facts>> {
   const rows = await db
     .selectFrom('superseded_writes')
     .selectAll()
-    .where('written_at', '>', after)
-    .where('written_at', '<=', until)
+    .where('written_at', '>', time)
     .orderBy('written_at')
     .execute();
   const factsByWriteTime = new Map<number, Facts>();
@@ -59,4 +55,8 @@ export async function deleteExpiredSupersededWrites(db: Database, now: number): 
     .deleteFrom('superseded_writes')
     .where('written_at', '<', now - RETENTION_MS)
     .execute();
+}
+
+export async function clearSupersededWrites(db: Database): Promise<void> {
+  await db.deleteFrom('superseded_writes').execute();
 }

@@ -6,6 +6,7 @@ import { openSession } from '../account/session';
 import { sessionBackend } from '../account/session-backend';
 import { InputError } from '../input-error';
 import type { Journal } from '../journal';
+import { clearSupersededWrites } from '../ledger/superseded-writes';
 import { startEngine, type SyncPorts } from './engine';
 import { explainFailure } from './failure';
 import { readLink, UNLINKED, updateLink, type Link } from './link';
@@ -113,6 +114,7 @@ export async function createSync(journal: Journal, ports: SyncPorts, options: Sy
       interrupt(async () => {
         await asking(session.call('deleteAccount', {}), 'Your account may still be there.');
         await changeLink(UNLINKED);
+        await clearSupersededWrites(ledger.db);
         await session.end();
       }),
   };

@@ -124,7 +124,6 @@ export async function requeueAll(db: Database): Promise<void> {
 export async function queueAsNew(db: Database, now: number): Promise<void> {
   for (const table of ['fixes', 'marks'] as const)
     await db.updateTable(table).set({ queued_at: now }).execute();
-  await db.deleteFrom('superseded_writes').execute();
 }
 
 /** Queues the rows whose local write time is later than `time`, including those that were already pushed. */

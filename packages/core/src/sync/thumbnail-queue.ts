@@ -5,6 +5,7 @@ import type { Thumbnails } from '../ports/thumbnails';
 import { anyOf } from '../storage/bulk';
 import { readMark } from '../storage/marks';
 import type { Database } from '../storage/schema';
+import { QUEUED_WITHOUT_WRITE } from '../storage/write-time';
 import type { Backend } from './backend';
 import { refuse } from './refusals';
 import { withSync } from './sync-tables';
@@ -66,7 +67,8 @@ async function upload(
     if (isProblem(error, 'not_found')) return null;
     if (!isProblem(error, 'invalid_request', 'too_large')) throw error;
     const reason = error.message;
-    return ({ db }) => refuse(db, { ...ref, entity: 'photo_refs', field: 'photo', queued_at: 0, reason });
+    return ({ db }) =>
+      refuse(db, { ...ref, entity: 'photo_refs', field: 'photo', queued_at: QUEUED_WITHOUT_WRITE, reason });
   }
 }
 

@@ -1,9 +1,10 @@
 import { backUp } from '@milestones/test/servers/backup';
 import { startTestServer } from '@milestones/test/servers/test-server';
 import { idOf, measurementOf } from '@milestones/test/sync/facts';
+import { importSteps, readPresentSteps, undoImport } from '@milestones/test/sync/imports';
 import { factsIn, walk } from '@milestones/test/sync/syncing-phone';
 import { createTestAccount, syncInOrder } from '@milestones/test/sync/test-account';
-import { DAY_MS, MINUTE_MS } from '../time/local-time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/local-time';
 
 const YEAR_MS = 365 * DAY_MS;
 const BOULDER = { lat: 40, lon: -105, label: 'Boulder' };
@@ -110,6 +111,19 @@ describe('after a server backup undoes a wipe', () => {
 
     expect((await account.readServerFacts()).fixes).toMatchObject(measurements);
   });
+
+  test('a fix that an undo moved to a wiped import is deleted by the repeated wipe', async () => {
+    const watch = await account.openSignedInDevice(2 * YEAR_MS);
+    await importSteps(phone, [0]);
+    await wipeAccountAndRestoreBackup();
+    const importId = await importSteps(watch, [0]);
+    await watch.sync.syncNow();
+    await undoImport(watch, importId);
+
+    await syncInOrder(watch, phone, watch);
+
+    expect(await readPresentSteps(watch)).toEqual([]);
+  });
 });
 
 describe('a local write that a pull superseded', () => {
@@ -129,12 +143,19 @@ describe('a local write that a pull superseded', () => {
   });
 
   test('is deleted by a later wipe even if the clock was set back', async () => {
-    tablet.clock.now = () => serverTime - YEAR_MS;
+    tablet.clock.now = () => serverTime - HOUR_MS;
     await wipeAccount();
+    serverTime += 2 * HOUR_MS;
 
     await tablet.sync.syncNow();
 
     expect((await factsIn(tablet.journal)).marks).toEqual([]);
+  });
+
+  test('is deleted with the account', async () => {
+    await tablet.sync.deleteAccount();
+
+    expect(countSupersededWrites(tablet)).toBe(0);
   });
 
   test.each([

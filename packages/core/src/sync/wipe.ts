@@ -1,7 +1,7 @@
 import type { Problem } from '@milestones/protocol/api/problem';
 import { sql } from 'kysely';
 import type { Ledger } from '../ledger/ledger';
-import { readSupersededWrites } from '../ledger/superseded-writes';
+import { readSupersededWritesAfter } from '../ledger/superseded-writes';
 import type { Clock } from '../ports/clock';
 import type { Database } from '../storage/schema';
 import type { Backend } from './backend';
@@ -62,10 +62,9 @@ export async function followWipe(
   const at = askedAt - agoMs;
   await ledger.write(async (write) => {
     await requeueRefused(write.db);
-    // The server accepted pushes between the restore of its backup and the repeated wipe, which deleted them.
+    // Unless the wipe is `repeated`, every pushed or superseded write precedes it, whatever this device's clock says.
     if (repeated) await requeueWrittenAfter(write.db, at);
-    // A write time later than `askedAt` means that the clock was set back, so it says nothing about the wipe.
-    const supersededWrites = await readSupersededWrites(write.db, { after: at, until: askedAt });
+    const supersededWrites = repeated ? await readSupersededWritesAfter(write.db, at) : [];
     await write.erase({ keepWrittenAfter: at });
     for (const [writtenAt, facts] of supersededWrites) await write.merge(facts, { queue: true, writtenAt });
     await finishWipe(write.db, { ...startingAt(cursor), wipe: { at, noticedAt: askedAt } });
