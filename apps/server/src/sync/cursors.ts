@@ -95,6 +95,7 @@ export async function readHeadFor(
         message: 'All data was deleted from this account.',
         cursor,
         agoMs: Math.max(0, now() - head.wipedAt),
+        wipedAt: head.wipedAt,
         // A push that is later than the wipe, yet knows nothing of it, went to a server running on an older backup.
         repeated: head.wipeRepeated || points.some((each) => pushedAt(each) > head.wipedAt),
       });

@@ -33,6 +33,7 @@ export function pull(context: Context, userId: number, position: Position): Prom
       const changes = { userId, after, until: end.version };
       const upToDate = after === head.version;
       return {
+        serverTime: context.now(),
         cursor: formatCursor({ ...head, ...end }),
         head: formatCursor(head),
         remaining: head.version - end.version,

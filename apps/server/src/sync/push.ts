@@ -69,6 +69,6 @@ export function push(context: Context, userId: number, body: UncheckedPush): Pro
     }
 
     const head = formatCursor(changed ? { ...before, ...commit } : before);
-    return { before: formatCursor(before), head, refused };
+    return { serverTime: context.now(), before: formatCursor(before), head, refused };
   });
 }

@@ -12,6 +12,8 @@ export interface Link extends Pick<SyncState, 'restoring' | 'askTracking' | 'las
   /** How far the device has pulled, and the latest points that the server has told it of. */
   since: string | null;
   seen: string | null;
+  /** The server's clock at its last reply to a pull or a push. */
+  serverTime?: number;
   /** That of the app which pulled up to `since`. */
   factsVersion: number;
   /** Until the first pull ends, settings stamped before this give way to the account's. */
@@ -25,6 +27,7 @@ export const UNLINKED: Link = {
   signedIn: false,
   since: null,
   seen: null,
+  serverTime: undefined,
   factsVersion: FACTS_VERSION,
   updateNeeded: false,
   joinedAt: null,

@@ -36,6 +36,7 @@ async function movePast(db: Database, page: Page): Promise<Link['restoring']> {
   await updateLink(db, {
     since: page.cursor,
     seen: page.head,
+    serverTime: page.serverTime,
     restoring,
     updateNeeded: link.updateNeeded || page.incomplete,
     ...(link.joinedAt && isLast(page) && { joinedAt: null, askTracking: done > 0 }),

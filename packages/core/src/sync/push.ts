@@ -46,7 +46,9 @@ export async function pushAll(
   async function settle(db: Database, { batch, asked, receipt, refused }: Sent): Promise<void> {
     limit = refused ? Math.min(limit * 2, API_LIMITS.pushRows) : Math.ceil(sizeOf(batch) / 2);
     if (refused) await dequeue(db, batch, refused);
-    if (receipt) await updateLink(db, movePast(await readLink(db), asked, receipt));
+    if (!receipt) return;
+    const position = movePast(await readLink(db), asked, receipt);
+    await updateLink(db, { ...position, serverTime: receipt.serverTime });
   }
 
   async function takeBatches(db: Database): Promise<Batch[]> {

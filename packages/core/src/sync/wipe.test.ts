@@ -126,6 +126,22 @@ describe('after a server backup undoes a wipe', () => {
   });
 });
 
+test('a note that lost a conflict with a wiped note survives when a newer backup brings the wipe back', async () => {
+  await writeNote(phone, 'Before the wipe');
+  await phone.sync.syncNow();
+  const restoreOlderBackup = await backUp(server.database, 0);
+  await wipeAccount();
+  const restoreNewerBackup = await backUp(server.database, 1);
+  await restoreOlderBackup();
+  await writeNote(tablet, 'After the wipe');
+  await tablet.sync.syncNow();
+  await restoreNewerBackup();
+
+  await tablet.sync.syncNow();
+
+  expect((await account.readServerFacts()).marks).toMatchObject([{ value: 'After the wipe' }]);
+});
+
 describe('a local write that a pull superseded', () => {
   beforeEach(async () => {
     await writeNote(tablet, 'Superseded');

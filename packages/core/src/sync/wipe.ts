@@ -5,7 +5,7 @@ import { readSupersededWritesAfter } from '../ledger/superseded-writes';
 import type { Clock } from '../ports/clock';
 import type { Database } from '../storage/schema';
 import type { Backend } from './backend';
-import { UNLINKED, updateLink, type Link } from './link';
+import { readLink, UNLINKED, updateLink, type Link } from './link';
 import { requeueWrittenAfter } from './queue';
 import { requeueRefused } from './refusals';
 import { clearSyncTables } from './sync-tables';
@@ -56,15 +56,18 @@ export async function wipeEverywhere(ledger: Ledger, backend: Backend, clock: Cl
 /** @param askedAt When the refused request left. Counting back from then, a slow reply drops nothing newer. */
 export async function followWipe(
   ledger: Ledger,
-  { cursor, agoMs, repeated }: Extract<Problem, { code: 'wiped' }>,
+  { cursor, agoMs, repeated, wipedAt = Infinity }: Extract<Problem, { code: 'wiped' }>,
   askedAt: number,
 ): Promise<void> {
   const at = askedAt - agoMs;
   await ledger.write(async (write) => {
     await requeueRefused(write.db);
-    // Unless the wipe is `repeated`, every pushed or superseded write precedes it, whatever this device's clock says.
-    if (repeated) await requeueWrittenAfter(write.db, at);
-    const supersededWrites = repeated ? await readSupersededWritesAfter(write.db, at) : [];
+    // A reply that is later than the wipe came from a server running on an older backup. Without one, every pushed or
+    // superseded write precedes the wipe, whatever this device's clock says.
+    const { serverTime = 0 } = await readLink(write.db);
+    const wasUndoneByBackup = repeated || serverTime > wipedAt;
+    if (wasUndoneByBackup) await requeueWrittenAfter(write.db, at);
+    const supersededWrites = wasUndoneByBackup ? await readSupersededWritesAfter(write.db, at) : [];
     await write.erase({ keepWrittenAfter: at });
     for (const [writtenAt, facts] of supersededWrites) await write.merge(facts, { queue: true, writtenAt });
     await finishWipe(write.db, { ...startingAt(cursor), wipe: { at, noticedAt: askedAt } });

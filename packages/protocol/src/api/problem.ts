@@ -27,6 +27,12 @@ export const problemSchema = z.discriminatedUnion('code', [
       message,
       cursor: start,
       agoMs: z.int().min(0),
+      wipedAt: z
+        .int()
+        .optional()
+        .describe(
+          'By the server’s clock. If the caller has had a later `serverTime`, treat the wipe as `repeated`.',
+        ),
       repeated: z
         .boolean()
         .describe('For a while a backup had undone the wipe, and what was pushed then is gone too.'),

@@ -30,7 +30,11 @@ export const pushSchema = z
   .strictObject({ ...positionSchema.shape, ...factsSchema.partial().shape })
   .describe(`At most ${API_LIMITS.pushRows} rows in all.`);
 
+/** Optional, because older servers do not send it. */
+const serverTimeSchema = z.int().optional().describe("The server's clock, in milliseconds since 1970.");
+
 export const receiptSchema = z.object({
+  serverTime: serverTimeSchema,
   before: cursorSchema.describe(
     'A caller that held everything up to here now holds everything up to `head`.',
   ),
@@ -41,6 +45,7 @@ export const receiptSchema = z.object({
 });
 
 export const pageSchema = z.object({
+  serverTime: serverTimeSchema,
   cursor: cursorSchema.describe('The caller now holds everything up to here.'),
   head: cursorSchema.describe("The account's latest change. While `cursor` differs, there is more to pull."),
   remaining: z.int().min(0).describe('About how many rows follow this page.'),
