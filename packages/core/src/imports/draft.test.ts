@@ -165,7 +165,11 @@ test('Undo removes only what its import added, and importing again works, all wi
     { label: 'first.gpx' },
   ]);
 
-  expect(await phone.imports.undo(importId)).toEqual({ removed: report.newFixes, kept: 0, shared: 0 });
+  expect(await phone.imports.undo(importId)).toEqual({
+    removedCount: report.newFixes,
+    keptCount: 0,
+    sharedCount: 0,
+  });
   expect(await phone.countries()).toEqual(['DE', 'FR']);
   expect(await phone.imports.past()).toHaveLength(1);
   await phone.accept(trackText('gpx', both));

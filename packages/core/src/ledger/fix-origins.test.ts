@@ -61,13 +61,17 @@ describe('two devices import overlapping fixes before they sync', () => {
   test('undoing the earlier import counts the shared fixes separately', async () => {
     await syncBothDevices();
 
-    expect(await undoImport(phone, phoneImportId)).toEqual({ removed: 1, kept: 0, shared: 1 });
+    expect(await undoImport(phone, phoneImportId)).toEqual({ removedCount: 1, keptCount: 0, sharedCount: 1 });
   });
 
   test('undoing the later import counts the shared fixes separately', async () => {
     await syncBothDevices();
 
-    expect(await undoImport(tablet, tabletImportId)).toEqual({ removed: 1, kept: 0, shared: 1 });
+    expect(await undoImport(tablet, tabletImportId)).toEqual({
+      removedCount: 1,
+      keptCount: 0,
+      sharedCount: 1,
+    });
   });
 
   test('undoing both imports deletes every fix', async () => {
@@ -169,9 +173,9 @@ test('a photo that the user removed stays removed when its fix changes origin', 
 });
 
 test('undoing a manual entry leaves the imported fix that it replaced to its import', async () => {
-  const place = { lat: 40, lon: -105.2705456, date: '2020-01-01' };
+  const manualEntry = { lat: 40, lon: -105.2705456, date: '2020-01-01' };
   const importId = await importSteps(phone, [0], { takenAt: Date.UTC(2020, 0, 1, 19) });
-  const { fixId, undo } = await phone.journal.fixes.addByHand(place);
+  const { fixId, undo } = await phone.journal.fixes.addByHand(manualEntry);
   expect((await factsIn(phone.journal)).fixes).toMatchObject([{ id: fixId, source: 'manual' }]);
   await undo();
   await phone.sync.restore();

@@ -1,7 +1,7 @@
 /**
  * A fix stores one origin, and undoing that import deletes it. Two devices can add the same fix before they sync, and
  * the merge then discards one of the two origins. A `fix_origins` mark records the discarded origin, so that the fix
- * stays until every import that added it is undone. `reconcile-origins.ts` applies the marks.
+ * stays until every import that added it is undone. `reassign-fixes.ts` applies the marks.
  */
 import type { Fix } from '@milestones/protocol/fix';
 import { LIMITS } from '@milestones/protocol/limits';

@@ -23,11 +23,11 @@ export interface Origin {
 
 /** The numbers of fixes of an undone import, by outcome. */
 export interface ImportRemoval {
-  removed: number;
+  removedCount: number;
   /** Not removed, because an event of theirs has a note or an attached photo. */
-  kept: number;
+  keptCount: number;
   /** Not removed, because another active origin also added them. */
-  shared: number;
+  sharedCount: number;
 }
 
 /** One open transaction. Use its `db` for every query inside it: the ledger's would wait for ever. */

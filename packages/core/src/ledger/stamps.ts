@@ -22,22 +22,22 @@ function incrementStamp(stamp: Stamp, deviceId: string): Stamp {
 export function createStamps(deviceId: string, now: () => number, start: Stamp): Stamps {
   let latest = start;
 
-  function observe(stamp: Stamp): void {
+  function observeStamp(stamp: Stamp): void {
     if (stamp > latest) latest = stamp;
   }
 
   return {
     next() {
       latest = incrementStamp(latest, deviceId);
-      observe(hex(Math.floor(now()), 12) + hex(0, 4) + deviceId);
+      observeStamp(hex(Math.floor(now()), 12) + hex(0, 4) + deviceId);
       return latest;
     },
     createSuccessor(stamp) {
       const successor = incrementStamp(stamp, deviceId);
-      observe(successor);
+      observeStamp(successor);
       return successor;
     },
-    observe,
+    observe: observeStamp,
     latest: () => latest,
   };
 }

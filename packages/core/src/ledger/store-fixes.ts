@@ -3,7 +3,7 @@ import type { Fix } from '@milestones/protocol/fix';
 import { mergeFix } from '@milestones/protocol/merge-fix';
 import type { Stale } from '../replay/stale';
 import { anyOf, inChunks, insertRows } from '../storage/bulk';
-import { fixOfRow, rowOfFix, type FixEdits, type FixRow, type FixVersion } from '../storage/fix-rows';
+import { fixOfRow, createFixRow, type FixEdits, type FixRow, type FixVersion } from '../storage/fix-rows';
 import { isEntity, markOfRow } from '../storage/marks';
 import type { Database } from '../storage/schema';
 import { getLocalWriteTime, QUEUED_WITHOUT_WRITE } from '../storage/write-time';
@@ -20,7 +20,7 @@ export interface Writing {
   changed: Change;
 }
 
-async function heldRows(db: Database, ids: readonly string[]): Promise<Map<string, FixRow>> {
+async function readStoredRows(db: Database, ids: readonly string[]): Promise<Map<string, FixRow>> {
   const rows = await db.selectFrom('fixes').selectAll().where('id', 'in', anyOf(ids)).execute();
   return new Map(rows.map((row) => [row.id, row]));
 }
@@ -29,7 +29,7 @@ async function heldRows(db: Database, ids: readonly string[]): Promise<Map<strin
 export async function saveFixVersions(
   writing: Writing,
   versions: readonly FixVersion[],
-  held: Map<string, FixRow>,
+  storedRows: Map<string, FixRow>,
 ): Promise<void> {
   if (versions.length === 0) return;
   const { db, stale, borders, changed } = writing;
@@ -53,9 +53,9 @@ export async function saveFixVersions(
   for (const { id, field, value } of marks.map(markOfRow))
     edits.set(id, { ...edits.get(id), [field]: value });
 
-  const rows = versions.map((version) => rowOfFix(version, edits.get(version.fix.id), borders));
+  const rows = versions.map((version) => createFixRow(version, edits.get(version.fix.id), borders));
   for (const row of rows) {
-    const old = held.get(row.id);
+    const old = storedRows.get(row.id);
     if (old) stale.touchFix(old);
     stale.touchFix(row);
     changed.queued ||= row.queued_at !== null;
@@ -79,21 +79,21 @@ export async function storeFixes(
   fixes: readonly Fix[],
   { queue, offer, onConflict }: StoreFixesOptions,
 ): Promise<number> {
-  let added = 0;
+  let addedCount = 0;
   for (const chunk of inChunks(fixes)) {
-    const held = await heldRows(
+    const storedRows = await readStoredRows(
       writing.db,
       chunk.map(({ id }) => id),
     );
     const versions = new Map<string, FixVersion>();
     const supersededRows: FixRow[] = [];
     for (const incoming of chunk) {
-      const row = held.get(incoming.id);
+      const row = storedRows.get(incoming.id);
       const previous = versions.get(incoming.id)?.fix ?? (row && fixOfRow(row));
       if (previous) onConflict?.(previous, incoming);
       const fix = previous ? mergeFix(previous, offer?.(incoming, previous) ?? incoming) : incoming;
       const isChanged = fix !== previous;
-      if (!fix.deleted && (!previous || previous.deleted)) added++;
+      if (!fix.deleted && (!previous || previous.deleted)) addedCount++;
 
       if (queue || !row) {
         if (isChanged)
@@ -109,20 +109,20 @@ export async function storeFixes(
       }
     }
     await archiveLocalWrites(writing.db, supersededRows);
-    await saveFixVersions(writing, [...versions.values()], held);
+    await saveFixVersions(writing, [...versions.values()], storedRows);
   }
-  return added;
+  return addedCount;
 }
 
 /** Stores fixes again after the user's marks on them changed. */
 export async function reapplyEdits(writing: Writing, ids: readonly string[]): Promise<void> {
   for (const chunk of inChunks(ids)) {
-    const held = await heldRows(writing.db, chunk);
-    const versions = [...held.values()].map((row) => ({
+    const storedRows = await readStoredRows(writing.db, chunk);
+    const versions = [...storedRows.values()].map((row) => ({
       fix: fixOfRow(row),
       queuedAt: row.queued_at,
       writtenAt: row.written_at,
     }));
-    await saveFixVersions(writing, versions, held);
+    await saveFixVersions(writing, versions, storedRows);
   }
 }

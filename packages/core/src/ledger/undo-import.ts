@@ -56,8 +56,8 @@ export async function undoImport(writing: Writing, stamps: Stamps, importId: str
   const { removedCount, keptFixIds } = await removeImport(writing, importId, stamps.next());
   if (hasSummary) await localUndos.set(db, { ...(await localUndos.get(db)), [importId]: { keptFixIds } });
 
-  const shared = await countFixesOfOtherOrigins(db, overlappingIds, importId);
-  return { removed: removedCount, kept: keptFixIds.length, shared };
+  const sharedCount = await countFixesOfOtherOrigins(db, overlappingIds, importId);
+  return { removedCount, keptCount: keptFixIds.length, sharedCount };
 }
 
 /** Deletes the fixes of `importId` that arrived after this device undid it. */

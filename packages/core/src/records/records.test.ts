@@ -85,9 +85,9 @@ test('undoing an import keeps the fixes that were there before, and any with a n
   const importId = await addPhotos(north(40, 0, { accuracyM: 5 }), north(41, 5), north(42, 9));
   await journal.records.setNote(await currentId(journal), 'Ours');
   expect((await journal.ledger.write((write) => write.removeImport(importId))).result).toEqual({
-    removed: 1,
-    kept: 1,
-    shared: 0,
+    removedCount: 1,
+    keptCount: 1,
+    sharedCount: 0,
   });
   expect(await values('north')).toEqual([40, 42]);
   expect((await journal.records.current()).south.spot).toMatchObject({ source: 'tracked', accuracyM: 5 });

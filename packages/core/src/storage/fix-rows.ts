@@ -78,7 +78,7 @@ export function fixOfRow(row: FixRow): Fix {
   return row.uncorrected === null ? fix : { ...fix, ...(JSON.parse(row.uncorrected) as Correctable) };
 }
 
-export function rowOfFix(
+export function createFixRow(
   { fix, queuedAt, writtenAt }: FixVersion,
   edits: FixEdits | undefined,
   borders: Borders,

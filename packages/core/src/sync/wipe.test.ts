@@ -76,12 +76,12 @@ describe('after a server backup undoes a wipe', () => {
   });
 
   test('a fix that won a conflict does not keep the measurement of the wiped fix', async () => {
-    const watch = await account.openSignedInDevice(2 * YEAR_MS);
+    const thirdDevice = await account.openSignedInDevice(2 * YEAR_MS);
     await trackFix(phone, 5);
     await wipeAccountAndRestoreBackup();
-    await trackFix(watch, 20);
+    await trackFix(thirdDevice, 20);
 
-    await syncInOrder(watch, phone, watch);
+    await syncInOrder(thirdDevice, phone, thirdDevice);
 
     expect((await account.readServerFacts()).fixes).toMatchObject([{ accuracyM: 20 }]);
   });
@@ -113,16 +113,16 @@ describe('after a server backup undoes a wipe', () => {
   });
 
   test('a fix that an undo moved to a wiped import is deleted by the repeated wipe', async () => {
-    const watch = await account.openSignedInDevice(2 * YEAR_MS);
+    const thirdDevice = await account.openSignedInDevice(2 * YEAR_MS);
     await importSteps(phone, [0]);
     await wipeAccountAndRestoreBackup();
-    const importId = await importSteps(watch, [0]);
-    await watch.sync.syncNow();
-    await undoImport(watch, importId);
+    const importId = await importSteps(thirdDevice, [0]);
+    await thirdDevice.sync.syncNow();
+    await undoImport(thirdDevice, importId);
 
-    await syncInOrder(watch, phone, watch);
+    await syncInOrder(thirdDevice, phone, thirdDevice);
 
-    expect(await readPresentSteps(watch)).toEqual([]);
+    expect(await readPresentSteps(thirdDevice)).toEqual([]);
   });
 });
 

@@ -7,10 +7,11 @@ import { useApp } from '../state/app';
 import { useFormat } from '../state/format';
 import { useConfirm, useToast } from '../state/overlays';
 
-function describeRemoval({ kept, shared }: ImportRemoval, format: Format): string {
+function describeRemoval({ keptCount, sharedCount }: ImportRemoval, format: Format): string {
   const exceptions: string[] = [];
-  if (kept > 0) exceptions.push(`${format.count(kept, 'place')} with your notes or photos`);
-  if (shared > 0) exceptions.push(`${format.count(shared, 'position')} that you also added elsewhere`);
+  if (keptCount > 0) exceptions.push(`${format.count(keptCount, 'place')} with your notes or photos`);
+  if (sharedCount > 0)
+    exceptions.push(`${format.count(sharedCount, 'position')} that you also added elsewhere`);
   return exceptions.length > 0 ? `Import undone, but for ${exceptions.join(' and ')}` : 'Import undone';
 }
 
