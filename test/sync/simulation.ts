@@ -8,10 +8,8 @@ import type { Mark } from '@milestones/protocol/marks';
 import { newEmail } from '../servers/api-client';
 import { backUp } from '../servers/backup';
 import type { TestServer } from '../servers/test-server';
-import { createClock } from '../stand-ins/clock';
-import { createRandomness, seededRandom } from '../stand-ins/randomness';
-import { createSystem } from '../stand-ins/system';
-import { factsIn, openSyncingPhone, type SyncingPhone } from './syncing-phone';
+import { seededRandom } from '../stand-ins/randomness';
+import { factsIn, openPhoneWithoutTimers, type SyncingPhone } from './syncing-phone';
 import { importFixes, USER_ACTIONS, type Roll } from './user-actions';
 
 /** The server's clock reads `time.now`, the true time. */
@@ -67,12 +65,7 @@ export async function simulate({ server, time }: World, seed: number): Promise<O
   const { phones } = outcome;
 
   async function addPhone(clockError: number): Promise<SyncingPhone> {
-    const phone = await openSyncingPhone(server, {
-      // With no timers, the seed alone decides when a phone syncs.
-      clock: { ...createClock(), now: () => time.now + clockError, after: () => () => undefined },
-      system: createSystem({ foreground: false }),
-      randomness: createRandomness(roll(2 ** 30)),
-    });
+    const phone = await openPhoneWithoutTimers(server, () => time.now + clockError, roll(2 ** 30));
     phones.push(phone);
     return phone;
   }

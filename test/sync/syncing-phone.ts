@@ -13,7 +13,10 @@ import type { Facts } from '@milestones/protocol/api/sync';
 import Sqlite from 'better-sqlite3';
 import { connectTo, createNodeStorage } from '../node/storage';
 import type { TestServer } from '../servers/test-server';
+import { createClock } from '../stand-ins/clock';
 import { createDevice, type Device } from '../stand-ins/device';
+import { createRandomness } from '../stand-ins/randomness';
+import { createSystem } from '../stand-ins/system';
 import { createThumbnails } from '../stand-ins/thumbnails';
 import { measurementOf } from './facts';
 
@@ -86,6 +89,19 @@ export async function openSyncingPhone(
     },
   });
   return phone;
+}
+
+/** Opens a backgrounded phone whose timers never fire, so that it syncs only when a test calls for it. */
+export function openPhoneWithoutTimers(
+  server: TestServer,
+  getTime: () => number,
+  randomSeed: number,
+): Promise<SyncingPhone> {
+  return openSyncingPhone(server, {
+    clock: { ...createClock(), now: getTime, after: () => () => undefined },
+    system: createSystem({ foreground: false }),
+    randomness: createRandomness(randomSeed),
+  });
 }
 
 /** Every fact that a journal holds, in a fixed order. */

@@ -1,10 +1,7 @@
 import type { Facts } from '@milestones/protocol/api/sync';
 import { newEmail } from '../servers/api-client';
 import type { TestServer } from '../servers/test-server';
-import { createRandomness } from '../stand-ins/randomness';
-import { createSystem } from '../stand-ins/system';
-import { createClock } from '../stand-ins/clock';
-import { factsIn, openSyncingPhone, type SyncingPhone } from './syncing-phone';
+import { factsIn, openPhoneWithoutTimers, type SyncingPhone } from './syncing-phone';
 
 /** The devices of one account. They have no timers, so they sync only when a test calls for it. */
 export interface TestAccount {
@@ -24,11 +21,7 @@ export function createTestAccount(server: TestServer, getServerTime: () => numbe
   let deviceCount = 0;
 
   async function openDevice(clockOffsetMs = 0): Promise<SyncingPhone> {
-    const device = await openSyncingPhone(server, {
-      clock: { ...createClock(), now: () => getServerTime() + clockOffsetMs, after: () => () => undefined },
-      system: createSystem({ foreground: false }),
-      randomness: createRandomness(++deviceCount),
-    });
+    const device = await openPhoneWithoutTimers(server, () => getServerTime() + clockOffsetMs, ++deviceCount);
     devices.push(device);
     return device;
   }
