@@ -23,7 +23,7 @@ async function removePhotoRefs(writing: Writing, stamp: Stamp): Promise<void> {
 }
 
 /** Tombstones the fixes of `importId`, except for `exemptFixIds` and those whose events have a note or a photo. */
-export async function removeImport(
+export async function tombstoneImportedFixes(
   writing: Writing,
   importId: string,
   stamp: Stamp,

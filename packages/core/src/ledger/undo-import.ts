@@ -5,7 +5,7 @@ import { isEntity, readMark } from '../storage/marks';
 import type { Database } from '../storage/schema';
 import type { ImportRemoval } from './ledger';
 import { reassignOrphanedFixes } from './reassign-fixes';
-import { removeImport } from './remove-import';
+import { tombstoneImportedFixes } from './remove-import';
 import type { Stamps } from './stamps';
 import type { Writing } from './store-fixes';
 import { storeMarks } from './store-marks';
@@ -53,7 +53,7 @@ export async function undoImport(writing: Writing, stamps: Stamps, importId: str
 
   const overlappingIds = await readOverlappingFixIds(db, importId);
   await reassignOrphanedFixes(writing, stamps);
-  const { removedCount, keptFixIds } = await removeImport(writing, importId, stamps.next());
+  const { removedCount, keptFixIds } = await tombstoneImportedFixes(writing, importId, stamps.next());
   if (hasSummary) await localUndos.set(db, { ...(await localUndos.get(db)), [importId]: { keptFixIds } });
 
   const sharedCount = await countFixesOfOtherOrigins(db, overlappingIds, importId);
@@ -63,5 +63,5 @@ export async function undoImport(writing: Writing, stamps: Stamps, importId: str
 /** Deletes the fixes of `importId` that arrived after this device undid it. */
 export async function repeatLocalUndo(writing: Writing, stamps: Stamps, importId: string): Promise<void> {
   const localUndo = (await localUndos.get(writing.db))[importId];
-  if (localUndo) await removeImport(writing, importId, stamps.next(), localUndo.keptFixIds);
+  if (localUndo) await tombstoneImportedFixes(writing, importId, stamps.next(), localUndo.keptFixIds);
 }
